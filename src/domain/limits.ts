@@ -1,0 +1,8 @@
+export const MAX_NAME_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 10_000;
+export const MAX_DOSE_TIMES_PER_DAY = 24;
+export const MAX_DOCUMENT_PAGE_COUNT = 50;
+export const MAX_PACKET_PAGE_COUNT = 60;
+export const MAX_IMPORT_BYTE_COUNT = 100_000_000;
+export const MAX_PAGE_BYTE_COUNT = 2_000_000;
+export const MAX_QUANTITY_THOUSANDTHS = 1_000_000_000;

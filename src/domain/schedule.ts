@@ -1,0 +1,140 @@
+import type { Medication } from './records';
+import type {
+  DoseQuantity,
+  DoseTime,
+  DoseUnit,
+  Schedule,
+  ScheduleStep,
+} from './records/medication';
+import {
+  addCalendarMonths,
+  compareLocalDateTimes,
+  countDaysBetween,
+  countMonthsBetween,
+  getWeekday,
+  resolveInstant,
+  type LocalDate,
+  type LocalDateTime,
+} from './time';
+
+export type TimedStep = Extract<ScheduleStep, { doseTimes: DoseTime[] }>;
+
+/** One dose of a schedule, in local time. */
+export interface DoseOccurrence extends LocalDateTime {
+  step: TimedStep;
+  /** Null for a variable dose. */
+  quantityThousandths: number | null;
+}
+
+/** Identified by `medicationId`, `date` and `time`. */
+export interface ScheduledDose extends LocalDateTime {
+  medicationId: string;
+  scheduledAt: number;
+  strength: string;
+  unit: DoseUnit;
+  /** Null for a variable dose. */
+  quantityThousandths: number | null;
+}
+
+export function isTimedStep(step: ScheduleStep): step is TimedStep {
+  return 'doseTimes' in step;
+}
+
+export function getStepStart(step: ScheduleStep): LocalDateTime {
+  return { date: step.startDate, time: step.startTime };
+}
+
+/** Returns null before the first step starts. */
+export function findStepAt(schedule: Schedule, dateTime: LocalDateTime): ScheduleStep | null {
+  return (
+    schedule.findLast((step) => compareLocalDateTimes(getStepStart(step), dateTime) <= 0) ?? null
+  );
+}
+
+export function listStepsAfter(schedule: Schedule, dateTime: LocalDateTime): ScheduleStep[] {
+  return schedule.filter((step) => compareLocalDateTimes(getStepStart(step), dateTime) > 0);
+}
+
+/** Returns the step in force at `dateTime`, or the first step when none has started. */
+export function getDisplayedStep(schedule: Schedule, dateTime: LocalDateTime): ScheduleStep {
+  const step = findStepAt(schedule, dateTime) ?? schedule[0];
+  if (!step) throw new RangeError('schedule must have at least 1 step, received 0');
+  return step;
+}
+
+/** True when the schedule is stopped at `dateTime` and no later step restarts it. */
+export function isStoppedAt(schedule: Schedule, dateTime: LocalDateTime): boolean {
+  return [getDisplayedStep(schedule, dateTime), ...listStepsAfter(schedule, dateTime)].every(
+    (step) => step.kind === 'stopped',
+  );
+}
+
+export function isDoseDate(step: TimedStep, date: LocalDate): boolean {
+  switch (step.kind) {
+    case 'daily':
+      return true;
+    case 'weekdays':
+      return step.weekdays.includes(getWeekday(date));
+    case 'dayInterval':
+      return (
+        date >= step.anchorDate && countDaysBetween(step.anchorDate, date) % step.intervalDays === 0
+      );
+    case 'monthInterval': {
+      // Counting from anchorDate returns a series on the 31st to the 31st after a short month.
+      const monthCount = countMonthsBetween(step.anchorDate, date);
+      return (
+        monthCount >= 0 &&
+        monthCount % step.intervalMonths === 0 &&
+        addCalendarMonths(step.anchorDate, monthCount) === date
+      );
+    }
+  }
+}
+
+function getQuantityOn(quantity: DoseQuantity, date: LocalDate): number | null {
+  switch (quantity.kind) {
+    case 'fixed':
+      return quantity.quantityThousandths;
+    case 'byWeekday':
+      return quantity.quantitiesThousandths[getWeekday(date)] ?? 0;
+    case 'variable':
+      return null;
+  }
+}
+
+/** Lists the doses of `date` in time order. Each comes from the step in force at its own time. */
+export function listDoseOccurrences(schedule: Schedule, date: LocalDate): DoseOccurrence[] {
+  const firstStepIndex = schedule.findLastIndex((step) => step.startDate < date);
+  return schedule
+    .slice(Math.max(0, firstStepIndex))
+    .filter(isTimedStep)
+    .filter((step) => step.startDate <= date && isDoseDate(step, date))
+    .flatMap((step) =>
+      step.doseTimes.map(({ time, quantity }) => ({
+        date,
+        time,
+        step,
+        quantityThousandths: getQuantityOn(quantity, date),
+      })),
+    )
+    .filter((dose) => dose.quantityThousandths !== 0 && findStepAt(schedule, dose) === dose.step)
+    .sort(compareLocalDateTimes);
+}
+
+export function listScheduledDoses(
+  medication: Pick<Medication, 'id' | 'schedule'>,
+  date: LocalDate,
+  timeZone: string,
+): ScheduledDose[] {
+  return listDoseOccurrences(medication.schedule, date).map(
+    ({ time, step, quantityThousandths }) => ({
+      medicationId: medication.id,
+      date,
+      time,
+      scheduledAt: resolveInstant(date, time, timeZone),
+      strength: step.strength,
+      unit: step.unit,
+      quantityThousandths,
+    }),
+  );
+}

@@ -1,0 +1,30 @@
+export interface PageLayout {
+  widthPt: number;
+  heightPt: number;
+  marginPt: number;
+}
+
+/** A temporary PDF that the caller moves or deletes. */
+export interface RenderedPdf {
+  uri: string;
+  pageCount: number;
+}
+
+export type OutputResult = 'completed' | 'cancelled';
+
+export interface Printer {
+  /** Never settles if the renderer's process terminates, so callers apply a timeout. */
+  renderPdf(html: string, layout: PageLayout): Promise<RenderedPdf>;
+  printPdf(uri: string): Promise<OutputResult>;
+}
+
+export interface ShareSheet {
+  shareFile(uri: string): Promise<OutputResult>;
+  shareText(text: string): Promise<OutputResult>;
+}
+
+export interface Links {
+  /** Resolves with false when no app handles `url`. */
+  openUrl(url: string): Promise<boolean>;
+  openAppSettings(): Promise<void>;
+}

@@ -1,0 +1,47 @@
+import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
+import type { ImageStyle, StyleProp } from 'react-native';
+
+import type { ToastRequest } from './feedback';
+
+export interface DateTimePickerProps {
+  label: string;
+  mode: 'date' | 'time';
+  /** `YYYY-MM-DD` in `date` mode, `HH:mm` in `time` mode. No time zone applies. */
+  value: string;
+  onChange: (value: string) => void;
+  minimumDate?: string;
+  maximumDate?: string;
+  accentColor: string;
+}
+
+export interface FileImageProps {
+  uri: string;
+  /** Null for a decorative image. */
+  label: string | null;
+  contentFit: 'cover' | 'contain';
+  style: StyleProp<ImageStyle>;
+}
+
+export interface PdfViewProps {
+  uri: string;
+  label: string;
+  backgroundColor: string;
+  onError: () => void;
+}
+
+export interface ToastHostProps {
+  renderToast: (request: ToastRequest) => ReactNode;
+}
+
+export interface NativeViews {
+  /** A compact control that shows the value and opens the system picker. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  FileImage: ComponentType<FileImageProps>;
+  /** Fills its parent. */
+  PdfView: ComponentType<PdfViewProps>;
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
+  /** The root view of a screen that is presented as a sheet. */
+  SheetContainer: ComponentType<PropsWithChildren>;
+  /** Draws the current toast above every screen and sheet. */
+  ToastHost: ComponentType<ToastHostProps>;
+}

@@ -1,0 +1,71 @@
+import type { Database } from '../platform/database';
+
+const LOCAL_VALUES_TABLE = `
+  CREATE TABLE local_values (
+    scope TEXT NOT NULL,
+    key TEXT NOT NULL,
+    json TEXT NOT NULL,
+    PRIMARY KEY (scope, key)
+  ) WITHOUT ROWID;`;
+
+const RECORD_TABLES = `
+  -- AUTOINCREMENT never reuses a key, so a removed binder's rows can be deleted in batches.
+  CREATE TABLE binders (
+    binder_key INTEGER PRIMARY KEY AUTOINCREMENT,
+    binder_id TEXT UNIQUE,
+    owner_name TEXT NOT NULL,
+    role TEXT NOT NULL,
+    member_id TEXT
+  );
+
+  CREATE TABLE records (
+    binder_key INTEGER NOT NULL,
+    id TEXT NOT NULL,
+    type TEXT NOT NULL,
+    validity TEXT NOT NULL,
+    parent_id TEXT,
+    group_key TEXT,
+    sort_time INTEGER NOT NULL,
+    changed_at INTEGER NOT NULL,
+    deleted_at INTEGER,
+    is_pending INTEGER NOT NULL,
+    asset_state TEXT,
+    server_created_at INTEGER,
+    server_modified_at INTEGER,
+    change_tag TEXT,
+    json TEXT NOT NULL,
+    server_json TEXT,
+    system_fields TEXT,
+    UNIQUE (binder_key, id)
+  );
+  CREATE INDEX records_by_time ON records (binder_key, type, sort_time);
+  CREATE INDEX records_by_parent ON records (binder_key, type, parent_id, sort_time)
+    WHERE parent_id IS NOT NULL;
+  CREATE INDEX records_by_group ON records (binder_key, type, group_key, sort_time)
+    WHERE group_key IS NOT NULL;
+  CREATE INDEX records_by_change ON records (binder_key, type, changed_at);
+  CREATE INDEX deleted_records ON records (binder_key, type, deleted_at)
+    WHERE deleted_at IS NOT NULL;
+  CREATE INDEX pending_records ON records (binder_key) WHERE is_pending = 1;
+  CREATE INDEX unreadable_records ON records (binder_key)
+    WHERE validity IN ('invalidFields', 'malformed');
+  CREATE INDEX missing_assets ON records (binder_key) WHERE asset_state = 'missing';`;
+
+/** The script at index N upgrades `user_version` N to N + 1. Released scripts never change. */
+export const DEVICE_MIGRATIONS = [LOCAL_VALUES_TABLE];
+export const ACCOUNT_MIGRATIONS = [LOCAL_VALUES_TABLE + RECORD_TABLES];
+
+export function migrateDatabase(database: Database, migrations: readonly string[]): void {
+  // FULL makes a commit survive power loss; secure_delete overwrites a removed binder's text.
+  database.execute(
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;',
+  );
+  const version =
+    database.getAll<{ user_version: number }>('PRAGMA user_version')[0]?.user_version ?? 0;
+  if (version > migrations.length) {
+    throw new RangeError(`user_version must be at most ${migrations.length}, received ${version}`);
+  }
+  if (version === migrations.length) return;
+  const scripts = migrations.slice(version).join('\n');
+  database.execute(`BEGIN; ${scripts} PRAGMA user_version = ${migrations.length}; COMMIT;`);
+}
