@@ -21,7 +21,7 @@ export function formatList(items: readonly string[]): string {
 
 /** Joins the non-empty parts with a middle dot. */
 export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(`${NO_BREAK_SPACE}· `);
 }
 
 const nameCollator = new Intl.Collator('en-US', { sensitivity: 'base', numeric: true });

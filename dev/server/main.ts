@@ -1,0 +1,12 @@
+import { startPreview } from './startPreview';
+
+const DEFAULT_PORT = 8081;
+
+async function main(): Promise<void> {
+  console.log('Building the preview…');
+  const preview = await startPreview(Number(process.env.PORT ?? DEFAULT_PORT));
+  process.once('SIGTERM', () => void preview.stop().then(() => process.exit()));
+  console.log(`Caregiver Family Binder is running at ${preview.url}`);
+}
+
+void main();

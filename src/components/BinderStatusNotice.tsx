@@ -1,0 +1,3 @@
+export function BinderStatusNotice(): null {
+  return null;
+}

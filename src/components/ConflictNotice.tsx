@@ -1,0 +1,3 @@
+export function ConflictNotice(_props: { targetId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HomeSyncNotices(): null {
+  return null;
+}

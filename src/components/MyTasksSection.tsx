@@ -1,0 +1,3 @@
+export function MyTasksSection(): null {
+  return null;
+}

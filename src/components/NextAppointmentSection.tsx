@@ -1,0 +1,3 @@
+export function NextAppointmentSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NextDoseSummary(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PacketChecklist(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReminderPrompt(): null {
+  return null;
+}

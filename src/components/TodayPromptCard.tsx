@@ -1,0 +1,3 @@
+export function TodayPromptCard(): null {
+  return null;
+}

@@ -1,0 +1,38 @@
+import { reaction } from 'mobx';
+
+import type { PlatformServices } from '../platform';
+import type { Unsubscribe } from '../platform/subscription';
+import type { LocalValues } from '../store/LocalValues';
+import { AccountService } from './AccountService';
+import { DeviceMonitor } from './DeviceMonitor';
+import { EntitlementService } from './EntitlementService';
+import { APPEARANCE_KEY, openPreferences } from './preferences';
+
+/** The state of one running app. Several instances can run in one process. */
+export class AppServices {
+  readonly preferences: LocalValues;
+  readonly device: DeviceMonitor;
+  readonly entitlement: EntitlementService;
+  readonly account: AccountService;
+
+  constructor(readonly platform: PlatformServices) {
+    this.preferences = openPreferences(platform.databases);
+    this.device = new DeviceMonitor(platform);
+    this.entitlement = new EntitlementService(platform, this.preferences, this.device);
+    this.account = new AccountService(platform, this.preferences, () => this.entitlement.tier);
+  }
+
+  start(): Unsubscribe {
+    const disposers = [
+      this.device.start(),
+      this.entitlement.start(),
+      this.account.start(),
+      reaction(
+        () => this.preferences.get(APPEARANCE_KEY),
+        (appearance) => this.platform.device.setAppearance(appearance),
+        { fireImmediately: true },
+      ),
+    ];
+    return () => disposers.forEach((dispose) => dispose());
+  }
+}

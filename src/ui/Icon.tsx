@@ -1,0 +1,52 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTheme } from './theme';
+import { RADII, TONES, type ColorName, type Tone } from './tokens';
+
+interface IconProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  size?: number;
+  strokeWidth?: number;
+}
+
+/** Decorative: the enclosing control or text carries the meaning. */
+export function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 22,
+  strokeWidth = 2,
+}: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
+    </View>
+  );
+}
+
+interface IconTileProps {
+  icon: LucideIcon;
+  tone: Tone;
+  size?: number;
+}
+
+export function IconTile({ icon, tone, size = 44 }: IconTileProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: (RADII.tile * size) / 44,
+        backgroundColor: colors[TONES[tone].background],
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
+      <Icon icon={icon} color={TONES[tone].foreground} size={size / 2} />
+    </View>
+  );
+}

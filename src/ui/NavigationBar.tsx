@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+import { BAR_MAX_SCALE, MIN_TARGET_SIZE, SPACING } from './tokens';
+
+interface NavigationBarProps {
+  left?: ReactNode;
+  title?: string;
+  right?: ReactNode;
+}
+
+export function NavigationBar({ left, title, right }: NavigationBarProps): ReactElement {
+  return (
+    <View style={styles.bar}>
+      <View style={[styles.side, title ? styles.balancedSide : styles.flexibleSide]}>{left}</View>
+      {Boolean(title) && (
+        <Text variant="bodyStrong" role="heading" maxScale={BAR_MAX_SCALE} isCentered>
+          {title}
+        </Text>
+      )}
+      <View style={[styles.side, styles.right, Boolean(title) && styles.balancedSide]}>
+        {right}
+      </View>
+    </View>
+  );
+}
+
+interface BackButtonProps {
+  label?: string;
+  /** Replaces the visible label. */
+  children?: ReactNode;
+  /** Defaults to going back one screen. */
+  onPress?: () => void;
+}
+
+export function BackButton({ label = 'Back', children, onPress }: BackButtonProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Pressable
+      label={label}
+      onPress={onPress ?? (() => navigation.goBack())}
+      style={styles.backButton}
+    >
+      <Icon icon={ChevronLeft} color="accent" size={26} />
+      {children ?? (
+        <Text variant="bodyStrong" color="accent" maxScale={BAR_MAX_SCALE}>
+          {label}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: MIN_TARGET_SIZE + SPACING.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+  side: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  flexibleSide: { flex: 1 },
+  balancedSide: { flexGrow: 1, flexBasis: 76, flexShrink: 0 },
+  right: { justifyContent: 'flex-end' },
+  backButton: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    marginLeft: -SPACING.sm,
+  },
+});

@@ -1,0 +1,73 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Info from 'lucide-react-native/icons/info';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, TextButton } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { RADII, SPACING, TONES, type Tone } from './tokens';
+
+interface NoticeProps {
+  title: string;
+  message?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  actions?: { label: string; accessibilityLabel?: string; onPress: () => void }[];
+  onDismiss?: () => void;
+  children?: ReactNode;
+}
+
+export function Notice({
+  title,
+  message,
+  tone = 'warning',
+  icon = Info,
+  actions = [],
+  onDismiss,
+  children,
+}: NoticeProps): ReactElement {
+  const { colors, isLargeText } = useTheme();
+  const { foreground, background } = TONES[tone];
+  return (
+    <View
+      style={[
+        styles.notice,
+        isLargeText && styles.stacked,
+        { backgroundColor: colors[background] },
+      ]}
+    >
+      {!isLargeText && <Icon icon={icon} color={foreground} />}
+      <View style={[styles.body, !isLargeText && styles.inlineBody]}>
+        <Text variant="bodyStrong" color={foreground}>
+          {title}
+        </Text>
+        {Boolean(message) && <Text variant="secondary">{message}</Text>}
+        {children}
+        {actions.length > 0 && (
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <TextButton key={action.label} color={foreground} {...action} />
+            ))}
+          </View>
+        )}
+      </View>
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton label={`Dismiss: ${title}`} icon={X} color={foreground} onPress={onDismiss} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.card },
+  stacked: { flexDirection: 'column-reverse' },
+  body: { gap: 2 },
+  inlineBody: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl, marginBottom: -10 },
+  dismiss: { margin: -11, alignItems: 'flex-end' },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable as NativePressable, type StyleProp, type ViewStyle } from 'react-native';
+
+import { MIN_TARGET_SIZE } from './tokens';
+
+export interface PressableProps {
+  /** Read by VoiceOver instead of the children, so it must stand alone. */
+  label: string;
+  role?: 'button' | 'checkbox' | 'link' | 'radio' | 'switch';
+  isChecked?: boolean;
+  isSelected?: boolean;
+  isExpanded?: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The base of every control: a required label, a role, a 44 pt target and a pressed state. */
+export function Pressable({
+  label,
+  role = 'button',
+  isChecked,
+  isSelected,
+  isExpanded,
+  isDisabled,
+  onPress,
+  style,
+  children,
+}: PressableProps): ReactElement {
+  return (
+    <NativePressable
+      aria-label={label}
+      role={role}
+      aria-checked={isChecked}
+      aria-selected={isSelected}
+      aria-expanded={isExpanded}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
+        style,
+        (pressed || isDisabled) && { opacity: 0.55 },
+      ]}
+    >
+      {children}
+    </NativePressable>
+  );
+}

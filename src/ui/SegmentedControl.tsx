@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { RADII, SPACING } from './tokens';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+/** Converts a record of labels, in declaration order, to options. */
+export function listOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { colors, isLargeText } = useTheme();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[
+        styles.track,
+        !isLargeText && styles.inlineTrack,
+        { backgroundColor: colors.separator },
+      ]}
+    >
+      {options.map((option) => {
+        const isChecked = option.value === value;
+        return (
+          <Pressable
+            key={option.label}
+            label={option.label}
+            role="radio"
+            isChecked={isChecked}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              !isLargeText && styles.inlineSegment,
+              isChecked && { backgroundColor: colors.surface },
+            ]}
+          >
+            <Text
+              variant={isChecked ? 'bodyStrong' : 'body'}
+              color={isChecked ? 'text' : 'textSecondary'}
+              maxScale={2}
+              isCentered
+            >
+              {option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { padding: 2, borderRadius: RADII.tile },
+  inlineTrack: { flexDirection: 'row' },
+  segment: { paddingHorizontal: SPACING.xs, borderRadius: RADII.field },
+  inlineSegment: { flex: 1 },
+});

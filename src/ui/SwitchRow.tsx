@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { COLORS, SPACING } from './tokens';
+
+interface SwitchRowProps {
+  label: string;
+  accessibilityLabel?: string;
+  description?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The whole row is the control, because the native switch alone is under 44 pt tall. */
+export function SwitchRow({
+  label,
+  accessibilityLabel,
+  description,
+  value,
+  onChange,
+}: SwitchRowProps): ReactElement {
+  const { colors, isLargeText } = useTheme();
+  return (
+    <Pressable
+      label={accessibilityLabel ?? label}
+      role="switch"
+      isChecked={value}
+      onPress={() => onChange(!value)}
+      style={isLargeText ? styles.stackedRow : styles.row}
+    >
+      <View style={!isLargeText && styles.text}>
+        <Text>{label}</Text>
+        {Boolean(description) && (
+          <Text variant="secondary" color="textSecondary">
+            {description}
+          </Text>
+        )}
+      </View>
+      <View aria-hidden style={styles.indicator}>
+        <Switch
+          value={value}
+          trackColor={{ true: colors.accent, false: colors.controlBorder }}
+          thumbColor={COLORS.light.surface}
+        />
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stackedRow: { gap: SPACING.sm },
+  text: { flex: 1 },
+  indicator: { pointerEvents: 'none', alignItems: 'flex-start' },
+});

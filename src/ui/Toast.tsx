@@ -1,0 +1,50 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ToastRequest } from '../platform/feedback';
+import { TextButton } from './Button';
+import { Icon } from './Icon';
+import { usePlatform } from './PlatformContext';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { RADII, SPACING } from './tokens';
+
+const TOAST_MAX_SCALE = 1.8;
+
+export function Toast({ message, isError, action }: ToastRequest): ReactElement {
+  const { colors } = useTheme();
+  const { toasts } = usePlatform();
+  return (
+    <View role="alert" style={[styles.toast, { backgroundColor: colors.text }]}>
+      {isError && <Icon icon={CircleAlert} color="background" />}
+      <Text color="background" maxScale={TOAST_MAX_SCALE} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <TextButton
+          label={action.label}
+          color="accentTint"
+          isInBar
+          onPress={() => {
+            toasts.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.button,
+  },
+  message: { flex: 1, paddingVertical: SPACING.lg },
+});

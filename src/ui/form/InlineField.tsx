@@ -1,0 +1,42 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../Text';
+import { MIN_TARGET_SIZE, SPACING } from '../tokens';
+import { FieldMessage, type FieldProps } from './Field';
+
+/** A label beside a compact control. The control wraps below when both do not fit. */
+export function InlineField({
+  label,
+  children,
+  ...message
+}: PropsWithChildren<FieldProps>): ReactElement {
+  return (
+    <View style={styles.field}>
+      <View style={styles.line}>
+        <Text>{label}</Text>
+        <View style={styles.controls}>{children}</View>
+      </View>
+      <FieldMessage {...message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+  line: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  controls: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+});

@@ -1,0 +1,54 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Image, TextInput, useWindowDimensions, View } from 'react-native';
+import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import type {
+  DateTimePickerProps,
+  FileImageProps,
+  NativeViews,
+  PdfViewProps,
+} from '../../src/platform/views';
+
+export const FAKE_INSETS = { top: 50, right: 0, bottom: 28, left: 0 };
+
+function SafeAreaProvider({ children }: PropsWithChildren): ReactElement {
+  const { width, height } = useWindowDimensions();
+  return (
+    <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
+      <SafeAreaInsetsContext value={FAKE_INSETS}>{children}</SafeAreaInsetsContext>
+    </SafeAreaFrameContext>
+  );
+}
+
+function SheetContainer({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View style={{ flex: 1, paddingTop: FAKE_INSETS.top, backgroundColor: '#6B6A66' }}>
+      <View
+        style={{ flex: 1, overflow: 'hidden', borderTopLeftRadius: 24, borderTopRightRadius: 24 }}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/** A test picks a value with `fireEvent.changeText`. */
+function DateTimePicker({ label, value, onChange }: DateTimePickerProps): ReactElement {
+  return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
+}
+
+function FileImage({ uri, label, contentFit, style }: FileImageProps): ReactElement {
+  return <Image source={{ uri }} alt={label ?? undefined} resizeMode={contentFit} style={style} />;
+}
+
+function PdfView({ label }: PdfViewProps): ReactElement {
+  return <View accessible role="img" aria-label={label} />;
+}
+
+export const fakeViews: Omit<NativeViews, 'ToastHost'> = {
+  DateTimePicker,
+  FileImage,
+  PdfView,
+  SafeAreaProvider,
+  SheetContainer,
+};
