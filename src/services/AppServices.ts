@@ -3,10 +3,12 @@ import { reaction } from 'mobx';
 import type { PlatformServices } from '../platform';
 import type { Unsubscribe } from '../platform/subscription';
 import type { LocalValues } from '../store/LocalValues';
+import type { Store } from '../store/Store';
 import { AccountService } from './AccountService';
 import { DeviceMonitor } from './DeviceMonitor';
 import { EntitlementService } from './EntitlementService';
 import { APPEARANCE_KEY, openPreferences } from './preferences';
+import { startPublishingEntitlement, withdrawEntitlement } from './publishedEntitlement';
 
 /** The state of one running app. Several instances can run in one process. */
 export class AppServices {
@@ -18,7 +20,14 @@ export class AppServices {
   constructor(readonly platform: PlatformServices) {
     this.preferences = openPreferences(platform.databases);
     this.device = new DeviceMonitor(platform);
-    this.entitlement = new EntitlementService(platform, this.preferences, this.device);
+    this.entitlement = new EntitlementService(
+      platform,
+      this.preferences,
+      this.device,
+      (revoked) => {
+        if (this.account.session) withdrawEntitlement(this.account.session.store, revoked);
+      },
+    );
     this.account = new AccountService(platform, this.preferences, () => this.entitlement.tier);
   }
 
@@ -27,6 +36,9 @@ export class AppServices {
       this.device.start(),
       this.entitlement.start(),
       this.account.start(),
+      this.startForEachAccount((store) =>
+        startPublishingEntitlement(store, () => this.entitlement.subscription),
+      ),
       reaction(
         () => this.preferences.get(APPEARANCE_KEY),
         (appearance) => this.platform.device.setAppearance(appearance),
@@ -34,5 +46,22 @@ export class AppServices {
       ),
     ];
     return () => disposers.forEach((dispose) => dispose());
+  }
+
+  /** Runs `startTask` for the open account, and restarts it when the account changes. */
+  private startForEachAccount(startTask: (store: Store) => Unsubscribe): Unsubscribe {
+    let stopTask: Unsubscribe | undefined;
+    const dispose = reaction(
+      () => this.account.session?.store,
+      (store) => {
+        stopTask?.();
+        stopTask = store && startTask(store);
+      },
+      { fireImmediately: true },
+    );
+    return () => {
+      dispose();
+      stopTask?.();
+    };
   }
 }

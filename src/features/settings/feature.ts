@@ -3,6 +3,7 @@ import type { BinderParams, Feature } from '../../components/routes';
 declare module '../../components/routes' {
   interface Routes {
     Settings: undefined;
+    Privacy: undefined;
     BinderSettings: BinderParams;
   }
 }

@@ -1,0 +1,122 @@
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useAppNavigation } from '../../components/routes';
+import type { TierLimit } from '../../domain/tier';
+import type { PlanPeriod, SubscriptionPlan } from '../../platform/purchases';
+import { BenefitList } from '../../ui/BenefitList';
+import { Button, IconButton, TextButton } from '../../ui/Button';
+import { Screen } from '../../ui/Screen';
+import { VerticalStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { SPACING } from '../../ui/tokens';
+import { LegalLinks } from './LegalLinks';
+import { FAMILY_PLAN_BENEFITS, formatPlanTerms, PAYWALL_HEADINGS } from './paywallText';
+import { PlanOption } from './PlanOption';
+import { StoreResultNotice } from './StoreResultNotice';
+import { usePlans } from './usePlans';
+import { useStoreActions } from './useStoreActions';
+
+function getPurchaseLabel({ trialDayCount }: SubscriptionPlan): string {
+  return trialDayCount === null ? 'Subscribe' : `Start ${trialDayCount}-day free trial`;
+}
+
+function LoadingPlans(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <VerticalStack style={styles.loading}>
+      <ActivityIndicator aria-hidden color={colors.textSecondary} />
+      <Text variant="secondary" color="textSecondary" isCentered>
+        Getting prices from the App Store…
+      </Text>
+    </VerticalStack>
+  );
+}
+
+export function PlanOffer({ limit }: { limit: TierLimit | undefined }): ReactElement {
+  const navigation = useAppNavigation();
+  const { isLargeText } = useTheme();
+  const { plans, reloadPlans } = usePlans();
+  const { pendingAction, lastResult, purchasePlan, restorePurchases } = useStoreActions();
+  const [period, setPeriod] = useState<PlanPeriod>('annual');
+  const selectedPlan = plans?.find((plan) => plan.period === period) ?? plans?.[0];
+  const isUnreachable = plans?.length === 0;
+  const result = lastResult ?? (isUnreachable ? 'unreachable' : null);
+  const { title, reason } = PAYWALL_HEADINGS[limit ?? 'general'];
+
+  const checkout = (
+    <VerticalStack gap="sm">
+      {result && <StoreResultNotice result={result} />}
+      {isUnreachable && <Button label="Try again" onPress={reloadPlans} />}
+      {selectedPlan && (
+        <Button
+          label={getPurchaseLabel(selectedPlan)}
+          isBusy={pendingAction === 'purchase'}
+          isDisabled={pendingAction !== null}
+          onPress={() => purchasePlan(selectedPlan.period)}
+        />
+      )}
+      <View>
+        {selectedPlan && (
+          <Text variant="caption" color="textSecondary" isCentered>
+            {formatPlanTerms(selectedPlan)}
+          </Text>
+        )}
+        <LegalLinks />
+      </View>
+    </VerticalStack>
+  );
+
+  return (
+    <Screen
+      barLeft={
+        <IconButton
+          label="Close"
+          icon={X}
+          color="textSecondary"
+          onPress={() => navigation.goBack()}
+        />
+      }
+      barRight={
+        <TextButton
+          label={pendingAction === 'restore' ? 'Restoring…' : 'Restore'}
+          accessibilityLabel="Restore purchases"
+          isInBar
+          isDisabled={pendingAction !== null}
+          onPress={restorePurchases}
+        />
+      }
+      footer={!isLargeText && checkout}
+    >
+      <VerticalStack gap="sm" style={!isLargeText && styles.heading}>
+        <Text variant="title" isCentered>
+          {title}
+        </Text>
+        <Text color="textSecondary" isCentered>
+          {reason}
+        </Text>
+      </VerticalStack>
+      <BenefitList benefits={FAMILY_PLAN_BENEFITS} />
+      {plans === null && <LoadingPlans />}
+      <VerticalStack role="radiogroup" aria-label="Family plan" gap="sm" style={styles.plans}>
+        {plans?.map((plan) => (
+          <PlanOption
+            key={plan.period}
+            plan={plan}
+            isSelected={plan === selectedPlan}
+            onSelect={() => setPeriod(plan.period)}
+          />
+        ))}
+      </VerticalStack>
+      {isLargeText && checkout}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SPACING.lg },
+  plans: { paddingTop: SPACING.xs },
+  loading: { paddingTop: SPACING.xxl },
+});

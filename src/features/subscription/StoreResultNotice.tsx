@@ -1,0 +1,42 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Notice } from '../../ui/Notice';
+import type { Tone } from '../../ui/tokens';
+import type { StoreResult } from './useStoreActions';
+
+const RESULT_NOTICES: Record<StoreResult, { tone: Tone; title: string; message: string }> = {
+  purchased: {
+    tone: 'accent',
+    title: 'Thank you',
+    message: 'The App Store is confirming your plan. If it doesn’t start soon, tap Restore.',
+  },
+  cancelled: { tone: 'neutral', title: 'Purchase canceled', message: 'You weren’t charged.' },
+  awaitingApproval: {
+    tone: 'blue',
+    title: 'Waiting for approval',
+    message: 'Your plan starts as soon as the purchase is approved. You can close this.',
+  },
+  failed: {
+    tone: 'danger',
+    title: 'The purchase didn’t go through',
+    message: 'Check your connection and your Apple Account’s payment method, then try again.',
+  },
+  restored: { tone: 'accent', title: 'Restored', message: 'Your Family plan is active.' },
+  nothingToRestore: {
+    tone: 'neutral',
+    title: 'Nothing to restore',
+    message: 'The Apple Account on this iPhone has no active Family plan.',
+  },
+  unreachable: {
+    tone: 'warning',
+    title: 'Can’t reach the App Store',
+    message: 'Check your connection and try again.',
+  },
+};
+
+export function StoreResultNotice({ result }: { result: StoreResult }): ReactElement {
+  const notice = RESULT_NOTICES[result];
+  useEffect(() => AccessibilityInfo.announceForAccessibility(notice.title), [notice]);
+  return <Notice {...notice} />;
+}
