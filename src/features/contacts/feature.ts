@@ -1,9 +1,27 @@
 import type { BinderParams, Feature } from '../../components/routes';
+import type { RecordFields } from '../../domain/records';
+import { ContactFormSheet } from './ContactFormSheet';
 
 declare module '../../components/routes' {
   interface Routes {
     Contacts: BinderParams;
+    ContactForm: BinderParams & {
+      /** The contact to edit. Omitted for a new one. */
+      contactId?: string;
+      /** The ID that a new contact is saved under. */
+      newContactId?: string;
+      initialFields?: Partial<RecordFields<'contact'>>;
+    };
   }
 }
 
-export const contactsFeature: Feature = { screens: [] };
+export const contactsFeature: Feature = {
+  screens: [
+    {
+      name: 'ContactForm',
+      component: ContactFormSheet,
+      presentation: 'sheet',
+      requiresEditAccess: true,
+    },
+  ],
+};
