@@ -18,6 +18,11 @@ import {
 } from './time';
 
 export type TimedStep = Extract<ScheduleStep, { doseTimes: DoseTime[] }>;
+export type InactiveStep = Extract<ScheduleStep, { kind: 'paused' | 'stopped' }>;
+export type DosingStep = Exclude<ScheduleStep, InactiveStep>;
+export type IntervalStep = Extract<ScheduleStep, { anchorDate: LocalDate }>;
+
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 /** One dose of a schedule, in local time. */
 export interface DoseOccurrence extends LocalDateTime {
@@ -40,6 +45,14 @@ export function isTimedStep(step: ScheduleStep): step is TimedStep {
   return 'doseTimes' in step;
 }
 
+export function isDosingStep(step: ScheduleStep): step is DosingStep {
+  return step.kind !== 'paused' && step.kind !== 'stopped';
+}
+
+export function isIntervalStep(step: ScheduleStep): step is IntervalStep {
+  return 'anchorDate' in step;
+}
+
 export function getStepStart(step: ScheduleStep): LocalDateTime {
   return { date: step.startDate, time: step.startTime };
 }
@@ -60,6 +73,25 @@ export function getDisplayedStep(schedule: Schedule, dateTime: LocalDateTime): S
   const step = findStepAt(schedule, dateTime) ?? schedule[0];
   if (!step) throw new RangeError('schedule must have at least 1 step, received 0');
   return step;
+}
+
+/** Returns the latest dosing step started by `dateTime`, or the first one when none has. */
+export function findDosingStep(schedule: Schedule, dateTime: LocalDateTime): DosingStep | null {
+  const dosingSteps = schedule.filter(isDosingStep);
+  return (
+    dosingSteps.findLast((step) => compareLocalDateTimes(getStepStart(step), dateTime) <= 0) ??
+    dosingSteps[0] ??
+    null
+  );
+}
+
+/** Lists the weekdays on which `doseTime` can have a dose, from Sunday. */
+export function listDoseWeekdays(step: TimedStep, { quantity }: DoseTime): number[] {
+  return WEEKDAYS.filter(
+    (weekday) =>
+      (step.kind !== 'weekdays' || step.weekdays.includes(weekday)) &&
+      (quantity.kind !== 'byWeekday' || quantity.quantitiesThousandths[weekday] !== 0),
+  );
 }
 
 /** True when the schedule is stopped at `dateTime` and no later step restarts it. */

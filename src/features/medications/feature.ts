@@ -2,7 +2,7 @@ import type { BinderParams, Feature } from '../../components/routes';
 
 declare module '../../components/routes' {
   interface Routes {
-    MedicationForm: BinderParams & { medicationId?: string };
+    MedicationForm: BinderParams & { medicationId?: string; intent?: 'pause' | 'restart' };
     MedicationReview: BinderParams;
   }
 }

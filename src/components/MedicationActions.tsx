@@ -1,0 +1,98 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { observer } from 'mobx-react-lite';
+import { StyleSheet } from 'react-native';
+
+import type { Medication } from '../domain/records';
+import { isStoppedAt } from '../domain/schedule';
+import { describeSchedule } from '../domain/scheduleText';
+import { getLocalDateTime } from '../domain/time';
+import { Button, TextButton } from '../ui/Button';
+import { usePlatform } from '../ui/PlatformContext';
+import { HorizontalStack, VerticalStack } from '../ui/Stack';
+import { useBinderStore, useTimeDisplay } from './BinderContext';
+import { useAppNavigation } from './routes';
+import { useServices } from './ServicesContext';
+import { useDeleteRecord } from './useDeleteRecord';
+import { useScheduleActions } from './useScheduleActions';
+
+/** Pause or resume, stop or restart, and delete. Goes back one screen after a deletion. */
+export const MedicationActions = observer(function MedicationActions({
+  medication,
+}: {
+  medication: Medication;
+}) {
+  const binderStore = useBinderStore();
+  const display = useTimeDisplay();
+  const navigation = useAppNavigation();
+  const { device } = useServices();
+  const { dialogs } = usePlatform();
+  const deleteRecord = useDeleteRecord();
+  const { stopMedication, pauseMedication, restartMedication } = useScheduleActions(medication);
+  if (!binderStore.canEdit) return null;
+
+  const { id, name, schedule } = medication;
+  const now = getLocalDateTime(device.nowMs, display.timeZone);
+  const { status } = describeSchedule(schedule, now, display);
+  const restartVerb = status === 'paused' ? 'Resume' : 'Restart';
+
+  const deleteMedication = async () => {
+    const choice = await dialogs.showActionSheet({
+      title: `Delete ${name}?`,
+      message: 'This also removes its dose history. A stopped medication keeps its history.',
+      actions: [{ value: 'delete', label: 'Delete', isDestructive: true }],
+      cancelLabel: 'Cancel',
+    });
+    if (choice && deleteRecord('medication', id, `${name} deleted.`)) navigation.goBack();
+  };
+
+  const getButtonProps = (label: string) =>
+    ({
+      label,
+      accessibilityLabel: `${label} ${name}`,
+      variant: 'secondary',
+      style: styles.button,
+    }) as const;
+
+  return (
+    <VerticalStack gap="sm">
+      <HorizontalStack overflow="stack">
+        {status === 'active' && (
+          <Button
+            {...getButtonProps('Pause')}
+            icon={Pause}
+            onPress={() => void pauseMedication()}
+          />
+        )}
+        {(status === 'paused' || status === 'stopped') && (
+          <Button
+            {...getButtonProps(restartVerb)}
+            icon={Play}
+            onPress={() => void restartMedication(restartVerb)}
+          />
+        )}
+        {!isStoppedAt(schedule, now) && (
+          <Button
+            {...getButtonProps('Stop')}
+            icon={CircleStop}
+            onPress={() => void stopMedication()}
+          />
+        )}
+      </HorizontalStack>
+      <HorizontalStack style={styles.deleteRow}>
+        <TextButton
+          label="Delete medication"
+          accessibilityLabel={`Delete ${name}`}
+          color="danger"
+          onPress={() => void deleteMedication()}
+        />
+      </HorizontalStack>
+    </VerticalStack>
+  );
+});
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+  deleteRow: { justifyContent: 'center' },
+});

@@ -1,0 +1,118 @@
+import { compareStructural } from 'mobx';
+
+import type { Medication } from '../domain/records';
+import type { Schedule } from '../domain/records/medication';
+import {
+  listReplacedSteps,
+  pauseSchedule,
+  restartSchedule,
+  stopSchedule,
+} from '../domain/scheduleEdit';
+import { formatSchedule, formatStepChange } from '../domain/scheduleText';
+import { getLocalDateTime, type LocalDateTime } from '../domain/time';
+import { usePlatform } from '../ui/PlatformContext';
+import { useBinderStore, useTimeDisplay } from './BinderContext';
+import { useAppNavigation } from './routes';
+import { useWriteFeedback } from './useWriteFeedback';
+
+export interface ScheduleActions {
+  /** Each action asks for confirmation first. */
+  stopMedication: () => Promise<void>;
+  pauseMedication: () => Promise<void>;
+  restartMedication: (verb: 'Resume' | 'Restart') => Promise<void>;
+}
+
+type EditSchedule = (schedule: Schedule, now: LocalDateTime) => Schedule | null;
+
+export function useScheduleActions({ id, name, schedule }: Medication): ScheduleActions {
+  const binderStore = useBinderStore();
+  const display = useTimeDisplay();
+  const navigation = useAppNavigation();
+  const { clock, dialogs, haptics, toasts } = usePlatform();
+  const reportWrite = useWriteFeedback();
+  const getNow = () => getLocalDateTime(clock.getNow(), binderStore.timeZone);
+
+  const openForm = (intent: 'pause' | 'restart') =>
+    navigation.navigate('MedicationForm', {
+      binderId: binderStore.binderId,
+      medicationId: id,
+      intent,
+    });
+
+  const formatMessage = (message: string, editSchedule: EditSchedule) => {
+    const now = getNow();
+    const lines = listReplacedSteps(schedule, editSchedule(schedule, now) ?? schedule, now).map(
+      (step) => formatStepChange(step, schedule[schedule.indexOf(step) - 1], display),
+    );
+    return lines.length === 0 ? message : `${message}\n\nThis replaces:\n${lines.join('\n')}`;
+  };
+
+  const saveEdit = (editSchedule: EditSchedule, successMessage: string) => {
+    const latestSchedule = binderStore.findRecord('medication', id)?.schedule ?? schedule;
+    if (!compareStructural(latestSchedule, schedule)) {
+      const message = `Not saved. Someone just changed the schedule for ${name}. Check it, then try again.`;
+      toasts.show({ message, isError: true });
+      return;
+    }
+    const fields = { schedule: editSchedule(schedule, getNow()) ?? schedule };
+    if (reportWrite(binderStore.write((writer) => writer.updateRecord('medication', id, fields)))) {
+      haptics.play('success');
+      toasts.show({ message: successMessage });
+    }
+  };
+
+  const stopMedication = async () => {
+    const choice = await dialogs.showActionSheet({
+      title: `Stop ${name}?`,
+      message: formatMessage(
+        'It has no more doses and leaves the emergency page. Its history stays.',
+        stopSchedule,
+      ),
+      actions: [{ value: 'stop', label: 'Stop now', isDestructive: true }],
+      cancelLabel: 'Cancel',
+    });
+    if (choice === 'stop') saveEdit(stopSchedule, `${name} stopped.`);
+  };
+
+  const pauseMedication = async () => {
+    const now = getNow();
+    // A pause with no resume date would discard coming changes, so the form asks for its dates.
+    if (listReplacedSteps(schedule, pauseSchedule(schedule, now), now).length > 0) {
+      openForm('pause');
+      return;
+    }
+    const choice = await dialogs.showActionSheet({
+      title: `Pause ${name}?`,
+      message: 'It has no doses or reminders while paused. The emergency page says it’s paused.',
+      actions: [
+        { value: 'pause', label: 'Pause until I resume it' },
+        { value: 'openForm', label: 'Choose dates' },
+      ],
+      cancelLabel: 'Cancel',
+    });
+    if (choice === 'pause') saveEdit(pauseSchedule, `${name} paused.`);
+    if (choice === 'openForm') openForm('pause');
+  };
+
+  const restartMedication = async (verb: 'Resume' | 'Restart') => {
+    const now = getNow();
+    const restartedSchedule = restartSchedule(schedule, now);
+    if (!restartedSchedule) {
+      openForm('restart');
+      return;
+    }
+    const choice = await dialogs.showActionSheet({
+      title: `${verb} ${name}?`,
+      message: formatSchedule(restartedSchedule, now, display),
+      actions: [
+        { value: 'restart', label: `${verb} now` },
+        { value: 'openForm', label: 'Change it first' },
+      ],
+      cancelLabel: 'Cancel',
+    });
+    if (choice === 'restart') saveEdit(restartSchedule, `${name} is back on the schedule.`);
+    if (choice === 'openForm') openForm('restart');
+  };
+
+  return { stopMedication, pauseMedication, restartMedication };
+}
