@@ -73,11 +73,21 @@ export class RecordTable {
   putRow(row: RecordRow, classified: ClassifiedRecord, previousRow: StoredRow | null): void {
     const type = classified.record?.type ?? '';
     const index = classified.validity === 'valid' ? getRecordIndex(classified.record) : null;
+    // An upsert, because REPLACE would remove the old row without firing the cache's triggers.
     this.database.run(
-      `INSERT OR REPLACE INTO records (binder_key, id, type, validity, parent_id, group_key,
+      `INSERT INTO records (binder_key, id, type, validity, parent_id, group_key,
          sort_time, changed_at, deleted_at, is_pending, asset_state, server_created_at,
          server_modified_at, change_tag, json, server_json, system_fields)
-       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+       ON CONFLICT DO UPDATE SET
+         type = excluded.type, validity = excluded.validity, parent_id = excluded.parent_id,
+         group_key = excluded.group_key, sort_time = excluded.sort_time,
+         changed_at = excluded.changed_at, deleted_at = excluded.deleted_at,
+         is_pending = excluded.is_pending, asset_state = excluded.asset_state,
+         server_created_at = excluded.server_created_at,
+         server_modified_at = excluded.server_modified_at, change_tag = excluded.change_tag,
+         json = excluded.json, server_json = excluded.server_json,
+         system_fields = excluded.system_fields`,
       [
         this.binderKey,
         row.id,

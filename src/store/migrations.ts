@@ -51,9 +51,62 @@ const RECORD_TABLES = `
     WHERE validity IN ('invalidFields', 'malformed');
   CREATE INDEX missing_assets ON records (binder_key) WHERE asset_state = 'missing';`;
 
+/** Marks the cached totals that depend on a row of `records` as stale. */
+const INVALIDATE_OLD_ROW = `
+    UPDATE dose_totals SET baseline_key = NULL
+      WHERE OLD.type = 'doseEvent' AND binder_key = OLD.binder_key
+        AND medication_id = OLD.parent_id AND month = substr(OLD.group_key, 1, 7);
+    DELETE FROM inventory_baselines
+      WHERE OLD.type = 'inventoryAdjustment' AND binder_key = OLD.binder_key
+        AND medication_id = OLD.parent_id;`;
+
+const INVALIDATE_NEW_ROW = `
+    INSERT INTO dose_totals (binder_key, medication_id, month, first_given_at, last_given_at)
+      SELECT NEW.binder_key, NEW.parent_id, substr(NEW.group_key, 1, 7), NEW.sort_time, NEW.sort_time
+      WHERE NEW.type = 'doseEvent' AND NEW.validity = 'valid'
+      ON CONFLICT DO UPDATE SET baseline_key = NULL,
+        first_given_at = min(first_given_at, NEW.sort_time),
+        last_given_at = max(last_given_at, NEW.sort_time);
+    DELETE FROM inventory_baselines
+      WHERE NEW.type = 'inventoryAdjustment' AND binder_key = NEW.binder_key
+        AND medication_id = NEW.parent_id;`;
+
+/** The triggers only invalidate; `inventoryCache.ts` recomputes a stale value when it is read. */
+const INVENTORY_CACHE_TABLES = `
+  CREATE TABLE inventory_baselines (
+    binder_key INTEGER NOT NULL,
+    medication_id TEXT NOT NULL,
+    json TEXT NOT NULL,
+    PRIMARY KEY (binder_key, medication_id)
+  ) WITHOUT ROWID;
+
+  -- One row for each month of doseDate. given_thousandths is valid only for baseline_key.
+  CREATE TABLE dose_totals (
+    binder_key INTEGER NOT NULL,
+    medication_id TEXT NOT NULL,
+    month TEXT NOT NULL,
+    first_given_at INTEGER NOT NULL,
+    last_given_at INTEGER NOT NULL,
+    baseline_key TEXT,
+    given_thousandths INTEGER,
+    PRIMARY KEY (binder_key, medication_id, month)
+  ) WITHOUT ROWID;
+
+  CREATE TRIGGER record_inserted AFTER INSERT ON records
+  BEGIN ${INVALIDATE_NEW_ROW} END;
+  CREATE TRIGGER record_updated AFTER UPDATE ON records
+  BEGIN ${INVALIDATE_OLD_ROW} ${INVALIDATE_NEW_ROW} END;
+  CREATE TRIGGER record_deleted AFTER DELETE ON records
+  BEGIN ${INVALIDATE_OLD_ROW} END;
+  CREATE TRIGGER binder_deleted AFTER DELETE ON binders
+  BEGIN
+    DELETE FROM inventory_baselines WHERE binder_key = OLD.binder_key;
+    DELETE FROM dose_totals WHERE binder_key = OLD.binder_key;
+  END;`;
+
 /** The script at index N upgrades `user_version` N to N + 1. Released scripts never change. */
 export const DEVICE_MIGRATIONS = [LOCAL_VALUES_TABLE];
-export const ACCOUNT_MIGRATIONS = [LOCAL_VALUES_TABLE + RECORD_TABLES];
+export const ACCOUNT_MIGRATIONS = [LOCAL_VALUES_TABLE + RECORD_TABLES + INVENTORY_CACHE_TABLES];
 
 export function migrateDatabase(database: Database, migrations: readonly string[]): void {
   // FULL makes a commit survive power loss; secure_delete overwrites a removed binder's text.

@@ -1,0 +1,36 @@
+import { sortBySyncOrder } from '../domain/doseOutcome';
+import type { DoseKey } from '../domain/doseStatus';
+import type { DoseEvent } from '../domain/records';
+import type { LocalDate } from '../domain/time';
+import type { BinderStore } from './BinderStore';
+import type { RecordQuery } from './recordQuery';
+
+/** Returns the matching events in sync order, which decides each dose's outcome. */
+export function queryDoseEvents({ table }: BinderStore, query: RecordQuery): DoseEvent[] {
+  const rows = table.selectRows<{ json: string; serverCreatedAt: number | null }>(
+    'json, server_created_at AS serverCreatedAt',
+    'doseEvent',
+    query,
+  );
+  return sortBySyncOrder(
+    rows.map(({ json, serverCreatedAt }) => ({
+      doseEvent: JSON.parse(json) as DoseEvent,
+      serverCreatedAt,
+    })),
+  );
+}
+
+/** The live events of every medication whose `doseDate` is `date`, in sync order. */
+export function listDayEvents(binderStore: BinderStore, date: LocalDate): readonly DoseEvent[] {
+  const { table } = binderStore;
+  return table.database.getCached(table.getTopicName('doseEvent'), `date:${date}`, () =>
+    queryDoseEvents(binderStore, { groupKey: date }),
+  );
+}
+
+/** The live events of one scheduled dose, in sync order. */
+export function listDoseEvents(binderStore: BinderStore, dose: DoseKey): DoseEvent[] {
+  return listDayEvents(binderStore, dose.date).filter(
+    (event) => event.medicationId === dose.medicationId && event.doseTime === dose.time,
+  );
+}

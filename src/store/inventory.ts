@@ -1,0 +1,68 @@
+import type { InventoryAdjustment, Medication } from '../domain/records';
+import { calculateRefillStatus, type Quantity, type RefillStatus } from '../domain/refillForecast';
+import { getDisplayedStep } from '../domain/schedule';
+import { getLocalDateTime } from '../domain/time';
+import type { BinderStore } from './BinderStore';
+import { findBaseline, getGivenQuantity } from './inventoryCache';
+import type { RecordWriter } from './RecordWriter';
+import type { WriteResult } from './writeResult';
+
+export interface NewAdjustment extends Quantity {
+  medicationId: string;
+}
+
+/** Never negative. Null until the medication has been counted in the unit that it has at `nowMs`. */
+export function getQuantityOnHand(
+  binderStore: BinderStore,
+  medication: Pick<Medication, 'id' | 'schedule'>,
+  nowMs: number = binderStore.store.clock.getNow(),
+): Quantity | null {
+  const baseline = findBaseline(binderStore, medication.id);
+  const now = getLocalDateTime(nowMs, binderStore.timeZone);
+  const { unit } = getDisplayedStep(medication.schedule, now);
+  if (baseline?.unit !== unit) return null;
+  const givenThousandths = getGivenQuantity(binderStore, medication.id, baseline);
+  return {
+    quantityThousandths: Math.max(0, baseline.quantityThousandths - givenThousandths),
+    unit,
+  };
+}
+
+/** Null when the quantity on hand is not tracked. */
+export function getRefillStatus(
+  binderStore: BinderStore,
+  medication: Medication,
+  nowMs: number,
+): RefillStatus | null {
+  const quantity = getQuantityOnHand(binderStore, medication, nowMs);
+  const now = getLocalDateTime(nowMs, binderStore.timeZone);
+  return quantity && calculateRefillStatus(medication, quantity, now);
+}
+
+/** Call inside `binderStore.write`, which passes the `writer`. */
+export function recordCount(
+  writer: RecordWriter,
+  binderStore: BinderStore,
+  count: NewAdjustment,
+): InventoryAdjustment {
+  return writer.createRecord('inventoryAdjustment', {
+    ...count,
+    kind: 'count',
+    occurredAt: writer.nowMs,
+    supersededCountIds: findBaseline(binderStore, count.medicationId)?.currentCountIds ?? [],
+  });
+}
+
+export function recordRefill(
+  binderStore: BinderStore,
+  refill: NewAdjustment,
+): WriteResult<InventoryAdjustment> {
+  return binderStore.write((writer) =>
+    writer.createRecord('inventoryAdjustment', {
+      ...refill,
+      kind: 'refill',
+      occurredAt: writer.nowMs,
+      supersededCountIds: [],
+    }),
+  );
+}
