@@ -9,6 +9,7 @@ import { DeviceMonitor } from './DeviceMonitor';
 import { EntitlementService } from './EntitlementService';
 import { APPEARANCE_KEY, openPreferences } from './preferences';
 import { startPublishingEntitlement, withdrawEntitlement } from './publishedEntitlement';
+import { ReminderService } from './ReminderService';
 
 /** The state of one running app. Several instances can run in one process. */
 export class AppServices {
@@ -16,6 +17,7 @@ export class AppServices {
   readonly device: DeviceMonitor;
   readonly entitlement: EntitlementService;
   readonly account: AccountService;
+  readonly reminders: ReminderService;
 
   constructor(readonly platform: PlatformServices) {
     this.preferences = openPreferences(platform.databases);
@@ -29,6 +31,7 @@ export class AppServices {
       },
     );
     this.account = new AccountService(platform, this.preferences, () => this.entitlement.tier);
+    this.reminders = new ReminderService(platform, this.preferences, this.device);
   }
 
   start(): Unsubscribe {
@@ -39,6 +42,7 @@ export class AppServices {
       this.startForEachAccount((store) =>
         startPublishingEntitlement(store, () => this.entitlement.subscription),
       ),
+      this.startForEachAccount((store) => this.reminders.start(store)),
       reaction(
         () => this.preferences.get(APPEARANCE_KEY),
         (appearance) => this.platform.device.setAppearance(appearance),

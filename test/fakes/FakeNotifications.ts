@@ -1,3 +1,4 @@
+import type { Clock } from '../../src/platform/clock';
 import type {
   NotificationData,
   NotificationPermission,
@@ -7,6 +8,9 @@ import type {
 import type { Unsubscribe } from '../../src/platform/subscription';
 import { LaunchEmitter } from './LaunchEmitter';
 
+const MAX_PENDING_REQUEST_COUNT = 64;
+
+/** Throws wherever iOS rejects a request or drops it silently. */
 export class FakeNotifications implements Notifications {
   readonly scheduledRequests = new Map<string, NotificationRequest>();
   readonly deliveredRequests = new Map<string, NotificationRequest>();
@@ -14,6 +18,17 @@ export class FakeNotifications implements Notifications {
   permission: NotificationPermission = 'undetermined';
   /** The user's answer to the system prompt. */
   promptAnswer: NotificationPermission = 'granted';
+
+  constructor(private readonly clock: Clock) {}
+
+  /** Moves the requests whose time has come to Notification Center. Every query does this first. */
+  deliverDueRequests(): void {
+    for (const request of this.scheduledRequests.values()) {
+      if (request.firesAt > this.clock.getNow()) continue;
+      this.scheduledRequests.delete(request.id);
+      if (this.permission === 'granted') this.deliveredRequests.set(request.id, request);
+    }
+  }
 
   async getPermission(): Promise<NotificationPermission> {
     return this.permission;
@@ -25,11 +40,22 @@ export class FakeNotifications implements Notifications {
   }
 
   async listScheduledIds(): Promise<string[]> {
+    this.deliverDueRequests();
     return [...this.scheduledRequests.keys()];
   }
 
   async schedule(request: NotificationRequest): Promise<void> {
-    this.scheduledRequests.set(request.id, request);
+    const { permission, scheduledRequests } = this;
+    if (permission !== 'granted') {
+      throw new Error(`permission must be granted, received ${permission}`);
+    }
+    if (request.firesAt <= this.clock.getNow()) {
+      throw new RangeError(`firesAt must be in the future, received ${request.firesAt}`);
+    }
+    if (!scheduledRequests.has(request.id) && scheduledRequests.size >= MAX_PENDING_REQUEST_COUNT) {
+      throw new RangeError(`At most ${MAX_PENDING_REQUEST_COUNT} requests can be pending`);
+    }
+    scheduledRequests.set(request.id, request);
   }
 
   async cancel(id: string): Promise<void> {
@@ -37,6 +63,7 @@ export class FakeNotifications implements Notifications {
   }
 
   async listDelivered(): Promise<NotificationRequest[]> {
+    this.deliverDueRequests();
     return [...this.deliveredRequests.values()];
   }
 

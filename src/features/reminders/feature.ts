@@ -1,4 +1,6 @@
 import type { Feature } from '../../components/routes';
+import { ReminderEffects } from './ReminderEffects';
+import { ReminderSettingsScreen } from './ReminderSettingsScreen';
 
 declare module '../../components/routes' {
   interface Routes {
@@ -6,4 +8,7 @@ declare module '../../components/routes' {
   }
 }
 
-export const remindersFeature: Feature = { screens: [] };
+export const remindersFeature: Feature = {
+  screens: [{ name: 'ReminderSettings', component: ReminderSettingsScreen }],
+  Effects: ReminderEffects,
+};
