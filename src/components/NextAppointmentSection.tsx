@@ -1,3 +1,22 @@
-export function NextAppointmentSection(): null {
-  return null;
-}
+import { observer } from 'mobx-react-lite';
+
+import { listNextAppointments } from '../store/appointments';
+import { RowGroup } from '../ui/Card';
+import { Section } from '../ui/Section';
+import { AppointmentRow } from './AppointmentRow';
+import { useBinderStore } from './BinderContext';
+import { useServices } from './ServicesContext';
+
+export const NextAppointmentSection = observer(function NextAppointmentSection() {
+  const appointments = listNextAppointments(useBinderStore(), useServices().device.nowMs);
+  if (appointments.length === 0) return null;
+  return (
+    <Section title={appointments.length === 1 ? 'Next appointment' : 'Next appointments'}>
+      <RowGroup>
+        {appointments.map((appointment) => (
+          <AppointmentRow key={appointment.id} appointment={appointment} isUpcoming />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+});

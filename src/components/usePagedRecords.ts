@@ -1,8 +1,7 @@
 import { useCallback, useState } from 'react';
 
+import { PAGE_SIZE } from '../store/recordPages';
 import { useComputed } from './useComputed';
-
-const PAGE_SIZE = 40;
 
 interface PagedRecords<Item> {
   items: Item[];
@@ -10,7 +9,10 @@ interface PagedRecords<Item> {
   loadMore: () => void;
 }
 
-/** Keeps a growing window of a long list current. `load` must be memoized with `useCallback`. */
+/**
+ * Keeps a growing window of a long list current. `load` must be memoized with `useCallback`. When it
+ * reads through `queryRecordPages`, `loadMore` queries only the next page.
+ */
 export function usePagedRecords<Item>(load: (limit: number) => Item[]): PagedRecords<Item> {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const items = useComputed(useCallback(() => load(limit), [load, limit]));

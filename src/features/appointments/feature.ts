@@ -1,10 +1,33 @@
 import type { BinderParams, Feature } from '../../components/routes';
+import { AppointmentDetailScreen } from './AppointmentDetailScreen';
+import { AppointmentSheet } from './AppointmentSheet';
+import { AppointmentsScreen } from './AppointmentsScreen';
+import { VisitNotesSheet } from './VisitNotesSheet';
 
 declare module '../../components/routes' {
   interface Routes {
     Appointments: BinderParams;
     AppointmentDetail: BinderParams & { appointmentId: string };
+    AppointmentForm: BinderParams & { appointmentId?: string };
+    VisitNotesForm: BinderParams & { appointmentId: string };
   }
 }
 
-export const appointmentsFeature: Feature = { screens: [] };
+export const appointmentsFeature: Feature = {
+  screens: [
+    { name: 'Appointments', component: AppointmentsScreen },
+    { name: 'AppointmentDetail', component: AppointmentDetailScreen },
+    {
+      name: 'AppointmentForm',
+      component: AppointmentSheet,
+      presentation: 'sheet',
+      requiresEditAccess: true,
+    },
+    {
+      name: 'VisitNotesForm',
+      component: VisitNotesSheet,
+      presentation: 'sheet',
+      requiresEditAccess: true,
+    },
+  ],
+};

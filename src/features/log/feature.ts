@@ -1,4 +1,5 @@
 import type { BinderParams, Feature } from '../../components/routes';
+import { LogEntrySheet } from './LogEntrySheet';
 
 declare module '../../components/routes' {
   interface Routes {
@@ -6,4 +7,13 @@ declare module '../../components/routes' {
   }
 }
 
-export const logFeature: Feature = { screens: [] };
+export const logFeature: Feature = {
+  screens: [
+    {
+      name: 'LogEntryForm',
+      component: LogEntrySheet,
+      presentation: 'sheet',
+      requiresEditAccess: true,
+    },
+  ],
+};

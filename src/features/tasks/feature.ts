@@ -1,9 +1,17 @@
 import type { BinderParams, Feature } from '../../components/routes';
+import { TaskSheet } from './TaskSheet';
+import { TasksScreen } from './TasksScreen';
 
 declare module '../../components/routes' {
   interface Routes {
     Tasks: BinderParams;
+    TaskForm: BinderParams & { taskId?: string };
   }
 }
 
-export const tasksFeature: Feature = { screens: [] };
+export const tasksFeature: Feature = {
+  screens: [
+    { name: 'Tasks', component: TasksScreen },
+    { name: 'TaskForm', component: TaskSheet, presentation: 'sheet', requiresEditAccess: true },
+  ],
+};

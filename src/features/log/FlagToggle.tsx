@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { LOG_FLAG_STYLES } from '../../components/LogFlagBadges';
+import type { LogFlag } from '../../domain/labels';
+import { LOG_FLAG_LABELS } from '../../domain/logEntry';
+import { Icon } from '../../ui/Icon';
+import { Pressable } from '../../ui/Pressable';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { RADII, SPACING, TONES } from '../../ui/tokens';
+
+interface FlagToggleProps {
+  kind: LogFlag['kind'];
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function FlagToggle({ kind, value, onChange }: FlagToggleProps): ReactElement {
+  const { colors, isLargeText } = useTheme();
+  const { icon, tone } = LOG_FLAG_STYLES[kind];
+  const { foreground, background } = TONES[tone];
+  const contentColor = value ? foreground : 'textSecondary';
+  return (
+    <Pressable
+      label={LOG_FLAG_LABELS[kind]}
+      role="checkbox"
+      isChecked={value}
+      onPress={() => onChange(!value)}
+      style={[
+        styles.toggle,
+        !isLargeText && styles.inlineToggle,
+        value
+          ? { backgroundColor: colors[background], borderColor: colors[foreground] }
+          : { backgroundColor: colors.surface, borderColor: colors.surface },
+      ]}
+    >
+      <Icon icon={icon} color={contentColor} size={24} />
+      <Text variant="bodyStrong" color={contentColor}>
+        {LOG_FLAG_LABELS[kind]}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.sm,
+    borderWidth: 2,
+    borderRadius: RADII.button,
+  },
+  inlineToggle: { flexGrow: 1, minWidth: '28%' },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import type { LogFlag } from '../../domain/labels';
+import { LOG_FLAG_LABELS } from '../../domain/logEntry';
+import type { LogFilter } from '../../domain/logFilter';
+import { Chip } from '../../ui/Chip';
+import { TextBox } from '../../ui/form/TextField';
+import { listOptions } from '../../ui/SegmentedControl';
+import { HorizontalStack, VerticalStack } from '../../ui/Stack';
+
+interface LogFilterBarProps {
+  filter: LogFilter;
+  onChange: (filter: LogFilter) => void;
+}
+
+export function LogFilterBar({ filter, onChange }: LogFilterBarProps): ReactElement {
+  const toggleFlag = (kind: LogFlag['kind']) => {
+    const flagKinds = filter.flagKinds.includes(kind)
+      ? filter.flagKinds.filter((otherKind) => otherKind !== kind)
+      : [...filter.flagKinds, kind];
+    onChange({ ...filter, flagKinds });
+  };
+  return (
+    <VerticalStack gap="sm">
+      <TextBox
+        label="Search notes"
+        placeholder="Search notes"
+        value={filter.searchText}
+        onChange={(searchText) => onChange({ ...filter, searchText })}
+        autoCapitalize="none"
+        autoCorrect={false}
+        clearButtonMode="always"
+        returnKeyType="search"
+      />
+      <HorizontalStack overflow="wrap">
+        {listOptions(LOG_FLAG_LABELS).map(({ value: kind, label }) => (
+          <Chip
+            key={kind}
+            label={label}
+            accessibilityLabel={`Show notes flagged ${label}`}
+            role="checkbox"
+            isChecked={filter.flagKinds.includes(kind)}
+            onPress={() => toggleFlag(kind)}
+          />
+        ))}
+      </HorizontalStack>
+    </VerticalStack>
+  );
+}

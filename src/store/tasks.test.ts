@@ -1,0 +1,103 @@
+import { addRecord, updateRecord } from '../../test/support/recordFixtures';
+import { createBinderFixture } from '../../test/support/storeFixtures';
+import { applyTaskSnapshots, isTaskOverdue } from '../domain/task';
+import { getTaskTally, listDoneTasks, listOpenTasks, saveTask, setTaskDone } from './tasks';
+
+const listTitles = (tasks) => tasks.map(({ title }) => title);
+
+function addDoneTask(binderStore, doneBy, doneAt = 1, title = 'Done task') {
+  return addRecord(binderStore, 'task', { title, completion: { doneAt, doneBy } });
+}
+
+test('sorts open tasks by due date with undated tasks last', () => {
+  const { binderStore } = createBinderFixture();
+  addRecord(binderStore, 'task', { title: 'Undated' });
+  addRecord(binderStore, 'task', { title: 'Later', dueDate: '2027-02-01' });
+  addRecord(binderStore, 'task', { title: 'Overdue', dueDate: '2027-01-08' });
+
+  expect(listTitles(listOpenTasks(binderStore))).toEqual(['Overdue', 'Later', 'Undated']);
+});
+
+test.each([
+  ['2027-01-11', true],
+  ['2027-01-12', false],
+  [null, false],
+])('on 2027-01-12, isTaskOverdue for dueDate %s is %s', (dueDate, expected) => {
+  expect(isTaskOverdue({ dueDate, completion: null }, '2027-01-12')).toBe(expected);
+});
+
+test('keeps a reopened task at its index among done tasks', () => {
+  const { binderStore } = createBinderFixture();
+  const { memberId } = binderStore.access;
+  addDoneTask(binderStore, memberId, 3, 'Newest');
+  const task = addDoneTask(binderStore, memberId, 2, 'Reopened');
+  addDoneTask(binderStore, memberId, 1, 'Oldest');
+  setTaskDone(binderStore, task.id, false);
+
+  const doneTasks = applyTaskSnapshots(listDoneTasks(binderStore, 40), [task], 'done');
+
+  expect(listTitles(doneTasks)).toEqual(['Newest', 'Reopened', 'Oldest']);
+});
+
+test('keeps a completion that arrived while the form was open', () => {
+  const { binderStore } = createBinderFixture();
+  const task = addRecord(binderStore, 'task');
+  setTaskDone(binderStore, task.id, true);
+
+  const result = saveTask(binderStore, task, { title: 'New', assigneeId: null, dueDate: null });
+
+  expect(result.value.completion).not.toBeNull();
+});
+
+describe('tally', () => {
+  test('credits the member who completed the task rather than its assignee', () => {
+    const { binderStore } = createBinderFixture();
+    const task = addRecord(binderStore, 'task', {
+      assigneeId: addRecord(binderStore, 'member').id,
+    });
+
+    setTaskDone(binderStore, task.id, true);
+
+    expect(getTaskTally(binderStore).memberCounts).toEqual([
+      { memberId: binderStore.access.memberId, doneCount: 1 },
+    ]);
+  });
+
+  test('includes a removed member in the total', () => {
+    const { binderStore } = createBinderFixture();
+    const member = addRecord(binderStore, 'member');
+    addDoneTask(binderStore, member.id);
+    addDoneTask(binderStore, binderStore.access.memberId);
+
+    updateRecord(binderStore, 'member', member.id, { status: 'removed' });
+
+    expect(getTaskTally(binderStore).totalCount).toBe(2);
+  });
+
+  test.each([
+    ['reopened', (binderStore, id) => setTaskDone(binderStore, id, false)],
+    [
+      'deleted',
+      (binderStore, id) => binderStore.write((writer) => writer.deleteRecord('task', id)),
+    ],
+  ])('decreases when a done task is %s', (_change, changeTask) => {
+    const { binderStore } = createBinderFixture();
+    const task = addDoneTask(binderStore, binderStore.access.memberId);
+    getTaskTally(binderStore);
+
+    changeTask(binderStore, task.id);
+
+    expect(getTaskTally(binderStore).totalCount).toBe(0);
+  });
+
+  test('does not recount after an open task is added', () => {
+    const { binderStore } = createBinderFixture();
+    getTaskTally(binderStore);
+    const countSpy = jest.spyOn(binderStore, 'countRecords');
+
+    addRecord(binderStore, 'task');
+    getTaskTally(binderStore);
+
+    expect(countSpy).not.toHaveBeenCalled();
+  });
+});

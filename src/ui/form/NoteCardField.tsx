@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+import { StyleSheet, TextInput } from 'react-native';
+
+import { useCardStyle } from '../Card';
+import { VerticalStack } from '../Stack';
+import { useTextStyle } from '../Text';
+import { useTheme } from '../theme';
+import { SPACING } from '../tokens';
+import { FieldMessage } from './Field';
+
+interface NoteCardFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+  label: string;
+  placeholder: string;
+  autoFocus?: boolean;
+}
+
+/** The main text area of a sheet, drawn as a card. The sheet's title is its visible label. */
+export function NoteCardField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  ...inputProps
+}: NoteCardFieldProps<Values, Output>): ReactElement {
+  const { colors, colorScheme } = useTheme();
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <VerticalStack gap="sm">
+      <TextInput
+        {...inputProps}
+        ref={ref}
+        multiline
+        aria-label={label}
+        value={value}
+        onChangeText={onChange}
+        keyboardAppearance={colorScheme}
+        placeholderTextColor={colors.textSecondary}
+        selectionColor={colors.accent}
+        style={[
+          useCardStyle(),
+          useTextStyle('body'),
+          styles.input,
+          { color: colors.text, borderColor: error ? colors.danger : colors.surface },
+        ]}
+      />
+      <FieldMessage error={error?.message} />
+    </VerticalStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Beyond maxHeight the input scrolls by itself, which keeps the caret above the keyboard.
+  input: { minHeight: 148, maxHeight: 260, padding: SPACING.lg, borderWidth: 1, outlineWidth: 0 },
+});
