@@ -1,4 +1,6 @@
 import type { BinderParams, Feature } from '../../components/routes';
+import { PacketEffects } from './PacketEffects';
+import { PacketScreen } from './PacketScreen';
 
 declare module '../../components/routes' {
   interface Routes {
@@ -6,4 +8,7 @@ declare module '../../components/routes' {
   }
 }
 
-export const packetFeature: Feature = { screens: [] };
+export const packetFeature: Feature = {
+  screens: [{ name: 'Packet', component: PacketScreen }],
+  Effects: PacketEffects,
+};

@@ -1,0 +1,88 @@
+import { Children, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { NONE_RECORDED } from '../../print/pageParts';
+import { Card, RowGroup } from '../../ui/Card';
+import { Section } from '../../ui/Section';
+import { HorizontalStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { SPACING } from '../../ui/tokens';
+
+type Line = string | null | false;
+
+interface TextItemProps {
+  title?: string;
+  lines?: Line[];
+  /** Lines that need emphasis. */
+  notes?: string[];
+  footnote?: Line;
+  trailing?: ReactNode;
+}
+
+/** VoiceOver reads the text as one element. */
+export function TextItem({
+  title,
+  lines = [],
+  notes = [],
+  footnote,
+  trailing,
+}: TextItemProps): ReactElement {
+  const { isLargeText } = useTheme();
+  return (
+    <HorizontalStack overflow="stack" style={styles.item}>
+      <View accessible style={[styles.text, !isLargeText && styles.inlineText]}>
+        {Boolean(title) && (
+          <Text variant="section" role="none">
+            {title}
+          </Text>
+        )}
+        {lines.filter(Boolean).map((line, index) => (
+          <Text key={index}>{line}</Text>
+        ))}
+        {notes.map((note, index) => (
+          <Text key={index} variant="bodyStrong" color="warning">
+            {note}
+          </Text>
+        ))}
+        {Boolean(footnote) && <Text color="textSecondary">{footnote}</Text>}
+      </View>
+      {trailing}
+    </HorizontalStack>
+  );
+}
+
+export function TextSection({
+  title,
+  children,
+}: PropsWithChildren<{ title: string }>): ReactElement {
+  const isEmpty = Children.toArray(children).length === 0;
+  return (
+    <Section title={title}>
+      <RowGroup>{isEmpty ? <TextItem footnote={NONE_RECORDED} /> : children}</RowGroup>
+    </Section>
+  );
+}
+
+/** The outlined box of what a responder reads first. */
+export function CriticalCard({
+  title,
+  children,
+}: PropsWithChildren<{ title: string }>): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Card style={[styles.critical, { borderColor: colors.danger }]}>
+      <Text variant="bodyStrong" color="danger" role="heading">
+        {title}
+      </Text>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  text: { gap: 2 },
+  inlineText: { flex: 1 },
+  critical: { gap: SPACING.xs, borderWidth: 2 },
+});

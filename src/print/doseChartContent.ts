@@ -1,0 +1,131 @@
+import { getRangeStartingOn, type DateRange } from '../domain/dateRange';
+import type { DayDose } from '../domain/doseStatus';
+import { formatDoseQuantity } from '../domain/doseText';
+import { formatMedicationName } from '../domain/medicationName';
+import type { Medication } from '../domain/records';
+import { findStepAt, isDosingStep, listStepsAfter } from '../domain/schedule';
+import { describeSchedule } from '../domain/scheduleText';
+import { compareNames, joinDetails } from '../domain/text';
+import { getLocalDateTime, getStartOfDay, listDates, type LocalDate } from '../domain/time';
+import { formatInstantTime, formatShortTime, type TimeDisplay } from '../domain/timeFormat';
+import type { BinderStore } from '../store/BinderStore';
+import { listDayDoses } from '../store/doses';
+import { listCurrentMedications } from '../store/medications';
+import { readAllergyList, type AllergyList } from './allergyList';
+import { listScheduleConflictTexts } from './conflictText';
+import { readPrintoutHeader, type PrintoutContent } from './printoutHeader';
+
+const CHART_DAY_COUNT = 7;
+
+export type ChartCell =
+  | { kind: 'none' }
+  /** `amount` is null for a variable dose. */
+  | { kind: 'open'; amount: string | null; note: string | null }
+  | { kind: 'recorded'; text: string };
+
+export interface ChartMedication {
+  name: string;
+  details: string;
+}
+
+export interface ChartGroup {
+  time: string;
+  /** Each row has one cell for each date. */
+  rows: (ChartMedication & { cells: ChartCell[] })[];
+}
+
+export interface DoseChartContent extends PrintoutContent {
+  range: DateRange;
+  dates: LocalDate[];
+  allergies: AllergyList;
+  conflicts: string[];
+  groups: ChartGroup[];
+  /** Current medications that are as needed on these dates. */
+  asNeeded: ChartMedication[];
+  /** Current medications with no dose on these dates. */
+  notDue: ChartMedication[];
+}
+
+/** A recorded dose has no box, so that the chart does not invite a second one. */
+function createCell(dose: DayDose | undefined, display: TimeDisplay): ChartCell {
+  if (!dose) return { kind: 'none' };
+  const { outcome, unlistedGivenEvents } = dose;
+  if (outcome?.status === 'skipped') return { kind: 'recorded', text: 'Skipped' };
+  if (outcome) {
+    return { kind: 'recorded', text: `Given ${formatInstantTime(outcome.givenAt, display)}` };
+  }
+  const givenTimes = unlistedGivenEvents.map(({ givenAt }) => formatInstantTime(givenAt, display));
+  return {
+    kind: 'open',
+    amount: formatDoseQuantity(dose),
+    note: givenTimes.length > 0 ? `A dose was given at ${givenTimes.join(', ')}` : null,
+  };
+}
+
+/** A medication whose strength changes during the week gets one row for each strength. */
+function createRows(timeDoses: DayDose[], dates: LocalDate[], display: TimeDisplay) {
+  const getRowKey = ({ medicationId, strength }: DayDose) => `${medicationId} ${strength}`;
+  return [...new Map(timeDoses.map((dose) => [getRowKey(dose), dose]))]
+    .sort(([, first], [, second]) => compareNames(first.medication.name, second.medication.name))
+    .map(([rowKey, { medication, strength }]) => {
+      const rowDoses = timeDoses.filter((dose) => getRowKey(dose) === rowKey);
+      return {
+        name: formatMedicationName(medication.name, strength),
+        details: joinDetails([medication.route, medication.instructions]),
+        cells: dates.map((date) =>
+          createCell(
+            rowDoses.find((dose) => dose.date === date),
+            display,
+          ),
+        ),
+      };
+    });
+}
+
+export function readDoseChartContent(
+  binderStore: BinderStore,
+  display: TimeDisplay,
+  nowMs: number,
+  firstDate: LocalDate,
+): DoseChartContent {
+  const range = getRangeStartingOn(firstDate, CHART_DAY_COUNT);
+  const dates = listDates(range.firstDate, range.lastDate);
+  const doses = dates.flatMap((date) => listDayDoses(binderStore, date, nowMs));
+  const times = [...new Set(doses.map(({ time }) => time))].sort();
+
+  const startMs = Math.max(nowMs, getStartOfDay(firstDate, display.timeZone));
+  const start = getLocalDateTime(startMs, display.timeZone);
+  const medications = listCurrentMedications(binderStore, startMs).map((item) => item.medication);
+  const isAsNeeded = ({ schedule }: Medication) =>
+    [findStepAt(schedule, start), ...listStepsAfter(schedule, start)].some(
+      (step) => step?.kind === 'asNeeded' && step.startDate <= range.lastDate,
+    );
+  const hasDose = ({ id }: Medication) => doses.some(({ medicationId }) => medicationId === id);
+  const describeMedication = ({ name, route, instructions, schedule }: Medication) => {
+    const { step, summary, notes } = describeSchedule(schedule, start, display);
+    return {
+      name: formatMedicationName(name, step.strength),
+      details: joinDetails([isDosingStep(step) && summary, route, instructions, ...notes]),
+    };
+  };
+
+  return {
+    header: readPrintoutHeader(binderStore, display),
+    range,
+    dates,
+    allergies: readAllergyList(binderStore),
+    conflicts: listScheduleConflictTexts(binderStore, display, nowMs),
+    groups: times.map((time) => ({
+      time: formatShortTime(time, display),
+      rows: createRows(
+        doses.filter((dose) => dose.time === time),
+        dates,
+        display,
+      ),
+    })),
+    asNeeded: medications.filter(isAsNeeded).map(describeMedication),
+    notDue: medications
+      .filter((item) => !isAsNeeded(item) && !hasDose(item))
+      .map(describeMedication),
+  };
+}

@@ -1,0 +1,121 @@
+import type { LocalDate } from '../domain/time';
+import { formatDatePattern } from '../domain/timeFormat';
+import { createAllergyBand } from './allergyList';
+import type { ChartCell, ChartMedication, DoseChartContent } from './doseChartContent';
+import { html, type Html, type HtmlValue } from './html';
+import {
+  CHECKBOX,
+  createDocument,
+  createFooter,
+  createHeader,
+  createParagraph,
+  createRow,
+  createSection,
+  createWarningBand,
+} from './pageParts';
+import { formatPrintedRange } from './printoutHeader';
+import { MIN_FONT_SIZE_PT } from './styles';
+
+export const DOSE_CHART_TITLE = 'Weekly dose chart';
+
+/** WebKit does not repeat table headings on a new page, so each short grid has its own. */
+const MAX_GRID_ROW_COUNT = 6;
+/** Longer details take the row's full width, where they need fewer lines. */
+const MAX_INLINE_DETAILS_LENGTH = 90;
+
+const CSS = `
+  .grid { margin-top: 9pt; break-inside: avoid; }
+  .grid td {
+    padding: 3pt 1pt; border: 0.5pt solid #777;
+    font-size: ${MIN_FONT_SIZE_PT}pt; text-align: center; vertical-align: middle;
+  }
+  .grid td:first-child { width: 29%; padding: 3pt 5pt; font-size: 1em; text-align: left; }
+  .grid .dates td { border-bottom: 1.25pt solid #111; background: #f1f0ea; }
+  .grid .none { color: #555; background: #e4e4e4; }
+  .grid .blank { height: 40pt; }
+  .grid .checkbox { display: block; margin: 0 auto 1pt; }
+`;
+
+interface GridRow extends ChartMedication {
+  cells: Html[];
+}
+
+function createCell(cell: ChartCell): Html {
+  switch (cell.kind) {
+    case 'none':
+      return html`<td class="none">No dose</td>`;
+    case 'recorded':
+      return html`<td><b>${cell.text}</b></td>`;
+    case 'open':
+      return html`<td>
+        ${CHECKBOX}${cell.amount ?? 'Amount: ______'}${cell.note && html`<p><b>${cell.note}</b></p>`}
+      </td>`;
+  }
+}
+
+function createGridRow({ name, details, cells }: GridRow): Html {
+  const isInline = details.length <= MAX_INLINE_DETAILS_LENGTH;
+  const detailsBlock = html`<p class="small">${details}</p>`;
+  const detailsRow = html`<tr>
+    <td colspan="${cells.length + 1}">
+      <p class="small"><b>${name}:</b> ${details}</p>
+    </td>
+  </tr>`;
+  return html`<tr>
+      <td><b>${name}</b>${isInline && detailsBlock}</td>
+      ${cells}
+    </tr>
+    ${!isInline && detailsRow}`;
+}
+
+function createGrids(title: string, dates: LocalDate[], rows: GridRow[]): HtmlValue {
+  const dateCells = dates.map(
+    (date) =>
+      html`<td>
+        <b>${formatDatePattern(date, 'EEEE')}</b><br />${formatDatePattern(date, 'MMM d')}
+      </td>`,
+  );
+  return Array.from({ length: Math.ceil(rows.length / MAX_GRID_ROW_COUNT) }, (_, gridIndex) => {
+    const firstRowIndex = gridIndex * MAX_GRID_ROW_COUNT;
+    return html`<div class="grid">
+      <table>
+        <tr class="dates">
+          <td><b class="large">${title}</b>${gridIndex > 0 && ' continued'}</td>
+          ${dateCells}
+        </tr>
+        ${rows.slice(firstRowIndex, firstRowIndex + MAX_GRID_ROW_COUNT).map(createGridRow)}
+      </table>
+    </div>`;
+  });
+}
+
+export function createDoseChartHtml(content: DoseChartContent, stampLines: string[]): Html {
+  const { header, range, dates, groups, asNeeded, notDue } = content;
+  const blankCells = dates.map(() => html`<td class="blank"></td>`);
+  const notDueRows = notDue.map(({ name, details }) => createRow(html`<b>${name}</b> ${details}`));
+  return createDocument({ title: DOSE_CHART_TITLE, css: CSS }, [
+    createHeader(header, {
+      label: DOSE_CHART_TITLE,
+      stampLines,
+      extraLine: html`<b>${formatPrintedRange(range)}</b>`,
+    }),
+    createAllergyBand(content.allergies),
+    createWarningBand(content.conflicts),
+    groups.length === 0 && createParagraph('No doses are scheduled on these days.'),
+    groups.map(({ time, rows }) =>
+      createGrids(
+        time,
+        dates,
+        rows.map((row) => ({ ...row, cells: row.cells.map(createCell) })),
+      ),
+    ),
+    createGrids(
+      'As needed',
+      dates,
+      asNeeded.map((medication) => ({ ...medication, cells: blankCells })),
+    ),
+    asNeeded.length > 0 && html`<p class="small text">Write the time of each as-needed dose.</p>`,
+    notDue.length > 0 && createSection('No dose on these days', notDueRows),
+    createFooter(header, 'End of dose chart'),
+  ]);
+}

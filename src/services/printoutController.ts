@@ -1,0 +1,152 @@
+import { compareStructural, observable, reaction, runInAction } from 'mobx';
+
+import { MINUTE_MS } from '../domain/time';
+import type { PlatformServices } from '../platform';
+import { isDiskFullError } from '../platform/files';
+import type { OutputResult } from '../platform/output';
+import type { Unsubscribe } from '../platform/subscription';
+import { getPageLayout } from '../print/pageLayout';
+import { PdfRenderer, RenderTimeoutError } from '../print/PdfRenderer';
+import type { Printout } from '../print/printout';
+import { listStampLines, type PrintoutContent } from '../print/printoutHeader';
+import type { BinderStore } from '../store/BinderStore';
+import { createPrintoutDirectoryUri, formatPrintoutFileName } from './printoutFiles';
+
+/** An older PDF is rendered again before output, to renew its "Printed" time. */
+const MAX_PDF_AGE_MS = 5 * MINUTE_MS;
+/** A first download changes the content continuously, and must not postpone printing until it ends. */
+const MAX_RENDERS_PER_OUTPUT = 3;
+
+export type PrintoutFailure = 'timeout' | 'diskFull' | 'error';
+export type OutputKind = 'print' | 'share';
+
+export type PrintoutState =
+  | { kind: 'rendering'; progressFraction: number | null }
+  | { kind: 'ready'; uri: string; pageCount: number }
+  | { kind: 'failed'; reason: PrintoutFailure };
+
+const RENDERING_STATE: PrintoutState = { kind: 'rendering', progressFraction: null };
+
+function classifyFailure(error: unknown): PrintoutFailure {
+  if (error instanceof RenderTimeoutError) return 'timeout';
+  return isDiskFullError(error) ? 'diskFull' : 'error';
+}
+
+/**
+ * Keeps one PDF in step with a printout's content, for preview, print and share. Its tasks run one
+ * at a time, so the file is never replaced or deleted while a system dialog reads it.
+ */
+export class PrintoutController<Content extends PrintoutContent> {
+  private readonly stateBox = observable.box(RENDERING_STATE, { deep: false });
+  private lastRender: { content: Content; startedAt: number; directoryUri: string } | null = null;
+  private taskQueue: Promise<unknown> = Promise.resolve();
+  private isUpdateQueued = false;
+  private isActive = false;
+
+  constructor(
+    private readonly platform: PlatformServices,
+    private readonly binderStore: BinderStore,
+    private readonly printout: Printout<Content>,
+  ) {}
+
+  get state(): PrintoutState {
+    return this.stateBox.get();
+  }
+
+  /** The returned function deletes the PDF. */
+  start(): Unsubscribe {
+    this.isActive = true;
+    const dispose = reaction(
+      () => this.printout.readContent(),
+      () => this.requestUpdate(),
+      { equals: compareStructural },
+    );
+    this.requestUpdate();
+    return () => {
+      dispose();
+      this.isActive = false;
+      void this.enqueueTask(() => this.deletePdf());
+    };
+  }
+
+  retryRender(): void {
+    void this.enqueueTask(() => this.deletePdf());
+    this.requestUpdate();
+  }
+
+  /** Waits for a current PDF. The result is `unavailable` when rendering fails or is stopped. */
+  outputPdf(kind: OutputKind): Promise<OutputResult | 'unavailable'> {
+    if (this.state.kind === 'failed') this.retryRender();
+    return this.enqueueTask(async () => {
+      for (let count = 0; count < MAX_RENDERS_PER_OUTPUT && this.isRenderNeeded(); count += 1) {
+        await this.renderPdf();
+        if (this.state.kind === 'failed') break;
+      }
+      const { state, lastRender } = this;
+      if (!this.isActive || state.kind !== 'ready' || !lastRender) return 'unavailable';
+      if (kind === 'share') return this.platform.shareSheet.shareFile(state.uri);
+      const result = await this.platform.printer.printPdf(state.uri);
+      if (result === 'completed') this.printout.onPrinted?.(lastRender.content);
+      return result;
+    });
+  }
+
+  private enqueueTask<Value>(task: () => Promise<Value>): Promise<Value> {
+    const result = this.taskQueue.then(task);
+    this.taskQueue = Promise.allSettled([result]);
+    return result;
+  }
+
+  private requestUpdate(): void {
+    if (this.isUpdateQueued) return;
+    this.isUpdateQueued = true;
+    void this.enqueueTask(async () => {
+      this.isUpdateQueued = false;
+      if (this.isRenderNeeded()) await this.renderPdf();
+    });
+  }
+
+  private isRenderNeeded(): boolean {
+    const { lastRender, state } = this;
+    if (!this.isActive) return false;
+    if (!lastRender) return true;
+    const ageMs = this.platform.clock.getNow() - lastRender.startedAt;
+    return (
+      (state.kind === 'ready' && ageMs > MAX_PDF_AGE_MS) ||
+      !compareStructural(lastRender.content, this.printout.readContent())
+    );
+  }
+
+  private async renderPdf(): Promise<void> {
+    const { platform, binderStore, printout } = this;
+    try {
+      await this.deletePdf();
+      const content = printout.readContent();
+      const directoryUri = createPrintoutDirectoryUri(binderStore);
+      this.lastRender = { content, directoryUri, startedAt: platform.clock.getNow() };
+      const pdf = await printout.renderPdf(content, {
+        renderer: new PdfRenderer(platform, getPageLayout(platform.device.getState().regionCode)),
+        stampLines: listStampLines(binderStore, content.header.display),
+        reportProgress: (progressFraction) =>
+          this.setState({ kind: 'rendering', progressFraction }),
+      });
+      const fileName = formatPrintoutFileName(printout.title, content.header);
+      const uri = `${directoryUri}/${encodeURIComponent(fileName)}`;
+      await platform.files.move(pdf.uri, uri).finally(() => platform.files.delete(pdf.uri));
+      this.setState({ kind: 'ready', uri, pageCount: pdf.pageCount });
+    } catch (error) {
+      this.setState({ kind: 'failed', reason: classifyFailure(error) });
+    }
+  }
+
+  private async deletePdf(): Promise<void> {
+    const { lastRender } = this;
+    this.lastRender = null;
+    this.setState(RENDERING_STATE);
+    if (lastRender) await this.platform.files.delete(lastRender.directoryUri);
+  }
+
+  private setState(state: PrintoutState): void {
+    runInAction(() => this.stateBox.set(state));
+  }
+}
