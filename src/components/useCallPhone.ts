@@ -1,15 +1,28 @@
-import { createTelUrl } from '../domain/phone';
+import { parsePhoneField } from '../domain/phone';
 import { usePlatform } from '../ui/PlatformContext';
 
+/** Returns a function that dials a phone field, and asks first when it can be read several ways. */
 export function useCallPhone(): (phone: string) => void {
-  const { links, toasts } = usePlatform();
+  const { dialogs, links, toasts } = usePlatform();
+  const showError = (message: string) => toasts.show({ message, isError: true });
+
   const callPhone = async (phone: string) => {
-    const url = createTelUrl(phone);
-    if (url !== null && (await links.openUrl(url))) return;
-    toasts.show({
-      message: `The call couldn’t be started. The number is ${phone}.`,
-      isError: true,
-    });
+    const { numbers, isUnambiguous } = parsePhoneField(phone);
+    const [firstNumber] = numbers;
+    if (!firstNumber) {
+      showError(`“${phone}” isn’t a complete phone number, so it wasn’t dialed.`);
+      return;
+    }
+    const url = isUnambiguous
+      ? firstNumber.url
+      : await dialogs.showActionSheet({
+          title: 'Which number?',
+          message: phone,
+          actions: numbers.map((number) => ({ value: number.url, label: `Call ${number.label}` })),
+          cancelLabel: 'Cancel',
+        });
+    if (url === null || (await links.openUrl(url))) return;
+    showError(`The call couldn’t be started. The number is ${phone}.`);
   };
   return (phone) => void callPhone(phone);
 }

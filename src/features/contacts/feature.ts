@@ -1,6 +1,7 @@
 import type { BinderParams, Feature } from '../../components/routes';
 import type { RecordFields } from '../../domain/records';
 import { ContactFormSheet } from './ContactFormSheet';
+import { ContactsScreen } from './ContactsScreen';
 
 declare module '../../components/routes' {
   interface Routes {
@@ -17,6 +18,7 @@ declare module '../../components/routes' {
 
 export const contactsFeature: Feature = {
   screens: [
+    { name: 'Contacts', component: ContactsScreen },
     {
       name: 'ContactForm',
       component: ContactFormSheet,

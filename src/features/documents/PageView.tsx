@@ -1,0 +1,63 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PageImage } from '../../store/documents';
+import { Icon } from '../../ui/Icon';
+import { usePlatform } from '../../ui/PlatformContext';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { SPACING } from '../../ui/tokens';
+
+interface PageViewProps {
+  image: PageImage;
+  /** Null for a decorative image. */
+  label: string | null;
+  maxWidth: number;
+  maxHeight?: number;
+}
+
+/** A page in its own proportions, as large as fits. */
+export function PageView({
+  image,
+  label,
+  maxWidth,
+  maxHeight = Infinity,
+}: PageViewProps): ReactElement {
+  const { FileImage } = usePlatform().views;
+  const { colors } = useTheme();
+  const width = Math.min(maxWidth, maxHeight * image.aspectRatio);
+  const size = { width, height: width / image.aspectRatio };
+  return (
+    <View style={[styles.page, size, { boxShadow: `0 2px 8px ${colors.shadow}` }]}>
+      <FileImage
+        key={image.uri}
+        uri={image.uri}
+        label={label}
+        contentFit="contain"
+        style={[styles.page, size]}
+      />
+    </View>
+  );
+}
+
+export function MissingPage({ message }: { message?: string }): ReactElement {
+  return (
+    <View style={styles.missingPage}>
+      <Icon icon={CloudDownload} color="textSecondary" size={30} />
+      <Text variant="secondaryStrong" isCentered>
+        Not downloaded yet
+      </Text>
+      {Boolean(message) && (
+        <Text variant="secondary" isCentered>
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { borderRadius: 6 },
+  missingPage: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
+});
