@@ -8,8 +8,10 @@ import {
   restartSchedule,
   stopSchedule,
 } from '../domain/scheduleEdit';
-import { formatSchedule, formatStepChange } from '../domain/scheduleText';
+import { listReplacedChanges } from '../domain/scheduleSentence';
+import { formatSchedule } from '../domain/scheduleText';
 import { getLocalDateTime, type LocalDateTime } from '../domain/time';
+import { updateMedication } from '../store/medicationWrites';
 import { usePlatform } from '../ui/PlatformContext';
 import { useBinderStore, useTimeDisplay } from './BinderContext';
 import { useAppNavigation } from './routes';
@@ -39,11 +41,11 @@ export function useScheduleActions({ id, name, schedule }: Medication): Schedule
       intent,
     });
 
-  const formatMessage = (message: string, editSchedule: EditSchedule) => {
+  const formatStopMessage = () => {
+    const message =
+      'It will have no more doses and won’t be on the emergency page. Its history stays.';
     const now = getNow();
-    const lines = listReplacedSteps(schedule, editSchedule(schedule, now) ?? schedule, now).map(
-      (step) => formatStepChange(step, schedule[schedule.indexOf(step) - 1], display),
-    );
+    const lines = listReplacedChanges(schedule, stopSchedule(schedule, now), now, display);
     return lines.length === 0 ? message : `${message}\n\nThis replaces:\n${lines.join('\n')}`;
   };
 
@@ -55,7 +57,7 @@ export function useScheduleActions({ id, name, schedule }: Medication): Schedule
       return;
     }
     const fields = { schedule: editSchedule(schedule, getNow()) ?? schedule };
-    if (reportWrite(binderStore.write((writer) => writer.updateRecord('medication', id, fields)))) {
+    if (reportWrite(updateMedication(binderStore, id, fields))) {
       haptics.play('success');
       toasts.show({ message: successMessage });
     }
@@ -64,10 +66,7 @@ export function useScheduleActions({ id, name, schedule }: Medication): Schedule
   const stopMedication = async () => {
     const choice = await dialogs.showActionSheet({
       title: `Stop ${name}?`,
-      message: formatMessage(
-        'It has no more doses and leaves the emergency page. Its history stays.',
-        stopSchedule,
-      ),
+      message: formatStopMessage(),
       actions: [{ value: 'stop', label: 'Stop now', isDestructive: true }],
       cancelLabel: 'Cancel',
     });
@@ -83,7 +82,7 @@ export function useScheduleActions({ id, name, schedule }: Medication): Schedule
     }
     const choice = await dialogs.showActionSheet({
       title: `Pause ${name}?`,
-      message: 'It has no doses or reminders while paused. The emergency page says it’s paused.',
+      message: 'It will have no doses or reminders, and the emergency page will say it’s paused.',
       actions: [
         { value: 'pause', label: 'Pause until I resume it' },
         { value: 'openForm', label: 'Choose dates' },

@@ -1,6 +1,6 @@
 import type { Medication } from '../domain/records';
 import type { ScheduleStep } from '../domain/records/medication';
-import { getDisplayedStep, isStoppedAt } from '../domain/schedule';
+import { findDosingStep, getDisplayedStep, isStoppedAt } from '../domain/schedule';
 import { compareNames } from '../domain/text';
 import { getLocalDateTime } from '../domain/time';
 import type { BinderStore } from './BinderStore';
@@ -38,4 +38,35 @@ export function listStoppedMedications(
   nowMs: number,
 ): MedicationWithStep[] {
   return listMedications(binderStore, nowMs, true);
+}
+
+export interface MedicationGroups {
+  scheduled: Medication[];
+  /** Includes those that are paused or not yet started. */
+  asNeeded: Medication[];
+  stopped: Medication[];
+}
+
+/** The data of the Meds tab. Each group is sorted by name. */
+export function getMedicationGroups(binderStore: BinderStore, nowMs: number): MedicationGroups {
+  const now = getLocalDateTime(nowMs, binderStore.timeZone);
+  const current = listCurrentMedications(binderStore, nowMs).map(({ medication }) => medication);
+  const isAsNeeded = ({ schedule }: Medication) =>
+    findDosingStep(schedule, now)?.kind === 'asNeeded';
+  return {
+    scheduled: current.filter((medication) => !isAsNeeded(medication)),
+    asNeeded: current.filter(isAsNeeded),
+    stopped: listStoppedMedications(binderStore, nowMs).map(({ medication }) => medication),
+  };
+}
+
+/** Lists the current medications named `name`, ignoring case and accents. */
+export function listMedicationsNamed(
+  binderStore: BinderStore,
+  name: string,
+  nowMs: number,
+): Medication[] {
+  return listCurrentMedications(binderStore, nowMs)
+    .map(({ medication }) => medication)
+    .filter((medication) => compareNames(medication.name, name) === 0);
 }

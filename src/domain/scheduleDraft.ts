@@ -1,0 +1,169 @@
+import { compareStructural } from 'mobx';
+
+import type { Schedule } from './records/medication';
+import {
+  findStepAt,
+  getStepStart,
+  isDosingStep,
+  isIntervalStep,
+  isTimedStep,
+  listDoseOccurrences,
+  listDoseWeekdays,
+  type DosingStep,
+} from './schedule';
+import { listUsedDoseTimes } from './scheduleAmountText';
+import { getDateErrors } from './scheduleDateErrors';
+import { parseDosing, type FieldErrors } from './scheduleDosingParser';
+import { getIntervalCount } from './scheduleDosingValues';
+import { applyScheduleEdit, hasSameContent, moveStep } from './scheduleEdit';
+import { getSchedulePlan, listPlanSteps } from './schedulePlan';
+import {
+  getMidnight,
+  getScheduleValues,
+  isLeftStopped,
+  type EditStart,
+  type ScheduleValues,
+} from './scheduleValues';
+import { addDays, compareLocalDateTimes, type LocalDateTime } from './time';
+
+/** The schedule that the form was opened with. `schedule` is empty for a new medication. */
+export interface ScheduleBaseline {
+  schedule: Schedule;
+  openedAt: LocalDateTime;
+}
+
+export interface ChangedScheduleDraft {
+  kind: 'changed';
+  schedule: Schedule;
+  /** Null unless the dosing in force was edited. */
+  editStart: EditStart | null;
+  /** True when a stored later change that is still in the form would never apply. */
+  hasDiscardedChange: boolean;
+}
+
+export type ScheduleDraft =
+  ChangedScheduleDraft | { kind: 'unchanged' } | { kind: 'invalid'; errors: FieldErrors };
+
+const NEVER_APPLIES_MESSAGE =
+  'This dose would never apply. Check the pause, the last day and the other changes.';
+
+function getTiming(step: DosingStep): object | null {
+  if (!isTimedStep(step)) return null;
+  return {
+    series: isIntervalStep(step) && [step.kind, getIntervalCount(step), step.anchorDate],
+    times: listUsedDoseTimes(step).map((dose) => [dose.time, listDoseWeekdays(step, dose)]),
+  };
+}
+
+/** A change of times or days starts tomorrow, so that today cannot hold a dose twice. */
+function getDefaultEditStart(previous: DosingStep, step: DosingStep, today: string): EditStart {
+  if (compareStructural(getTiming(previous), getTiming(step))) return 'now';
+  const addsTodaysOnlyDose =
+    isIntervalStep(step) &&
+    step.anchorDate === today &&
+    isTimedStep(previous) &&
+    listDoseOccurrences([previous], today).length === 0;
+  return addsTodaysOnlyDose ? 'now' : 'tomorrow';
+}
+
+function getDosingPath(index: number): string {
+  return index === 0 ? 'dosing' : `laterDosings.${index - 1}`;
+}
+
+function parseDosings({ dosing, laterDosings }: ScheduleValues) {
+  const steps: DosingStep[] = [];
+  const errors: FieldErrors = {};
+  [dosing, ...laterDosings].map(parseDosing).forEach((result, index) => {
+    if (result.kind === 'valid') steps.push(result.step);
+    else {
+      for (const [path, message] of Object.entries(result.errors)) {
+        errors[`${getDosingPath(index)}.${path}`] = message;
+      }
+    }
+  });
+  return { steps, errors };
+}
+
+/** Gives an edit of the dosing in force its start, and keeps the previous dosing until then. */
+function placeFirstStep(
+  step: DosingStep,
+  chosenStart: EditStart | null,
+  { schedule, openedAt }: ScheduleBaseline,
+  now: LocalDateTime,
+): { steps: DosingStep[]; editStart: EditStart | null } {
+  const previous = findStepAt(schedule, openedAt);
+  if (!previous || !isDosingStep(previous) || hasSameContent(step, previous)) {
+    return { steps: [step], editStart: null };
+  }
+  const editStart = chosenStart ?? getDefaultEditStart(previous, step, now.date);
+  const start = editStart === 'now' ? now : getMidnight(addDays(now.date, 1));
+  return { steps: [previous, moveStep(step, start)], editStart };
+}
+
+/**
+ * Converts `values` to the schedule that saving at `now` would store. The steps before `now` come
+ * from `storedSchedule`, which differs from the baseline after another member's edit.
+ */
+export function createScheduleDraft(
+  values: ScheduleValues,
+  baseline: ScheduleBaseline,
+  now: LocalDateTime,
+  storedSchedule: Schedule = baseline.schedule,
+): ScheduleDraft {
+  const isNew = baseline.schedule.length === 0;
+  const isUntouched = compareStructural(
+    { ...values, editStart: null },
+    getScheduleValues(baseline.schedule, baseline.openedAt),
+  );
+  if (!isNew && (isUntouched || isLeftStopped(values))) return { kind: 'unchanged' };
+
+  const from = isNew ? values.dosing.start : now;
+  const parsed = parseDosings(values);
+  const errors = { ...parsed.errors, ...getDateErrors(values, from.date) };
+  const [firstStep, ...laterSteps] = parsed.steps;
+  if (!firstStep || Object.keys(errors).length > 0) return { kind: 'invalid', errors };
+
+  const { steps: firstSteps, editStart } = placeFirstStep(
+    firstStep,
+    values.editStart,
+    baseline,
+    now,
+  );
+  const { suspensions, end } = values;
+  const steps = listPlanSteps(
+    { dosingSteps: [...laterSteps, ...firstSteps], suspensions, end },
+    from,
+  );
+
+  const storedSteps = isNew
+    ? []
+    : getSchedulePlan(baseline.schedule, baseline.openedAt).dosingSteps;
+  let hasDiscardedChange = false;
+  for (const [index, step] of parsed.steps.entries()) {
+    if (steps.some((planStep) => hasSameContent(step, planStep))) continue;
+    const isStored = storedSteps.some(
+      (stored) =>
+        hasSameContent(step, stored) &&
+        compareLocalDateTimes(getStepStart(step), getStepStart(stored)) === 0,
+    );
+    if (!isStored) errors[`${getDosingPath(index)}.start`] = NEVER_APPLIES_MESSAGE;
+    else if (compareLocalDateTimes(getStepStart(step), now) > 0) hasDiscardedChange = true;
+  }
+  if (Object.keys(errors).length > 0) return { kind: 'invalid', errors };
+
+  const isEquivalent =
+    !isNew &&
+    compareStructural(applyScheduleEdit(baseline.schedule, from, steps), baseline.schedule);
+  if (isEquivalent) return { kind: 'unchanged' };
+  const schedule = applyScheduleEdit(storedSchedule, from, steps);
+  return { kind: 'changed', schedule, editStart, hasDiscardedChange };
+}
+
+/** Selects the errors under `path` and removes that prefix from their keys. */
+export function selectErrors(errors: FieldErrors, path: string): FieldErrors {
+  return Object.fromEntries(
+    Object.entries(errors)
+      .filter(([key]) => key.startsWith(`${path}.`))
+      .map(([key, message]) => [key.slice(path.length + 1), message]),
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { getMidnight } from '../../domain/scheduleValues';
+import { Disclosure } from '../../ui/Disclosure';
+import { DateField } from '../../ui/form/DateTimeFields';
+import { TextField } from '../../ui/form/TextField';
+import { DoseFields, QuantityOptionFields, type DosingFieldsProps } from './DoseFields';
+import { FrequencyFields } from './FrequencyFields';
+import { PlanCard } from './PlanCard';
+
+const FOLDED_FIELD_PATHS = ['strength', 'weekdays', 'interval', 'nextDoseDate'];
+
+interface LaterDosingCardProps extends Omit<DosingFieldsProps, 'labelSuffix'> {
+  /** Counted from 1. */
+  changeNumber: number;
+  minimumDate: string;
+  onRemove: () => void;
+}
+
+export function LaterDosingCard({
+  changeNumber,
+  minimumDate,
+  onRemove,
+  ...props
+}: LaterDosingCardProps): ReactElement {
+  const { dosing, errors, onChange } = props;
+  const fieldProps = { ...props, labelSuffix: `, change ${changeNumber}` };
+  return (
+    <PlanCard title={`Dose change ${changeNumber}`} onRemove={onRemove}>
+      <DateField
+        label={`Change ${changeNumber} starts`}
+        error={errors.start}
+        value={dosing.start.date}
+        minimumDate={minimumDate}
+        onChange={(date) => onChange({ ...dosing, start: getMidnight(date) })}
+      />
+      <DoseFields {...fieldProps} />
+      <Disclosure
+        label="Days and strength"
+        hasError={FOLDED_FIELD_PATHS.some((path) => path in errors)}
+      >
+        <FrequencyFields {...fieldProps} />
+        <TextField
+          label={`Strength${fieldProps.labelSuffix}`}
+          error={errors.strength}
+          value={dosing.strength}
+          autoCapitalize="none"
+          autoCorrect={false}
+          onChange={(strength) => onChange({ ...dosing, strength })}
+        />
+        <QuantityOptionFields {...fieldProps} />
+      </Disclosure>
+    </PlanCard>
+  );
+}

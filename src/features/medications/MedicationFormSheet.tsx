@@ -1,0 +1,111 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { useBinderStore } from '../../components/BinderContext';
+import { ConflictNotice } from '../../components/ConflictNotice';
+import type { RouteProps } from '../../components/routes';
+import { useServices } from '../../components/ServicesContext';
+import { MEDICATION_FORMS, type MedicationForm } from '../../domain/records/medication';
+import { DEFAULT_UNITS, setUnit } from '../../domain/scheduleDosingValues';
+import { createScheduleDraft } from '../../domain/scheduleDraft';
+import { hasVariableDose, isLeftStopped, setDosing } from '../../domain/scheduleValues';
+import { capitalizeFirst } from '../../domain/text';
+import { getLocalDateTime } from '../../domain/time';
+import { getQuantityOnHand } from '../../store/inventory';
+import { Card } from '../../ui/Card';
+import { FormSheet } from '../../ui/form/FormSheet';
+import { SelectField } from '../../ui/form/SelectField';
+import { FormTextField, TextField } from '../../ui/form/TextField';
+import { Notice } from '../../ui/Notice';
+import { DetailFields, InstructionsField, RefillFields } from './MedicationDetailFields';
+import { ScheduleSection } from './ScheduleSection';
+import { useMedicationForm } from './useMedicationForm';
+
+const FORM_OPTIONS = MEDICATION_FORMS.map((value) => ({ value, label: capitalizeFirst(value) }));
+
+export const MedicationFormSheet = observer(function MedicationFormSheet({
+  route,
+}: RouteProps<'MedicationForm'>) {
+  const { medicationId, intent } = route.params;
+  const binderStore = useBinderStore();
+  const { nowMs } = useServices().device;
+  const stored = binderStore.findRecordIncludingDeleted('medication', medicationId);
+  const [original] = useState(stored);
+  const { form, baseline, scheduleValues, setScheduleValues } = useMedicationForm(original, intent);
+  const { field: formField } = useController({ control: form.control, name: 'form' });
+
+  const { dosing } = scheduleValues;
+  const now = getLocalDateTime(nowMs, binderStore.timeZone);
+  const storedSchedule = stored?.schedule ?? baseline.schedule;
+  const draft = createScheduleDraft(scheduleValues, baseline, now, storedSchedule);
+  const errors = draft.kind === 'invalid' && form.formState.isSubmitted ? draft.errors : {};
+  const isStopped = isLeftStopped(scheduleValues);
+  const needsInstructions = !isStopped && hasVariableDose(scheduleValues);
+
+  const changeForm = (medicationForm: MedicationForm) => {
+    formField.onChange(medicationForm);
+    if (original) return;
+    setScheduleValues(setDosing(scheduleValues, setUnit(dosing, DEFAULT_UNITS[medicationForm])));
+  };
+
+  return (
+    <FormSheet title={original ? 'Edit medication' : 'New medication'} form={form}>
+      {original && <ConflictNotice targetId={original.id} />}
+      {original && stored?.deletedAt !== null && (
+        <Notice
+          title="Someone deleted this medication"
+          message="It can be brought back from Recently deleted, under More."
+        />
+      )}
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="name"
+          label="Name"
+          autoCapitalize="sentences"
+          autoCorrect={false}
+          autoFocus={!original}
+          returnKeyType="done"
+        />
+        {!isStopped && (
+          <TextField
+            label="Strength"
+            placeholder="As on the label"
+            error={errors['dosing.strength']}
+            value={dosing.strength}
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="done"
+            onChange={(strength) =>
+              setScheduleValues(setDosing(scheduleValues, { ...dosing, strength }))
+            }
+          />
+        )}
+        <SelectField
+          label="Form"
+          options={FORM_OPTIONS}
+          value={formField.value}
+          onChange={changeForm}
+        />
+      </Card>
+      <ScheduleSection
+        values={scheduleValues}
+        errors={errors}
+        onChange={setScheduleValues}
+        baseline={baseline}
+        storedSchedule={storedSchedule}
+        draft={draft}
+        now={now}
+        instructionsField={needsInstructions && <InstructionsField form={form} />}
+      />
+      <DetailFields form={form} hasInstructions={!needsInstructions} />
+      <RefillFields
+        form={form}
+        unit={dosing.unit}
+        quantityOnHand={stored && getQuantityOnHand(binderStore, stored, nowMs)}
+        isAsNeeded={dosing.frequency === 'asNeeded'}
+      />
+    </FormSheet>
+  );
+});

@@ -1,0 +1,105 @@
+import Pill from 'lucide-react-native/icons/pill';
+import Plus from 'lucide-react-native/icons/plus';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+
+import { AddButton } from '../../components/AddButton';
+import { useBinderStore } from '../../components/BinderContext';
+import { useAppNavigation } from '../../components/routes';
+import { useServices } from '../../components/ServicesContext';
+import { TimeZoneNote } from '../../components/TimeZoneNote';
+import { useWriteFeedback } from '../../components/useWriteFeedback';
+import { listReviewItems, type ReviewItem } from '../../domain/medicationReview';
+import type { Medication } from '../../domain/records';
+import { formatCount, formatList } from '../../domain/text';
+import { getLocalDateTime } from '../../domain/time';
+import { completeMedicationReview } from '../../store/medicationWrites';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { usePlatform } from '../../ui/PlatformContext';
+import { Screen } from '../../ui/Screen';
+import { Footnote } from '../../ui/Section';
+import { ReviewCard } from './ReviewCard';
+
+export const MedicationReviewScreen = observer(function MedicationReviewScreen() {
+  const binderStore = useBinderStore();
+  const navigation = useAppNavigation();
+  const { dialogs, haptics, toasts } = usePlatform();
+  const reportWrite = useWriteFeedback();
+  const now = getLocalDateTime(useServices().device.nowMs, binderStore.timeZone);
+  const medications = binderStore.listRecords('medication');
+  const [initialMedications] = useState(medications);
+  const [keptMedications, setKeptMedications] = useState<Medication[]>([]);
+  const { binderId, canEdit, access } = binderStore;
+  const state = { memberId: access.memberId, initialMedications, keptMedications };
+  const items = listReviewItems(medications, state, now);
+  const undecidedNames = items
+    .filter(({ decision }) => decision === null)
+    .map(({ medication }) => medication.name);
+
+  const openNewForm = () => navigation.navigate('MedicationForm', { binderId });
+
+  const toggleKeep = ({ medication, decision }: ReviewItem) => {
+    haptics.play('selection');
+    const others = keptMedications.filter(({ id }) => id !== medication.id);
+    setKeptMedications(decision === 'kept' ? others : [...others, medication]);
+  };
+
+  const confirmKeepingRest = async () => {
+    const choice = await dialogs.showAlert({
+      title: `${formatCount(undecidedNames.length, 'medication')} not reviewed yet`,
+      message: formatList(undecidedNames),
+      actions: [{ value: 'keep', label: 'Keep and finish' }],
+      cancelLabel: 'Go back',
+    });
+    return choice === 'keep';
+  };
+
+  const finishReview = async () => {
+    if (undecidedNames.length > 0 && !(await confirmKeepingRest())) return;
+    if (!reportWrite(completeMedicationReview(binderStore))) return;
+    haptics.play('success');
+    toasts.show({ message: 'Review saved. Its date is on the emergency page.' });
+    navigation.goBack();
+  };
+
+  const reviewedCount = items.length - undecidedNames.length;
+  return (
+    <Screen
+      title="Review medications"
+      subtitle={items.length > 0 ? `${reviewedCount} of ${items.length} reviewed` : undefined}
+      barRight={canEdit && <AddButton label="Add medication" onPress={openNewForm} />}
+      footer={canEdit && <Button label="Finish review" onPress={() => void finishReview()} />}
+    >
+      {items.length === 0 ? (
+        <EmptyState
+          icon={Pill}
+          tone="blue"
+          title="No current medications"
+          message="Add any new ones, then finish the review."
+        />
+      ) : (
+        <Footnote>
+          Go through the latest list from the doctor or hospital. Changes save as you make them.
+        </Footnote>
+      )}
+      <TimeZoneNote />
+      {items.map((item) => (
+        <ReviewCard
+          key={item.medication.id}
+          {...item}
+          now={now}
+          onToggleKeep={() => toggleKeep(item)}
+        />
+      ))}
+      {canEdit && (
+        <Button
+          label="Add a new medication"
+          variant="secondary"
+          icon={Plus}
+          onPress={openNewForm}
+        />
+      )}
+    </Screen>
+  );
+});

@@ -1,0 +1,95 @@
+import Pause from 'lucide-react-native/icons/pause';
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+
+import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
+import { GiveNowButton } from '../../components/GiveNowButton';
+import { MedicationIcon } from '../../components/MedicationIcon';
+import { RefillBadge, useRefillStatus } from '../../components/RefillBadge';
+import { useAppNavigation } from '../../components/routes';
+import { useServices } from '../../components/ServicesContext';
+import { formatMedicationName } from '../../domain/medicationName';
+import type { Medication } from '../../domain/records';
+import { formatRefillStatus } from '../../domain/refillForecast';
+import { describeSchedule, formatLastDosing } from '../../domain/scheduleText';
+import { getLocalDateTime } from '../../domain/time';
+import { formatRelativeInstant } from '../../domain/timeFormat';
+import { findLastGivenDose } from '../../store/doses';
+import { Badge } from '../../ui/Badge';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/tokens';
+
+export const MedicationRow = observer(function MedicationRow({
+  medication,
+}: {
+  medication: Medication;
+}) {
+  const binderStore = useBinderStore();
+  const display = useTimeDisplay();
+  const navigation = useAppNavigation();
+  const now = getLocalDateTime(useServices().device.nowMs, display.timeZone);
+  const refillStatus = useRefillStatus(medication);
+  const { step, status, summary, statusNote, nextDoseNote, comingChanges } = describeSchedule(
+    medication.schedule,
+    now,
+    display,
+  );
+
+  const isAsNeeded = status === 'active' && step.kind === 'asNeeded';
+  const lastDose = isAsNeeded ? findLastGivenDose(binderStore, medication.id) : null;
+  const title = formatMedicationName(medication.name, step.strength);
+  const subtitle = {
+    notStarted: summary,
+    active: summary,
+    paused: formatLastDosing(medication.schedule, now, display),
+    stopped: statusNote,
+  }[status];
+  const badgeLabel = status === 'stopped' ? null : statusNote;
+  const notes = [
+    lastDose && `Last given ${formatRelativeInstant(lastDose.givenAt, display)}`,
+    nextDoseNote,
+    comingChanges[0],
+  ].filter(Boolean);
+  const refillLabel = refillStatus?.isLow && formatRefillStatus(refillStatus);
+
+  return (
+    <Row
+      title={title}
+      subtitle={subtitle ?? undefined}
+      accessibilityLabel={[title, badgeLabel, subtitle, ...notes, refillLabel]
+        .filter(Boolean)
+        .join(', ')}
+      leading={<MedicationIcon medication={medication} isStopped={status === 'stopped'} />}
+      trailing={isAsNeeded && binderStore.canEdit && <GiveNowButton medication={medication} />}
+      onPress={() =>
+        navigation.navigate('MedicationDetail', {
+          binderId: binderStore.binderId,
+          medicationId: medication.id,
+        })
+      }
+    >
+      {notes.map((note) => (
+        <Text key={note} variant="secondary" color="textSecondary">
+          {note}
+        </Text>
+      ))}
+      {Boolean(badgeLabel ?? refillLabel) && (
+        <View style={styles.badges}>
+          {badgeLabel !== null && (
+            <Badge
+              label={badgeLabel}
+              tone="violet"
+              icon={status === 'paused' ? Pause : undefined}
+            />
+          )}
+          <RefillBadge medication={medication} />
+        </View>
+      )}
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingTop: SPACING.xs },
+});

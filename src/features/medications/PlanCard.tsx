@@ -1,0 +1,37 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { TextButton } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { HorizontalStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+
+interface PlanCardProps {
+  title: string;
+  onRemove?: () => void;
+}
+
+/** The card of one dose change or pause. */
+export function PlanCard({
+  title,
+  onRemove,
+  children,
+}: PropsWithChildren<PlanCardProps>): ReactElement {
+  return (
+    <Card>
+      <HorizontalStack overflow="wrap" style={{ justifyContent: 'space-between' }}>
+        <Text variant="bodyStrong" role="heading">
+          {title}
+        </Text>
+        {onRemove && (
+          <TextButton
+            label="Remove"
+            accessibilityLabel={`Remove: ${title}`}
+            color="danger"
+            onPress={onRemove}
+          />
+        )}
+      </HorizontalStack>
+      {children}
+    </Card>
+  );
+}

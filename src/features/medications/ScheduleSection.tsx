@@ -1,0 +1,92 @@
+import { compareStructural } from 'mobx';
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { useTimeDisplay } from '../../components/BinderContext';
+import { TimeZoneNote } from '../../components/TimeZoneNote';
+import type { Schedule } from '../../domain/records/medication';
+import { findStepAt } from '../../domain/schedule';
+import {
+  selectErrors,
+  type ScheduleBaseline,
+  type ScheduleDraft,
+} from '../../domain/scheduleDraft';
+import { formatSchedule } from '../../domain/scheduleText';
+import { isLeftStopped, setDosing } from '../../domain/scheduleValues';
+import type { LocalDateTime } from '../../domain/time';
+import { Card } from '../../ui/Card';
+import { FieldMessage } from '../../ui/form/Field';
+import { Notice } from '../../ui/Notice';
+import { Section } from '../../ui/Section';
+import { DoseFields, QuantityOptionFields, type DosingFieldsProps } from './DoseFields';
+import { FrequencyFields } from './FrequencyFields';
+import {
+  ScheduleDateFields,
+  SuspensionCards,
+  type ScheduleFieldsProps,
+} from './ScheduleDateFields';
+import { ScheduleSummary } from './ScheduleSummary';
+
+interface ScheduleSectionProps extends ScheduleFieldsProps {
+  baseline: ScheduleBaseline;
+  storedSchedule: Schedule;
+  draft: ScheduleDraft;
+  now: LocalDateTime;
+  /** Shown below the amounts when one of them varies. */
+  instructionsField: ReactNode;
+}
+
+function getPhase({ schedule, openedAt }: ScheduleBaseline) {
+  if (schedule.length === 0) return 'new';
+  return findStepAt(schedule, openedAt) ? 'started' : 'notStarted';
+}
+
+export function ScheduleSection({
+  baseline,
+  storedSchedule,
+  draft,
+  now,
+  instructionsField,
+  ...fieldProps
+}: ScheduleSectionProps): ReactElement {
+  const { values, errors, onChange } = fieldProps;
+  const display = useTimeDisplay();
+  // A pause that the form opens with is its subject, so it leads; an added one stays by its button.
+  const [opensWithSuspension] = useState(values.suspensions.length > 0);
+  const dosingProps: DosingFieldsProps = {
+    dosing: values.dosing,
+    errors: selectErrors(errors, 'dosing'),
+    onChange: (dosing) => onChange(setDosing(values, dosing)),
+  };
+  return (
+    <Section title="Schedule">
+      {!compareStructural(storedSchedule, baseline.schedule) && (
+        <Notice
+          title="Someone else just changed this schedule"
+          message={formatSchedule(storedSchedule, now, display)}
+        />
+      )}
+      {opensWithSuspension && <SuspensionCards {...fieldProps} />}
+      {!isLeftStopped(values) && (
+        <>
+          <Card>
+            <FrequencyFields {...dosingProps} />
+            <DoseFields {...dosingProps} />
+            <QuantityOptionFields {...dosingProps} />
+            {instructionsField}
+            <FieldMessage error={dosingProps.errors.start} />
+          </Card>
+          <TimeZoneNote />
+          <ScheduleDateFields {...fieldProps} phase={getPhase(baseline)}>
+            {!opensWithSuspension && <SuspensionCards {...fieldProps} />}
+          </ScheduleDateFields>
+          <ScheduleSummary
+            draft={draft}
+            storedSchedule={storedSchedule}
+            now={now}
+            onChangeEditStart={(editStart) => onChange({ ...values, editStart })}
+          />
+        </>
+      )}
+    </Section>
+  );
+}
