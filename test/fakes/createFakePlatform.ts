@@ -1,5 +1,4 @@
 import type { PlatformServices } from '../../src/platform';
-import type { Cloud } from '../../src/platform/cloud';
 import { FakeCalendar } from './FakeCalendar';
 import { FakeDevice } from './FakeDevice';
 import { FakeDialogs } from './FakeDialogs';
@@ -15,24 +14,29 @@ import { FakeShareSheet } from './FakeShareSheet';
 import { FakeToasts } from './FakeToasts';
 import { fakeViews } from './fakeViews';
 import { FakeCloud } from './cloud/FakeCloud';
+import { FakeCloudServer, type CloudTransport } from './cloud/FakeCloudServer';
 
 /** The services that differ between Node and the browser. */
 type HostServices = Pick<PlatformServices, 'clock' | 'databases' | 'generateId'>;
 
-export function createFakePlatform<Host extends HostServices>(host: Host) {
+export function createFakePlatform<Host extends HostServices>(
+  host: Host,
+  cloudTransport: CloudTransport = new FakeCloudServer(host.clock),
+) {
+  const device = new FakeDevice();
   const files = new FakeFiles();
   const toasts = new FakeToasts();
   return {
     ...host,
     calendar: new FakeCalendar(),
-    cloud: new FakeCloud() as FakeCloud & Cloud,
-    device: new FakeDevice(),
+    cloud: new FakeCloud(cloudTransport, device, files),
+    device,
     dialogs: new FakeDialogs(),
     files,
     haptics: { play: () => undefined },
     images: new FakeImages(files),
     links: new FakeLinks(),
-    notifications: new FakeNotifications(),
+    notifications: new FakeNotifications(host.clock),
     pickers: new FakePickers(files),
     printer: new FakePrinter(files),
     purchases: new FakePurchases(host.clock),

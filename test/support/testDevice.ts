@@ -6,13 +6,24 @@ import { FakeClock } from '../fakes/FakeClock';
 import { MemoryDatabases } from '../fakes/NodeDatabases';
 import { addBinder, DEFAULT_NOW, parseInstant } from './storeFixtures';
 
-/** A fresh install. `now` is a local time in the fixture binder's zone. */
-export function createDevice({ now = DEFAULT_NOW, tier = 'family' } = {}) {
-  const platform = createFakePlatform({
+/**
+ * A fresh install. `now` is a local time in the fixture binder's zone. Without a `cloudServer`,
+ * cloud requests never complete, so sync changes nothing during the test.
+ */
+export function createDevice({
+  now = DEFAULT_NOW,
+  tier = 'family',
+  accountName = '_anna',
+  cloudServer = undefined,
+} = {}) {
+  const host = {
     clock: new FakeClock(parseInstant(now)),
     databases: new MemoryDatabases(),
     generateId: randomUUID,
-  });
+  };
+  const platform = createFakePlatform(host, cloudServer);
+  platform.cloud.accountName = accountName;
+  if (!cloudServer) platform.cloud.interceptRequest = () => new Promise(() => undefined);
   platform.purchases.setTier(tier);
   return { platform, services: new AppServices(platform) };
 }
@@ -22,7 +33,8 @@ export async function createSignedInDevice(options = {}) {
   const device = createDevice(options);
   await device.services.entitlement.refresh();
   await device.services.account.signIn();
-  return { ...device, store: device.services.account.session.store };
+  const { store, sync } = device.services.account.session;
+  return { ...device, store, sync };
 }
 
 /** Past onboarding, and the owner of the empty binder "Mom". */

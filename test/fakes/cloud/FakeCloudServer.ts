@@ -1,0 +1,43 @@
+import type { CloudResult } from '../../../src/platform/cloud';
+import type { Unsubscribe } from '../../../src/platform/subscription';
+import { captureCloudResult } from './cloudBehavior';
+import { CloudState } from './CloudState';
+import { createRecordHandlers } from './recordHandlers';
+import { createShareHandlers } from './shareHandlers';
+import { createZoneHandlers } from './zoneHandlers';
+
+function createHandlers(state: CloudState, accountName: string) {
+  return {
+    ...createZoneHandlers(state, accountName),
+    ...createRecordHandlers(state, accountName),
+    ...createShareHandlers(state, accountName),
+  };
+}
+
+export type CloudHandlers = ReturnType<typeof createHandlers>;
+export type CloudMethod = keyof CloudHandlers;
+
+/** Serializable as JSON, as is its result. */
+export interface CloudRequest {
+  accountName: string;
+  method: CloudMethod;
+  parameters: unknown[];
+}
+
+/** Connects a `FakeCloud` to a server, in this process or over HTTP. */
+export interface CloudTransport {
+  sendRequest(request: CloudRequest): Promise<CloudResult<unknown>>;
+  onPush(listener: (accountName: string) => void): Unsubscribe;
+}
+
+/** One CloudKit container, shared by the devices that connect to it. */
+export class FakeCloudServer extends CloudState implements CloudTransport {
+  async sendRequest({ accountName, method, parameters }: CloudRequest) {
+    const handler = createHandlers(this, accountName)[method] as (...values: unknown[]) => unknown;
+    return captureCloudResult(() => handler(...parameters));
+  }
+
+  onPush(listener: (accountName: string) => void): Unsubscribe {
+    return this.pushes.subscribe(listener);
+  }
+}

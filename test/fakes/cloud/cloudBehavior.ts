@@ -1,0 +1,50 @@
+import type { CloudError, CloudErrorCode, CloudResult } from '../../../src/platform/cloud';
+
+/** The choices that CloudKit leaves open. Tests change them at any time. */
+export interface CloudBehavior {
+  pageSize: number;
+  maxItemCount: number;
+  /** When true, an accepted zone stays absent until `revealDelayedZones` is called. */
+  delaysZoneAppearance: boolean;
+  dropsPushes: boolean;
+  attachesServerRecord: boolean;
+  removedParticipantError: 'zoneNotFound' | 'permissionFailure' | 'changeTokenExpired';
+  /** Whether a zone or permission error fails the whole save or each of its records. */
+  batchFailureShape: 'request' | 'items';
+  orderPage: <Item>(items: Item[]) => Item[];
+  shouldReturnEmptyPage: () => boolean;
+  getItemError: (operation: 'save' | 'fetch', recordName: string) => CloudError | null;
+}
+
+export function createDefaultBehavior(): CloudBehavior {
+  return {
+    pageSize: 200,
+    maxItemCount: 400,
+    delaysZoneAppearance: false,
+    dropsPushes: false,
+    attachesServerRecord: true,
+    removedParticipantError: 'zoneNotFound',
+    batchFailureShape: 'items',
+    orderPage: (items) => [...items].reverse(),
+    shouldReturnEmptyPage: () => false,
+    getItemError: () => null,
+  };
+}
+
+export class RequestRejection extends Error {
+  readonly error: CloudError;
+
+  constructor(code: CloudErrorCode, details: Omit<CloudError, 'code'> = {}) {
+    super(`Request rejected with code ${code}`);
+    this.error = { ...details, code };
+  }
+}
+
+export function captureCloudResult<Value>(operation: () => Value): CloudResult<Value> {
+  try {
+    return { kind: 'success', value: operation() };
+  } catch (error) {
+    if (error instanceof RequestRejection) return { kind: 'failure', error: error.error };
+    throw error;
+  }
+}
