@@ -1,0 +1,80 @@
+import {
+  isRecordType,
+  type BinderRecord,
+  type FieldConflict,
+  type RecordType,
+} from '../domain/records';
+import type { BinderStore } from './BinderStore';
+import { WriteRejection, type WriteResult } from './writeResult';
+
+export interface ConflictVersion {
+  /** For the field `deletedAt`, an instant means deleted and null means kept. */
+  value: unknown;
+  memberId: string;
+  updatedAt: number;
+}
+
+export interface OpenConflict {
+  id: string;
+  target: BinderRecord;
+  fieldName: string;
+  /** The value that the record holds now. */
+  current: ConflictVersion;
+  losing: ConflictVersion;
+  /** True for a conflict that affects doses or code status. */
+  isUrgent: boolean;
+}
+
+const URGENT_FIELDS: Partial<Record<RecordType, string[]>> = {
+  medication: ['schedule', 'deletedAt'],
+  profile: ['codeStatus'],
+};
+
+function describeConflict(binderStore: BinderStore, conflict: FieldConflict): OpenConflict | null {
+  const { id, targetType, targetId, fieldName } = conflict;
+  if (!isRecordType(targetType)) return null;
+  const target = binderStore.findRecord(targetType, targetId) as BinderRecord | null;
+  if (!target) return null;
+  const timestamp = target.fieldTimestamps[fieldName];
+  return {
+    id,
+    target,
+    fieldName,
+    current: {
+      value: (target as Record<string, unknown>)[fieldName],
+      memberId: timestamp?.memberId ?? target.createdBy,
+      updatedAt: timestamp?.updatedAt ?? target.createdAt,
+    },
+    losing: {
+      value: conflict.losingValue,
+      memberId: conflict.losingMemberId,
+      updatedAt: conflict.losingUpdatedAt,
+    },
+    isUrgent: URGENT_FIELDS[targetType]?.includes(fieldName) ?? false,
+  };
+}
+
+/** Lists the unsettled conflicts of live records, or only those of `targetId`. */
+export function listOpenConflicts(binderStore: BinderStore, targetId?: string): OpenConflict[] {
+  return binderStore
+    .listRecords('fieldConflict')
+    .filter((conflict) => targetId === undefined || conflict.targetId === targetId)
+    .flatMap((conflict) => describeConflict(binderStore, conflict) ?? []);
+}
+
+/** Keeps the chosen value and closes the conflict for every member. */
+export function settleConflict(
+  binderStore: BinderStore,
+  conflictId: string,
+  choice: 'current' | 'losing',
+): WriteResult {
+  return binderStore.write((writer) => {
+    const conflict = listOpenConflicts(binderStore).find(({ id }) => id === conflictId);
+    if (!conflict) throw new WriteRejection({ kind: 'notFound' });
+    const { target, fieldName, losing } = conflict;
+    writer.deleteRecord('fieldConflict', conflictId);
+    if (choice === 'current') return;
+    if (fieldName === 'deletedAt') writer.deleteRecord(target.type, target.id);
+    else writer.updateRecord(target.type, target.id, { [fieldName]: losing.value });
+  });
+}

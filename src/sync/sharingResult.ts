@@ -1,0 +1,30 @@
+import { WriteRejection, type WriteFailure } from '../store/writeResult';
+import { isTransientError, isZoneMissingError, RequestFailure } from './cloudErrors';
+import { getAccountProblem, type AccountProblem } from './SyncRunner';
+
+export type SharingProblem = AccountProblem | 'quotaExceeded' | 'zoneMissing' | 'circleFull';
+
+/** iCloud did not confirm the operation. It is safe to try again. */
+export interface SharingFailure {
+  kind: 'unavailable';
+  problem: SharingProblem;
+}
+
+export type SharingResult<Success = { kind: 'done' }> = Success | SharingFailure | WriteFailure;
+
+export function getSharingProblem(failure: unknown): SharingProblem {
+  if (failure instanceof RequestFailure) {
+    const { error } = failure;
+    if (error.code === 'quotaExceeded') return 'quotaExceeded';
+    if (error.code === 'tooManyParticipants') return 'circleFull';
+    if (isZoneMissingError(error)) return 'zoneMissing';
+    if (isTransientError(error)) return 'busy';
+  }
+  return getAccountProblem(failure);
+}
+
+export function getSharingFailure(failure: unknown): SharingFailure | WriteFailure {
+  return failure instanceof WriteRejection
+    ? failure.failure
+    : { kind: 'unavailable', problem: getSharingProblem(failure) };
+}
