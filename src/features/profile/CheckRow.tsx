@@ -1,7 +1,10 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CheckMark } from '../../ui/CheckControl';
+import { Icon } from '../../ui/Icon';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
@@ -9,19 +12,34 @@ import { SPACING } from '../../ui/tokens';
 interface CheckRowProps {
   title: string;
   subtitle?: string;
+  role?: 'checkbox' | 'radio';
   isChecked: boolean;
   onPress: () => void;
 }
 
-export function CheckRow({ title, subtitle, ...props }: CheckRowProps): ReactElement {
+export function CheckRow({
+  title,
+  subtitle,
+  role = 'checkbox',
+  ...props
+}: CheckRowProps): ReactElement {
   return (
     <Pressable
       label={subtitle ? `${title}, ${subtitle}` : title}
-      role="checkbox"
+      role={role}
       style={styles.row}
       {...props}
     >
-      <CheckMark shape="square" isChecked={props.isChecked} />
+      {role === 'checkbox' ? (
+        <CheckMark shape="square" isChecked={props.isChecked} />
+      ) : (
+        <Icon
+          icon={props.isChecked ? CircleDot : Circle}
+          color={props.isChecked ? 'accent' : 'controlBorder'}
+          size={26}
+          strokeWidth={props.isChecked ? 3 : 1.75}
+        />
+      )}
       <View style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
         {Boolean(subtitle) && (

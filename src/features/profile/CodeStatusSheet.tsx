@@ -1,16 +1,17 @@
 import { type } from 'arktype';
 import { observer } from 'mobx-react-lite';
 import { Controller } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { ContactField } from '../../components/ContactField';
 import { createNameRule, createNoteRule } from '../../domain/formRules';
 import { CODE_STATUS_LABELS } from '../../domain/labels';
 import { codeStatusSchema, profileSchema, type CodeStatus } from '../../domain/records/profile';
-import { Card } from '../../ui/Card';
-import { ChoiceField } from '../../ui/form/ChoiceField';
+import { Card, RowGroup } from '../../ui/Card';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { FormTextField } from '../../ui/form/TextField';
 import { Footnote } from '../../ui/Section';
+import { CheckRow } from './CheckRow';
 import { useProfileForm } from './useProfileForm';
 
 const schema = type({
@@ -22,10 +23,7 @@ const schema = type({
   healthCareAgentId: profileSchema.get('healthCareAgentId'),
 });
 
-const KIND_OPTIONS = Object.entries(CODE_STATUS_LABELS).map(([value, label]) => ({
-  value: value as CodeStatus['kind'],
-  label,
-}));
+const KINDS = Object.keys(CODE_STATUS_LABELS) as CodeStatus['kind'][];
 
 export const CodeStatusSheet = observer(function CodeStatusSheet() {
   const form = useProfileForm(schema, ({ codeStatus, healthCareAgentId }) => ({
@@ -35,19 +33,26 @@ export const CodeStatusSheet = observer(function CodeStatusSheet() {
   const { control } = form;
   return (
     <FormSheet title="Code status" form={form}>
+      <Controller
+        control={control}
+        name="codeStatus.kind"
+        render={({ field: { value, onChange } }) => (
+          <View role="radiogroup" aria-label="Code status">
+            <RowGroup>
+              {KINDS.map((kind) => (
+                <CheckRow
+                  key={kind}
+                  role="radio"
+                  title={CODE_STATUS_LABELS[kind]}
+                  isChecked={kind === value}
+                  onPress={() => onChange(kind)}
+                />
+              ))}
+            </RowGroup>
+          </View>
+        )}
+      />
       <Card>
-        <Controller
-          control={control}
-          name="codeStatus.kind"
-          render={({ field: { value, onChange } }) => (
-            <ChoiceField
-              label="What has been decided?"
-              options={KIND_OPTIONS}
-              value={value}
-              onChange={onChange}
-            />
-          )}
-        />
         <FormTextField
           control={control}
           name="codeStatus.orderLocation"

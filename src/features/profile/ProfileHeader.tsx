@@ -31,7 +31,7 @@ export const ProfileHeader = observer(function ProfileHeader() {
           </Text>
           {canEdit && (
             <TextButton
-              label="Edit"
+              label="Edit details"
               accessibilityLabel="Edit name and date of birth"
               onPress={() => navigation.navigate('ProfileIdentity', { binderId })}
             />
