@@ -2,8 +2,8 @@ import { findAwayPeriodAt } from './awayPeriod';
 import { listOutcomes } from './doseOutcome';
 import type { AwayPeriod, DoseEvent, Medication } from './records';
 import { listScheduledDoses, type ScheduledDose } from './schedule';
-import { compareNames } from './text';
-import { HOUR_MS, resolveInstant, type LocalDate } from './time';
+import { compareNames, formatCount } from './text';
+import { HOUR_MS, resolveInstant, type LocalDate, type LocalDateTime } from './time';
 
 const MISSED_DOSE_THRESHOLD_MS = 2 * HOUR_MS;
 const EARLY_DOSE_THRESHOLD_MS = 2 * HOUR_MS;
@@ -18,6 +18,8 @@ export interface DayDose extends ScheduledDose {
   medication: Medication;
   status: DoseStatus;
   outcome: DoseEvent | null;
+  /** False when the recorded quantity is not the schedule's, as with every variable dose. */
+  hasScheduledQuantity: boolean;
   /** For an open dose: that day's given doses of the medication that its schedule does not list. */
   unlistedGivenEvents: DoseEvent[];
 }
@@ -60,26 +62,6 @@ function getOpenStatus(scheduledAt: number, addedAt: number, context: DoseContex
   return isDoseMissed(scheduledAt, context.nowMs) ? 'missed' : 'due';
 }
 
-/** A recorded dose takes its strength and quantity from its event, not from the schedule. */
-function createRecordedDose(medication: Medication, outcome: DoseEvent, timeZone: string) {
-  const { doseDate: date, doseTime: time, status, strength, unit, quantityThousandths } = outcome;
-  if (time === null) return [];
-  const dose: DayDose = {
-    medicationId: medication.id,
-    date,
-    time,
-    scheduledAt: resolveInstant(date, time, timeZone),
-    strength,
-    unit,
-    quantityThousandths,
-    medication,
-    status,
-    outcome,
-    unlistedGivenEvents: [],
-  };
-  return [dose];
-}
-
 /** `dayEvents` are the live events whose `doseDate` is `date`, in sync order. */
 export function buildDayDoses(
   medication: Medication,
@@ -89,10 +71,32 @@ export function buildDayDoses(
 ): DayDose[] {
   const { timeZone, archivedAt } = context;
   const scheduledDoses = listScheduledDoses(medication, date, timeZone);
+  const findScheduledDose = ({ doseTime }: DoseEvent) =>
+    scheduledDoses.find(({ time }) => time === doseTime);
   const outcomes = listOutcomes(dayEvents.filter((event) => event.medicationId === medication.id));
+
+  // A recorded dose takes its strength and quantity from its event, not from the schedule.
+  const recordedDoses = outcomes.flatMap((outcome): DayDose | never[] => {
+    const { medicationId, doseTime: time, status, strength, unit, quantityThousandths } = outcome;
+    if (time === null) return [];
+    return {
+      medicationId,
+      date,
+      time,
+      scheduledAt: resolveInstant(date, time, timeZone),
+      strength,
+      unit,
+      quantityThousandths,
+      medication,
+      status,
+      outcome,
+      hasScheduledQuantity: findScheduledDose(outcome)?.quantityThousandths === quantityThousandths,
+      unlistedGivenEvents: [],
+    };
+  });
+
   const unlistedGivenEvents = outcomes.filter(
-    ({ status, doseTime }) =>
-      status === 'given' && !scheduledDoses.some(({ time }) => time === doseTime),
+    (outcome) => outcome.status === 'given' && !findScheduledDose(outcome),
   );
   const openDoses = scheduledDoses
     .filter(({ time }) => !outcomes.some(({ doseTime }) => doseTime === time))
@@ -102,12 +106,34 @@ export function buildDayDoses(
       medication,
       status: getOpenStatus(dose.scheduledAt, medication.createdAt, context),
       outcome: null,
+      hasScheduledQuantity: true,
       unlistedGivenEvents,
     }));
-  return [
-    ...outcomes.flatMap((outcome) => createRecordedDose(medication, outcome, timeZone)),
-    ...openDoses,
-  ].sort(compareDayDoses);
+  return [...recordedDoses, ...openDoses].sort(compareDayDoses);
+}
+
+/** "Check off all" leaves out a dose that needs an amount or may have been given at another time. */
+export function canCheckOffInGroup(dose: DayDose): boolean {
+  return (
+    dose.outcome === null &&
+    dose.quantityThousandths !== null &&
+    dose.unlistedGivenEvents.length === 0
+  );
+}
+
+export interface DoseGroup extends LocalDateTime {
+  medicationIds: string[];
+}
+
+/** Groups by date and time, keeping the order of `doses`. Recording a dose changes no group. */
+export function groupDoses(doses: readonly DayDose[]): DoseGroup[] {
+  const groups = new Map<string, DoseGroup>();
+  for (const { date, time, medicationId } of doses) {
+    const group = groups.get(date + time) ?? { date, time, medicationIds: [] };
+    group.medicationIds.push(medicationId);
+    groups.set(date + time, group);
+  }
+  return [...groups.values()];
 }
 
 export interface DoseTally {
@@ -120,4 +146,11 @@ export function tallyDoses(doses: readonly DayDose[]): DoseTally {
     givenCount: doses.filter(({ status }) => status === 'given').length,
     expectedCount: doses.filter(isDoseExpected).length,
   };
+}
+
+/** `2 of 6 doses given`. Null when no dose is expected. */
+export function formatDoseTally({ givenCount, expectedCount }: DoseTally): string | null {
+  return expectedCount === 0
+    ? null
+    : `${givenCount} of ${formatCount(expectedCount, 'dose')} given`;
 }

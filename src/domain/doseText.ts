@@ -1,8 +1,15 @@
 import { formatQuantity } from './quantity';
-import type { DoseEvent } from './records';
+import type { DoseEvent, Medication } from './records';
 import type { ScheduledDose } from './schedule';
-import { getLocalDate, type LocalDate } from './time';
-import { formatInstantTime, formatRelativeInstant, type TimeDisplay } from './timeFormat';
+import { joinDetails } from './text';
+import { getLocalDate, type LocalDate, type LocalDateTime } from './time';
+import {
+  formatInstantTime,
+  formatRelativeDate,
+  formatRelativeInstant,
+  formatTime,
+  type TimeDisplay,
+} from './timeFormat';
 
 /** `1 tablet`, or null for a variable dose. */
 export function formatDoseQuantity({
@@ -27,3 +34,27 @@ export function formatEventTime(
 export function formatAlreadyGiven(outcome: DoseEvent, name: string, display: TimeDisplay): string {
   return `Already given by ${name} at ${formatInstantTime(outcome.givenAt, display)}`;
 }
+
+/** `8:00 AM` for a dose on `contextDate`, otherwise `yesterday, 8:00 AM`. */
+export function formatDoseTime(
+  { date, time }: LocalDateTime,
+  contextDate: LocalDate,
+  display: TimeDisplay,
+): string {
+  const timeText = formatTime(time, display);
+  return date === contextDate ? timeText : `${formatRelativeDate(date, display)}, ${timeText}`;
+}
+
+/** `1 drop · left eye · shake first`. A variable dose has only its instructions. */
+export function formatDoseDirections(
+  dose: Pick<ScheduledDose, 'quantityThousandths' | 'unit'>,
+  { route, instructions }: Pick<Medication, 'route' | 'instructions'>,
+): string {
+  const quantityText = formatDoseQuantity(dose) ?? 'Amount varies';
+  return joinDetails([quantityText, route.toLowerCase() !== 'by mouth' && route, instructions]);
+}
+
+export const OUTCOME_LABELS: Record<DoseEvent['status'], string> = {
+  given: 'Given',
+  skipped: 'Skipped',
+};

@@ -3,6 +3,7 @@ import type { DoseEvent, Medication } from '../domain/records';
 import { DAY_MS, type LocalDate } from '../domain/time';
 import type { BinderStore } from './BinderStore';
 import { listDayEvents } from './doseEvents';
+import { getRecordCursor } from './recordPages';
 import type { RecordQuery } from './recordQuery';
 
 const SEARCH_PAGE_SIZE = 5;
@@ -53,7 +54,7 @@ export function findLastGivenDose(
     const givenEvent = events.find(({ status }) => status === 'given');
     const lastEvent = events.at(-1);
     if (givenEvent || !lastEvent) return givenEvent ?? null;
-    query.cursor = { sortTime: lastEvent.givenAt, id: lastEvent.id };
+    query.cursor = getRecordCursor(lastEvent);
   }
 }
 
@@ -70,4 +71,18 @@ export function listRecentGivenDoses(
       order: 'descending',
     })
     .filter(({ status }) => status === 'given');
+}
+
+/** Lists the as-needed doses given on `date`, oldest first. */
+export function listAsNeededDoses(
+  binderStore: BinderStore,
+  date: LocalDate,
+): { medication: Medication; event: DoseEvent }[] {
+  return listDayEvents(binderStore, date)
+    .filter(({ doseTime, status }) => doseTime === null && status === 'given')
+    .sort((first, second) => first.givenAt - second.givenAt)
+    .flatMap((event) => {
+      const medication = binderStore.findRecord('medication', event.medicationId);
+      return medication ? { medication, event } : [];
+    });
 }

@@ -1,6 +1,6 @@
 import type { InventoryAdjustment, Medication } from '../domain/records';
 import { calculateRefillStatus, type Quantity, type RefillStatus } from '../domain/refillForecast';
-import { getDisplayedStep } from '../domain/schedule';
+import { getDisplayedStep, type ScheduledDose } from '../domain/schedule';
 import { getLocalDateTime } from '../domain/time';
 import type { BinderStore } from './BinderStore';
 import { findBaseline, getGivenQuantity } from './inventoryCache';
@@ -65,4 +65,10 @@ export function recordRefill(
       supersededCountIds: [],
     }),
   );
+}
+
+/** When true, whether `dose` is subtracted depends on the time at which it was given. */
+export function isCountedAfterDose(binderStore: BinderStore, dose: ScheduledDose): boolean {
+  const baseline = findBaseline(binderStore, dose.medicationId);
+  return baseline?.unit === dose.unit && baseline.countedAt > dose.scheduledAt;
 }

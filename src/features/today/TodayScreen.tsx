@@ -1,29 +1,64 @@
-import type { ReactElement } from 'react';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { observer } from 'mobx-react-lite';
+import { StyleSheet } from 'react-native';
 
-import { useBinderStore } from '../../components/BinderContext';
+import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
 import { BinderStatusNotice } from '../../components/BinderStatusNotice';
+import { DoseDayTitle } from '../../components/DoseDayTitle';
 import { EmergencyPacketButton } from '../../components/EmergencyPacketButton';
 import { MyTasksSection } from '../../components/MyTasksSection';
 import { NextAppointmentSection } from '../../components/NextAppointmentSection';
 import { PacketChecklist } from '../../components/PacketChecklist';
 import { ReminderPrompt } from '../../components/ReminderPrompt';
+import { useAppNavigation } from '../../components/routes';
 import { SyncNotices } from '../../components/SyncNotices';
 import { TodayPromptCard } from '../../components/TodayPromptCard';
 import { useTabScreenProps } from '../../components/useTabScreenProps';
+import { formatWeekdayDate } from '../../domain/timeFormat';
+import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
+import { HorizontalStack } from '../../ui/Stack';
+import { AsNeededSection } from './AsNeededSection';
+import { DuplicateDoseNotices } from './DuplicateDoseNotices';
+import { ScheduledDoses } from './ScheduledDoses';
 
-export function TodayScreen(): ReactElement {
-  const { binderId } = useBinderStore();
+export const TodayScreen = observer(function TodayScreen() {
+  const { binderId, canEdit } = useBinderStore();
+  const display = useTimeDisplay();
+  const navigation = useAppNavigation();
   return (
-    <Screen title="Today" {...useTabScreenProps()}>
-      <EmergencyPacketButton binderId={binderId} />
+    <Screen {...useTabScreenProps()}>
+      <DoseDayTitle
+        date={display.today}
+        title="Today"
+        dateText={formatWeekdayDate(display.today, display)}
+      />
+      <HorizontalStack overflow="wrap">
+        <EmergencyPacketButton binderId={binderId} style={styles.action} />
+        {canEdit && (
+          <Button
+            label="Log a note"
+            icon={PencilLine}
+            variant="secondary"
+            style={styles.action}
+            onPress={() => navigation.navigate('LogEntryForm', { binderId })}
+          />
+        )}
+      </HorizontalStack>
+      <DuplicateDoseNotices />
       <SyncNotices />
       <BinderStatusNotice />
       <TodayPromptCard />
+      <ScheduledDoses />
+      <AsNeededSection />
       <NextAppointmentSection />
       <MyTasksSection />
       <PacketChecklist />
       <ReminderPrompt />
     </Screen>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, maxWidth: '100%', minHeight: 58, paddingHorizontal: 10 },
+});

@@ -1,0 +1,34 @@
+import { observer } from 'mobx-react-lite';
+import { useCallback } from 'react';
+
+import { formatDoseTally, tallyDoses } from '../domain/doseStatus';
+import { joinDetails } from '../domain/text';
+import type { LocalDate } from '../domain/time';
+import { listDayDoses } from '../store/doses';
+import { ScreenTitle } from '../ui/Screen';
+import { useBinderStore } from './BinderContext';
+import { useServices } from './ServicesContext';
+import { useComputed } from './useComputed';
+
+interface DoseDayTitleProps {
+  date: LocalDate;
+  title: string;
+  dateText: string;
+}
+
+/** A screen title above the date and its count of given doses. */
+export const DoseDayTitle = observer(function DoseDayTitle({
+  date,
+  title,
+  dateText,
+}: DoseDayTitleProps) {
+  const binderStore = useBinderStore();
+  const { device } = useServices();
+  const tallyText = useComputed(
+    useCallback(
+      () => formatDoseTally(tallyDoses(listDayDoses(binderStore, date, device.nowMs))),
+      [binderStore, date, device],
+    ),
+  );
+  return <ScreenTitle title={title} subtitle={joinDetails([dateText, tallyText])} />;
+});

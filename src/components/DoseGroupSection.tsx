@@ -1,0 +1,80 @@
+import { observer } from 'mobx-react-lite';
+import { useCallback, type ReactElement } from 'react';
+
+import { canCheckOffInGroup, isDoseEarly, type DoseGroup } from '../domain/doseStatus';
+import { formatDoseTime } from '../domain/doseText';
+import { capitalizeFirst } from '../domain/text';
+import type { LocalDate } from '../domain/time';
+import { findDayDose } from '../store/doses';
+import { TextButton } from '../ui/Button';
+import { RowGroup } from '../ui/Card';
+import { Section } from '../ui/Section';
+import { useBinderStore, useTimeDisplay } from './BinderContext';
+import { DoseRow } from './DoseRow';
+import { useServices } from './ServicesContext';
+import { useCheckOff } from './useCheckOff';
+import { useComputed } from './useComputed';
+
+interface CheckOffAllButtonProps {
+  group: DoseGroup;
+  title: string;
+  isEarlierDay: boolean;
+}
+
+const CheckOffAllButton = observer(function CheckOffAllButton({
+  group,
+  title,
+  isEarlierDay,
+}: CheckOffAllButtonProps) {
+  const binderStore = useBinderStore();
+  const { device } = useServices();
+  const { checkOff } = useCheckOff(isEarlierDay);
+  const openDoses = useComputed(
+    useCallback(() => {
+      const { date, time, medicationIds } = group;
+      return medicationIds
+        .flatMap(
+          (medicationId) =>
+            findDayDose(binderStore, { medicationId, date, time }, device.nowMs) ?? [],
+        )
+        .filter((dose) => canCheckOffInGroup(dose) && !isDoseEarly(dose.scheduledAt, device.nowMs));
+    }, [binderStore, device, group]),
+  );
+  if (!binderStore.canEdit || openDoses.length === 0) return null;
+  return (
+    <TextButton
+      label="Check off all"
+      accessibilityLabel={`Check off all, ${title}`}
+      onPress={() => checkOff(openDoses)}
+    />
+  );
+});
+
+interface DoseGroupSectionProps {
+  group: DoseGroup;
+  /** The date that the list shows. A group carried over from another date names its own. */
+  listDate: LocalDate;
+}
+
+export function DoseGroupSection({ group, listDate }: DoseGroupSectionProps): ReactElement {
+  const display = useTimeDisplay();
+  const { date, time, medicationIds } = group;
+  const title = capitalizeFirst(formatDoseTime(group, listDate, display));
+  const isEarlierDay = listDate < display.today;
+  return (
+    <Section
+      title={title}
+      action={
+        medicationIds.length > 1 && (
+          <CheckOffAllButton group={group} title={title} isEarlierDay={isEarlierDay} />
+        )
+      }
+    >
+      <RowGroup>
+        {medicationIds.map((id) => (
+          <DoseRow key={id} medicationId={id} date={date} time={time} isEarlierDay={isEarlierDay} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,86 @@
+import { getDoseKey, isDoseEarly, isDoseMissed, type DayDose } from '../domain/doseStatus';
+import { formatDoseTime } from '../domain/doseText';
+import { formatList } from '../domain/text';
+import { recordDoses, type DoseDetails } from '../store/doseWrites';
+import { isCountedAfterDose } from '../store/inventory';
+import { usePlatform } from '../ui/PlatformContext';
+import { useBinderStore, useTimeDisplay } from './BinderContext';
+import { useAppNavigation } from './routes';
+import { useDoseFeedback } from './useDoseFeedback';
+
+interface CheckOff {
+  /** Records `doses`, which share one time, after any question that they need. */
+  checkOff: (doses: DayDose[]) => void;
+  openDoseForm: (doses: DayDose[]) => void;
+}
+
+/** `isEarlierDay` is true in a list of a past day, where the doses were not given just now. */
+export function useCheckOff(isEarlierDay: boolean): CheckOff {
+  const binderStore = useBinderStore();
+  const display = useTimeDisplay();
+  const navigation = useAppNavigation();
+  const { clock, dialogs } = usePlatform();
+  const reportDoses = useDoseFeedback();
+
+  const record = (doses: DayDose[], details?: DoseDetails) =>
+    reportDoses(recordDoses(binderStore, doses, details));
+
+  const openDoseForm = (doses: DayDose[]) =>
+    navigation.navigate('ScheduledDoseForm', {
+      binderId: binderStore.binderId,
+      doseKeys: doses.map(getDoseKey),
+      initialGivenAt: isEarlierDay ? doses[0]?.scheduledAt : undefined,
+    });
+
+  const formatNames = (doses: DayDose[]) => formatList(doses.map((dose) => dose.medication.name));
+
+  const confirmEarlyDoses = async (doses: DayDose[], firstDose: DayDose) => {
+    const choice = await dialogs.showAlert({
+      title: `Not due until ${formatDoseTime(firstDose, display.today, display)}`,
+      message: `Record ${formatNames(doses)} as given now?`,
+      actions: [{ value: 'record', label: 'Record as given' }],
+      cancelLabel: 'Cancel',
+    });
+    if (choice === 'record') record(doses);
+  };
+
+  const askWhenGiven = async (doses: DayDose[], firstDose: DayDose) => {
+    const countedDoses = doses.filter((dose) => isCountedAfterDose(binderStore, dose));
+    const choice = await dialogs.showActionSheet({
+      title: doses.length > 1 ? 'When were they given?' : 'When was it given?',
+      message:
+        countedDoses.length > 0
+          ? `The count of ${formatNames(countedDoses)} was made after this dose was due. The time keeps it right.`
+          : formatNames(doses),
+      actions: [
+        { value: 'now', label: 'Just now' },
+        {
+          value: 'onTime',
+          label: `When due, ${formatDoseTime(firstDose, display.today, display)}`,
+        },
+        { value: 'other', label: 'Another time' },
+      ],
+      cancelLabel: 'Cancel',
+    });
+    if (choice === 'now') record(doses);
+    if (choice === 'onTime') record(doses, { givenAt: firstDose.scheduledAt });
+    if (choice === 'other') openDoseForm(doses);
+  };
+
+  const checkOff = (doses: DayDose[]) => {
+    const [firstDose] = doses;
+    if (!firstDose) return;
+    const nowMs = clock.getNow();
+    const needsTime =
+      isEarlierDay ||
+      (doses.length > 1 && isDoseMissed(firstDose.scheduledAt, nowMs)) ||
+      doses.some((dose) => dose.scheduledAt <= nowMs && isCountedAfterDose(binderStore, dose));
+
+    if (firstDose.quantityThousandths === null) openDoseForm(doses);
+    else if (isDoseEarly(firstDose.scheduledAt, nowMs)) void confirmEarlyDoses(doses, firstDose);
+    else if (needsTime) void askWhenGiven(doses, firstDose);
+    else record(doses);
+  };
+
+  return { checkOff, openDoseForm };
+}

@@ -1,0 +1,57 @@
+import { compareStructural } from 'mobx';
+
+import type { Schedule, ScheduleStep } from './records/medication';
+import {
+  findStepAt,
+  isTimedStep,
+  listDoseOccurrences,
+  type DoseOccurrence,
+  type TimedStep,
+} from './schedule';
+import { addDays, getLocalDateTime, HOUR_MS, resolveInstant, type LocalDate } from './time';
+
+const OVERNIGHT_DURATION_MS = 12 * HOUR_MS;
+const MAX_DAYS_PER_MONTH = 31;
+
+/** An upper bound of the days from one dose date of `step` to the next. */
+function getMaxGapDays(step: ScheduleStep | null): number {
+  if (step?.kind === 'dayInterval') return step.intervalDays;
+  if (step?.kind === 'monthInterval') return step.intervalMonths * MAX_DAYS_PER_MONTH;
+  return step && isTimedStep(step) ? 7 : 1;
+}
+
+function findLastDoseBefore(schedule: Schedule, date: LocalDate, maxDayCount: number) {
+  for (let dayCount = 1; dayCount <= maxDayCount; dayCount += 1) {
+    const dose = listDoseOccurrences(schedule, addDays(date, -dayCount)).at(-1);
+    if (dose) return dose;
+  }
+  return null;
+}
+
+function getDosing({ strength, unit, doseTimes }: TimedStep) {
+  return { strength, unit, quantities: doseTimes.map(({ quantity }) => quantity) };
+}
+
+/**
+ * Returns the dose of an earlier day that Today lists until the medication's next dose is due: for
+ * 12 hours when the medication is daily, and otherwise for as long as its dosing is unchanged.
+ */
+export function findCarriedOverDose(
+  schedule: Schedule,
+  nowMs: number,
+  timeZone: string,
+): DoseOccurrence | null {
+  const getInstant = ({ date, time }: DoseOccurrence) => resolveInstant(date, time, timeZone);
+  const now = getLocalDateTime(nowMs, timeZone);
+  const [nextDose] = listDoseOccurrences(schedule, now.date);
+  if (nextDose && getInstant(nextDose) <= nowMs) return null;
+
+  const step = findStepAt(schedule, now);
+  const dose = findLastDoseBefore(schedule, now.date, getMaxGapDays(step));
+  if (!dose || nowMs - getInstant(dose) <= OVERNIGHT_DURATION_MS) return dose;
+
+  const isDaily = dose.step.kind === 'daily' && nextDose && dose.date === addDays(now.date, -1);
+  const hasSameDosing =
+    step && isTimedStep(step) && compareStructural(getDosing(step), getDosing(dose.step));
+  return !isDaily && hasSameDosing ? dose : null;
+}

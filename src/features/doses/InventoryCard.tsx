@@ -1,0 +1,107 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { observer } from 'mobx-react-lite';
+import { StyleSheet } from 'react-native';
+
+import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
+import { useRefillStatus } from '../../components/RefillBadge';
+import { useAppNavigation } from '../../components/routes';
+import { formatQuantity } from '../../domain/quantity';
+import type { InventoryAdjustment, Medication } from '../../domain/records';
+import { formatRefillStatus } from '../../domain/refillForecast';
+import { capitalizeFirst } from '../../domain/text';
+import { formatWeekdayDate } from '../../domain/timeFormat';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { Card, RowGroup } from '../../ui/Card';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Row } from '../../ui/Row';
+import { HorizontalStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+
+/** The bar is full at this many days beyond the medication's warning threshold. */
+const FULL_BAR_EXTRA_DAY_COUNT = 23;
+
+export const InventoryCard = observer(function InventoryCard({
+  medication,
+}: {
+  medication: Medication;
+}) {
+  const { binderId, canEdit } = useBinderStore();
+  const display = useTimeDisplay();
+  const navigation = useAppNavigation();
+  const status = useRefillStatus(medication);
+  const openForm = (kind: InventoryAdjustment['kind']) =>
+    navigation.navigate('InventoryForm', { binderId, medicationId: medication.id, kind });
+
+  if (!status) {
+    return (
+      <RowGroup>
+        <Row
+          title="Not counted yet"
+          subtitle="With a count, everyone can see when to refill."
+          trailing={
+            canEdit && (
+              <Button
+                label="Add count"
+                variant="secondary"
+                isCompact
+                onPress={() => openForm('count')}
+              />
+            )
+          }
+        />
+      </RowGroup>
+    );
+  }
+
+  const { quantityThousandths, unit, daysRemaining, runOutDate, isLow } = status;
+  const statusLabel = formatRefillStatus(status);
+  return (
+    <Card>
+      <HorizontalStack overflow="wrap" style={styles.heading}>
+        <Text variant="heading">{capitalizeFirst(formatQuantity(quantityThousandths, unit))}</Text>
+        {statusLabel === null ? (
+          <Text variant="secondary" color="textSecondary">
+            on hand
+          </Text>
+        ) : (
+          <Badge label={statusLabel} tone={isLow ? 'warning' : 'accent'} icon={RefreshCw} />
+        )}
+      </HorizontalStack>
+      {daysRemaining !== null && (
+        <ProgressBar
+          label="Supply left"
+          fraction={daysRemaining / (medication.refillWarningDays + FULL_BAR_EXTRA_DAY_COUNT)}
+          color={isLow ? 'warning' : 'accent'}
+        />
+      )}
+      {runOutDate !== null && quantityThousandths > 0 && (
+        <Text variant="secondary" color="textSecondary">
+          Runs out {formatWeekdayDate(runOutDate, display)}
+        </Text>
+      )}
+      {canEdit && (
+        <HorizontalStack overflow="stack">
+          <Button
+            label="Add refill"
+            isCompact
+            style={styles.button}
+            onPress={() => openForm('refill')}
+          />
+          <Button
+            label="Recount"
+            variant="secondary"
+            isCompact
+            style={styles.button}
+            onPress={() => openForm('count')}
+          />
+        </HorizontalStack>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  heading: { justifyContent: 'space-between' },
+  button: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,78 @@
+import { findCarriedOverDose } from '../domain/doseCarryOver';
+import { compareDayDoses, tallyDoses, type DayDose, type DoseTally } from '../domain/doseStatus';
+import type { Medication } from '../domain/records';
+import { findStepAt } from '../domain/schedule';
+import { findNextDoseDate } from '../domain/scheduleNextDose';
+import { compareNames } from '../domain/text';
+import { addDays, getLocalDate, getLocalDateTime, listDates, type LocalDate } from '../domain/time';
+import type { BinderStore } from './BinderStore';
+import { findDayDose, listDayDoses } from './doses';
+
+const WEEK_DAY_COUNT = 7;
+
+function listCarriedOverDoses(binderStore: BinderStore, nowMs: number): DayDose[] {
+  const { timeZone, isArchived } = binderStore;
+  if (isArchived) return [];
+  const today = getLocalDate(nowMs, timeZone);
+  // A dose that was recorded today stays, so that its row does not vanish when it is checked off.
+  const isListed = ({ outcome, status }: DayDose) =>
+    outcome
+      ? getLocalDate(outcome.givenAt, timeZone) === today
+      : ['due', 'missed'].includes(status);
+  return binderStore
+    .listRecords('medication')
+    .flatMap(({ id, schedule }) => {
+      const dose = findCarriedOverDose(schedule, nowMs, timeZone);
+      return (dose && findDayDose(binderStore, { ...dose, medicationId: id }, nowMs)) ?? [];
+    })
+    .filter(isListed)
+    .sort(compareDayDoses);
+}
+
+/** The doses carried over from earlier days, then those of the current date. */
+export function listTodayDoses(binderStore: BinderStore, nowMs: number): DayDose[] {
+  const today = getLocalDate(nowMs, binderStore.timeZone);
+  return [...listCarriedOverDoses(binderStore, nowMs), ...listDayDoses(binderStore, today, nowMs)];
+}
+
+export interface DayTally extends DoseTally {
+  date: LocalDate;
+}
+
+/** The seven days that end with the current date. */
+export function listWeekTallies(binderStore: BinderStore, nowMs: number): DayTally[] {
+  const today = getLocalDate(nowMs, binderStore.timeZone);
+  return listDates(addDays(today, 1 - WEEK_DAY_COUNT), today).map((date) => ({
+    date,
+    ...tallyDoses(listDayDoses(binderStore, date, nowMs)),
+  }));
+}
+
+export function listAsNeededMedications(binderStore: BinderStore, nowMs: number): Medication[] {
+  const now = getLocalDateTime(nowMs, binderStore.timeZone);
+  return binderStore
+    .listRecords('medication')
+    .filter(({ schedule }) => findStepAt(schedule, now)?.kind === 'asNeeded')
+    .sort((first, second) => compareNames(first.name, second.name));
+}
+
+function isPending({ status }: DayDose): boolean {
+  return status === 'due' || status === 'upcoming';
+}
+
+function listNextDayDoses(binderStore: BinderStore, nowMs: number): DayDose[] {
+  const tomorrow = addDays(getLocalDate(nowMs, binderStore.timeZone), 1);
+  const [nextDate] = binderStore
+    .listRecords('medication')
+    .flatMap(({ schedule }) => findNextDoseDate(schedule, tomorrow) ?? [])
+    .sort();
+  return nextDate ? listDayDoses(binderStore, nextDate, nowMs) : [];
+}
+
+/** The open doses of the earliest time that is due or upcoming. */
+export function listNextDoses(binderStore: BinderStore, nowMs: number): DayDose[] {
+  const todayDoses = listTodayDoses(binderStore, nowMs).filter(isPending);
+  const doses =
+    todayDoses.length > 0 ? todayDoses : listNextDayDoses(binderStore, nowMs).filter(isPending);
+  return doses.filter(({ scheduledAt }) => scheduledAt === doses[0]?.scheduledAt);
+}
