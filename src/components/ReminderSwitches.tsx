@@ -14,12 +14,12 @@ const SWITCHES: { name: keyof ReminderSettings; label: string; description: stri
   {
     name: 'hasDoseReminders',
     label: 'Dose reminders',
-    description: 'At each dose time that isn’t recorded yet.',
+    description: 'For doses not recorded yet.',
   },
   {
     name: 'hasRefillReminders',
     label: 'Refill reminders',
-    description: 'Each morning while something is running low.',
+    description: 'Mornings, when running low.',
   },
 ];
 

@@ -2,4 +2,4 @@
 export const TERMS_URL = 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/';
 
 /** Set by the publisher at build time. App Review requires it. */
-export const PRIVACY_POLICY_URL: string | undefined = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
+export const PRIVACY_POLICY_URL = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL as string | undefined;

@@ -27,8 +27,8 @@ import {
 import { formatTimeZone } from './timeFormat';
 
 /** iOS keeps 64 pending notifications and drops the others silently. */
-export const MAX_REMINDER_COUNT = 60;
-export const REMINDER_HORIZON_DAYS = 90;
+const MAX_REMINDER_COUNT = 60;
+const REMINDER_HORIZON_DAYS = 90;
 const DAILY_REMINDER_TIME: LocalTime = '09:00';
 
 type ReminderMedication = Pick<Medication, 'id' | 'name' | 'schedule'>;

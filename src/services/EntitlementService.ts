@@ -18,7 +18,7 @@ const SUBSCRIPTION_KEY: LocalKey<ActiveSubscription | null> = {
 };
 const VERIFIED_AT_KEY: LocalKey<number> = { name: 'subscriptionVerifiedAt', defaultValue: 0 };
 
-export type RestoreResult = 'restored' | 'nothingToRestore' | 'unreachable';
+export type RestoreResult = 'restored' | 'nothingToRestore' | 'restoreFailed';
 
 /** The subscription of this device's App Store account. */
 export class EntitlementService {
@@ -61,7 +61,7 @@ export class EntitlementService {
     try {
       await this.platform.purchases.restorePurchases();
     } catch {
-      return 'unreachable';
+      return 'restoreFailed';
     }
     await this.refresh();
     return this.subscription ? 'restored' : 'nothingToRestore';

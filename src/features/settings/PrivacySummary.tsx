@@ -17,7 +17,7 @@ const STATEMENTS = [
   {
     title: 'Encrypted by iCloud',
     subtitle:
-      'Apple encrypts a binder on its way to iCloud and while it’s stored there. Apple holds the keys, unless everyone in the circle has turned on Advanced Data Protection.',
+      'Apple encrypts a binder on its way to iCloud and while it’s stored there. It’s end-to-end encrypted only when everyone in the circle has turned on Advanced Data Protection.',
   },
   {
     title: 'Your circle sees everything',

@@ -43,12 +43,11 @@ export function PlanOffer({ limit }: { limit: TierLimit | undefined }): ReactEle
   const [period, setPeriod] = useState<PlanPeriod>('annual');
   const selectedPlan = plans?.find((plan) => plan.period === period) ?? plans?.[0];
   const isUnreachable = plans?.length === 0;
-  const result = lastResult ?? (isUnreachable ? 'unreachable' : null);
   const { title, reason } = PAYWALL_HEADINGS[limit ?? 'general'];
 
   const checkout = (
     <VerticalStack gap="sm">
-      {result && <StoreResultNotice result={result} />}
+      {isUnreachable && <StoreResultNotice result="unreachable" />}
       {isUnreachable && <Button label="Try again" onPress={reloadPlans} />}
       {selectedPlan && (
         <Button
@@ -71,6 +70,8 @@ export function PlanOffer({ limit }: { limit: TierLimit | undefined }): ReactEle
 
   return (
     <Screen
+      // Remounting scrolls to the result, which large text would leave off screen.
+      key={isLargeText ? lastResult : null}
       barLeft={
         <IconButton
           label="Close"
@@ -98,7 +99,11 @@ export function PlanOffer({ limit }: { limit: TierLimit | undefined }): ReactEle
           {reason}
         </Text>
       </VerticalStack>
-      <BenefitList benefits={FAMILY_PLAN_BENEFITS} />
+      {lastResult ? (
+        <StoreResultNotice result={lastResult} />
+      ) : (
+        <BenefitList benefits={FAMILY_PLAN_BENEFITS} />
+      )}
       {plans === null && <LoadingPlans />}
       <VerticalStack role="radiogroup" aria-label="Family plan" gap="sm" style={styles.plans}>
         {plans?.map((plan) => (
@@ -116,7 +121,7 @@ export function PlanOffer({ limit }: { limit: TierLimit | undefined }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: SPACING.lg },
-  plans: { paddingTop: SPACING.xs },
+  heading: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
+  plans: { paddingTop: SPACING.md },
   loading: { paddingTop: SPACING.xxl },
 });

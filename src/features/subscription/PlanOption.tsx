@@ -1,5 +1,4 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +10,7 @@ import { Pressable } from '../../ui/Pressable';
 import { HorizontalStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { SPACING } from '../../ui/tokens';
+import { RADII, SPACING } from '../../ui/tokens';
 import { formatPlanPrice, PERIOD_LABELS } from './paywallText';
 
 interface PlanOptionProps {
@@ -41,11 +40,16 @@ export function PlanOption({ plan, isSelected, onSelect }: PlanOptionProps): Rea
       ]}
     >
       <HorizontalStack gap="md" overflow="stack">
-        <Icon
-          icon={isSelected ? CircleCheck : Circle}
-          color={isSelected ? 'accent' : 'controlBorder'}
-          size={28}
-        />
+        <View
+          style={[
+            styles.indicator,
+            isSelected
+              ? { backgroundColor: colors.accent }
+              : { borderWidth: 2, borderColor: colors.controlBorder },
+          ]}
+        >
+          {isSelected && <Icon icon={Check} color="onAccent" size={16} strokeWidth={3} />}
+        </View>
         <View style={!isLargeText && styles.name}>
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="secondary" color="textSecondary">
@@ -60,5 +64,12 @@ export function PlanOption({ plan, isSelected, onSelect }: PlanOptionProps): Rea
 
 const styles = StyleSheet.create({
   option: { borderWidth: 2, paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  indicator: {
+    width: 26,
+    height: 26,
+    borderRadius: RADII.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   name: { flex: 1 },
 });

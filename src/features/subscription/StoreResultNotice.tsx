@@ -5,7 +5,9 @@ import { Notice } from '../../ui/Notice';
 import type { Tone } from '../../ui/tokens';
 import type { StoreResult } from './useStoreActions';
 
-const RESULT_NOTICES: Record<StoreResult, { tone: Tone; title: string; message: string }> = {
+type NoticeKind = StoreResult | 'unreachable';
+
+const RESULT_NOTICES: Record<NoticeKind, { tone: Tone; title: string; message: string }> = {
   purchased: {
     tone: 'accent',
     title: 'Thank you',
@@ -28,6 +30,11 @@ const RESULT_NOTICES: Record<StoreResult, { tone: Tone; title: string; message: 
     title: 'Nothing to restore',
     message: 'The Apple Account on this iPhone has no active Family plan.',
   },
+  restoreFailed: {
+    tone: 'warning',
+    title: 'Restore didn’t finish',
+    message: 'It needs a connection to the App Store, and it may ask you to sign in.',
+  },
   unreachable: {
     tone: 'warning',
     title: 'Can’t reach the App Store',
@@ -35,7 +42,7 @@ const RESULT_NOTICES: Record<StoreResult, { tone: Tone; title: string; message: 
   },
 };
 
-export function StoreResultNotice({ result }: { result: StoreResult }): ReactElement {
+export function StoreResultNotice({ result }: { result: NoticeKind }): ReactElement {
   const notice = RESULT_NOTICES[result];
   useEffect(() => AccessibilityInfo.announceForAccessibility(notice.title), [notice]);
   return <Notice {...notice} />;

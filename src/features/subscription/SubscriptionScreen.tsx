@@ -27,8 +27,13 @@ function describeSubscription(subscription: ActiveSubscription, timeZone: string
 export const SubscriptionScreen = observer(function SubscriptionScreen() {
   const navigation = useAppNavigation();
   const { device, entitlement, platform } = useServices();
-  const { pendingAction, lastResult, restorePurchases } = useStoreActions();
+  const { pendingAction, lastResult, clearResult, restorePurchases } = useStoreActions();
   const { subscription } = entitlement;
+
+  const openPaywall = () => {
+    clearResult();
+    navigation.navigate('Paywall', {});
+  };
 
   const manageSubscription = () =>
     void platform.purchases.showManageSubscriptions().then(
@@ -57,16 +62,14 @@ export const SubscriptionScreen = observer(function SubscriptionScreen() {
         {subscription ? (
           <Button label="Manage subscription" variant="secondary" onPress={manageSubscription} />
         ) : (
-          <Button label="See the Family plan" onPress={() => navigation.navigate('Paywall', {})} />
+          <Button label="See the Family plan" onPress={openPaywall} />
         )}
         <TextButton
           label={pendingAction ? 'Restoring…' : 'Restore purchases'}
           isDisabled={pendingAction !== null}
           onPress={restorePurchases}
         />
-        {lastResult && (lastResult !== 'nothingToRestore' || !subscription) && (
-          <StoreResultNotice result={lastResult} />
-        )}
+        {lastResult && <StoreResultNotice result={lastResult} />}
       </Card>
       <Section title={subscription ? 'Included' : 'With the Family plan'}>
         <BenefitList benefits={FAMILY_PLAN_BENEFITS} />

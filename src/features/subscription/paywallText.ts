@@ -43,7 +43,7 @@ export const PAYWALL_HEADINGS: Record<TierLimit | 'general', { title: string; re
     reason: `The free plan covers ${FREE_PLAN_SUMMARY}.`,
   },
   binders: {
-    title: 'A binder for everyone you care for',
+    title: 'Give each person their own binder',
     reason: `The free plan covers ${formatCount(FREE_TIER_COUNTS.binders, 'binder')}.`,
   },
   members: {

@@ -9,6 +9,7 @@ export type StoreResult = PurchaseResult | RestoreResult;
 interface StoreActions {
   pendingAction: 'purchase' | 'restore' | null;
   lastResult: StoreResult | null;
+  clearResult: () => void;
   purchasePlan: (period: PlanPeriod) => void;
   restorePurchases: () => void;
 }
@@ -29,6 +30,7 @@ export function useStoreActions(): StoreActions {
   return {
     pendingAction,
     lastResult,
+    clearResult: () => setLastResult(null),
     purchasePlan: (period) => void runRequest('purchase', entitlement.purchasePlan(period)),
     restorePurchases: () => void runRequest('restore', entitlement.restorePurchases()),
   };
