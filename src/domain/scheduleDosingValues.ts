@@ -141,7 +141,9 @@ export function setQuantityKind(
       ...(shouldCopyQuantity && { weekdayQuantityTexts: WEEKDAYS.map(() => dose.quantityText) }),
     };
   });
-  return { ...dosing, doses };
+  // An injection whose amount varies is measured in units, not in a number of injections.
+  const unit = quantityKind === 'variable' && dosing.unit === 'injection' ? 'unit' : dosing.unit;
+  return setUnit({ ...dosing, doses }, unit);
 }
 
 export function setFrequency(dosing: DosingValues, frequency: DosingStep['kind']): DosingValues {

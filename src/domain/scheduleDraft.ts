@@ -85,7 +85,7 @@ function parseDosings({ dosing, laterDosings }: ScheduleValues) {
 }
 
 /** Gives an edit of the dosing in force its start, and keeps the previous dosing until then. */
-function placeFirstStep(
+function applyEditStart(
   step: DosingStep,
   chosenStart: EditStart | null,
   { schedule, openedAt }: ScheduleBaseline,
@@ -123,7 +123,7 @@ export function createScheduleDraft(
   const [firstStep, ...laterSteps] = parsed.steps;
   if (!firstStep || Object.keys(errors).length > 0) return { kind: 'invalid', errors };
 
-  const { steps: firstSteps, editStart } = placeFirstStep(
+  const { steps: firstSteps, editStart } = applyEditStart(
     firstStep,
     values.editStart,
     baseline,

@@ -46,7 +46,9 @@ function formatTodaysDoses(
 
 export interface ScheduleReadback {
   sentence: string;
+  /** Today's doses, the status and the next dose date. */
   notes: string[];
+  comingChanges: string[];
 }
 
 /** Describes `schedule` from `editStart` on, and the doses that today holds. */
@@ -67,12 +69,12 @@ export function describeForReadback(
     formatTodaysDoses(schedule, now, display),
     statusNote,
     isTimedStep(step) && !isDaily ? formatNextDose(schedule, display) : null,
-    ...comingChanges,
   ];
   const sentence = isDosingStep(step) ? formatStepSentence(step, display) : `${frequency}.`;
   return {
     sentence: startsTomorrow ? `From tomorrow: ${sentence}` : sentence,
     notes: notes.filter((note) => note !== null),
+    comingChanges,
   };
 }
 

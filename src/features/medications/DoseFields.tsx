@@ -21,7 +21,7 @@ import { TextButton } from '../../ui/Button';
 import { Field } from '../../ui/form/Field';
 import { SelectField } from '../../ui/form/SelectField';
 import { HorizontalStack, VerticalStack } from '../../ui/Stack';
-import { DoseRow } from './DoseRow';
+import { DoseTimeRow } from './DoseTimeRow';
 
 export interface DosingFieldsProps {
   dosing: DosingValues;
@@ -56,7 +56,7 @@ export function DoseFields({
     >
       <VerticalStack gap="sm">
         {doses.map((dose, index) => (
-          <DoseRow
+          <DoseTimeRow
             key={index}
             dosing={dosing}
             dose={dose}

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { ScrollView } from 'react-native';
 
 import { useBinderStore } from '../../components/BinderContext';
 import { ConflictNotice } from '../../components/ConflictNotice';
@@ -13,15 +14,19 @@ import { hasVariableDose, isLeftStopped, setDosing } from '../../domain/schedule
 import { capitalizeFirst } from '../../domain/text';
 import { getLocalDateTime } from '../../domain/time';
 import { getQuantityOnHand } from '../../store/inventory';
+import { TextButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { FormSheet } from '../../ui/form/FormSheet';
 import { SelectField } from '../../ui/form/SelectField';
 import { FormTextField, TextField } from '../../ui/form/TextField';
 import { Notice } from '../../ui/Notice';
+import { Sheet } from '../../ui/Sheet';
+import { useTheme } from '../../ui/theme';
 import { DetailFields, InstructionsField, RefillFields } from './MedicationDetailFields';
 import { ScheduleSection } from './ScheduleSection';
+import { ScheduleSummary } from './ScheduleSummary';
 import { useMedicationForm } from './useMedicationForm';
 
+const MAX_FOOTER_HEIGHT = 260;
 const FORM_OPTIONS = MEDICATION_FORMS.map((value) => ({ value, label: capitalizeFirst(value) }));
 
 export const MedicationFormSheet = observer(function MedicationFormSheet({
@@ -30,6 +35,7 @@ export const MedicationFormSheet = observer(function MedicationFormSheet({
   const { medicationId, intent } = route.params;
   const binderStore = useBinderStore();
   const { nowMs } = useServices().device;
+  const { isLargeText } = useTheme();
   const stored = binderStore.findRecordIncludingDeleted('medication', medicationId);
   const [original] = useState(stored);
   const { form, baseline, scheduleValues, setScheduleValues } = useMedicationForm(original, intent);
@@ -49,8 +55,31 @@ export const MedicationFormSheet = observer(function MedicationFormSheet({
     setScheduleValues(setDosing(scheduleValues, setUnit(dosing, DEFAULT_UNITS[medicationForm])));
   };
 
+  // The summary stays in view beside Save, except where large text would fill the sheet with it.
+  const summary = !isStopped && (
+    <ScheduleSummary
+      draft={draft}
+      storedSchedule={storedSchedule}
+      now={now}
+      onChangeEditStart={(editStart) => setScheduleValues({ ...scheduleValues, editStart })}
+    />
+  );
+
   return (
-    <FormSheet title={original ? 'Edit medication' : 'New medication'} form={form}>
+    <Sheet
+      title={original ? 'Edit medication' : 'New medication'}
+      barRight={
+        <TextButton label="Save" isInBar isDisabled={form.isSaving} onPress={form.submit} />
+      }
+      footer={
+        summary &&
+        !isLargeText && (
+          <ScrollView style={{ maxHeight: MAX_FOOTER_HEIGHT }} alwaysBounceVertical={false}>
+            {summary}
+          </ScrollView>
+        )
+      }
+    >
       {original && <ConflictNotice targetId={original.id} />}
       {original && stored?.deletedAt !== null && (
         <Notice
@@ -97,6 +126,7 @@ export const MedicationFormSheet = observer(function MedicationFormSheet({
         storedSchedule={storedSchedule}
         draft={draft}
         now={now}
+        summary={isLargeText && summary}
         instructionsField={needsInstructions && <InstructionsField form={form} />}
       />
       <DetailFields form={form} hasInstructions={!needsInstructions} />
@@ -106,6 +136,6 @@ export const MedicationFormSheet = observer(function MedicationFormSheet({
         quantityOnHand={stored && getQuantityOnHand(binderStore, stored, nowMs)}
         isAsNeeded={dosing.frequency === 'asNeeded'}
       />
-    </FormSheet>
+    </Sheet>
   );
 });

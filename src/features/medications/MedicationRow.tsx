@@ -12,6 +12,7 @@ import { formatMedicationName } from '../../domain/medicationName';
 import type { Medication } from '../../domain/records';
 import { formatRefillStatus } from '../../domain/refillForecast';
 import { describeSchedule, formatLastDosing } from '../../domain/scheduleText';
+import { joinDetails } from '../../domain/text';
 import { getLocalDateTime } from '../../domain/time';
 import { formatRelativeInstant } from '../../domain/timeFormat';
 import { findLastGivenDose } from '../../store/doses';
@@ -30,24 +31,22 @@ export const MedicationRow = observer(function MedicationRow({
   const navigation = useAppNavigation();
   const now = getLocalDateTime(useServices().device.nowMs, display.timeZone);
   const refillStatus = useRefillStatus(medication);
-  const { step, status, summary, statusNote, nextDoseNote, comingChanges } = describeSchedule(
-    medication.schedule,
-    now,
-    display,
-  );
+  const { step, status, amount, summary, statusNote, nextDoseNote, comingChanges } =
+    describeSchedule(medication.schedule, now, display);
 
   const isAsNeeded = status === 'active' && step.kind === 'asNeeded';
   const lastDose = isAsNeeded ? findLastGivenDose(binderStore, medication.id) : null;
-  const title = formatMedicationName(medication.name, step.strength);
+  // The Give now button narrows the row, so the strength moves to the second line.
+  const title = isAsNeeded ? medication.name : formatMedicationName(medication.name, step.strength);
   const subtitle = {
     notStarted: summary,
-    active: summary,
+    active: isAsNeeded ? joinDetails([step.strength, amount]) : summary,
     paused: formatLastDosing(medication.schedule, now, display),
     stopped: statusNote,
   }[status];
   const badgeLabel = status === 'stopped' ? null : statusNote;
   const notes = [
-    lastDose && `Last given ${formatRelativeInstant(lastDose.givenAt, display)}`,
+    lastDose && `Last ${formatRelativeInstant(lastDose.givenAt, display)}`,
     nextDoseNote,
     comingChanges[0],
   ].filter(Boolean);

@@ -8,7 +8,7 @@ import { HorizontalStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 
-const BOX_WIDTH = 68;
+const BOX_WIDTH = 80;
 const MAX_WIDTH_SCALE = 2.2;
 
 /** The decimal pad has no slash, so it cannot type 1/2. */
@@ -40,6 +40,7 @@ export function NumberBox({ suffix, ...props }: NumberBoxProps & { suffix: strin
 
 export function QuantityBox({ unit, ...props }: NumberBoxProps & { unit: DoseUnit }): ReactElement {
   const result = parseQuantity(props.value);
-  const isSingular = result.kind === 'valid' && result.quantityThousandths === 1000;
+  const isSingular =
+    result.kind === 'valid' && result.quantityThousandths > 0 && result.quantityThousandths <= 1000;
   return <NumberBox {...props} suffix={isSingular ? unit : getPluralUnit(unit)} />;
 }

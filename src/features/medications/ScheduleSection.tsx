@@ -3,16 +3,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useTimeDisplay } from '../../components/BinderContext';
 import { TimeZoneNote } from '../../components/TimeZoneNote';
-import type { Schedule } from '../../domain/records/medication';
 import { findStepAt } from '../../domain/schedule';
-import {
-  selectErrors,
-  type ScheduleBaseline,
-  type ScheduleDraft,
-} from '../../domain/scheduleDraft';
+import { selectErrors, type ScheduleBaseline } from '../../domain/scheduleDraft';
 import { formatSchedule } from '../../domain/scheduleText';
 import { isLeftStopped, setDosing } from '../../domain/scheduleValues';
-import type { LocalDateTime } from '../../domain/time';
 import { Card } from '../../ui/Card';
 import { FieldMessage } from '../../ui/form/Field';
 import { Notice } from '../../ui/Notice';
@@ -24,13 +18,12 @@ import {
   SuspensionCards,
   type ScheduleFieldsProps,
 } from './ScheduleDateFields';
-import { ScheduleSummary } from './ScheduleSummary';
+import { ComingChanges, type DraftProps } from './ScheduleSummary';
 
-interface ScheduleSectionProps extends ScheduleFieldsProps {
+interface ScheduleSectionProps extends ScheduleFieldsProps, DraftProps {
   baseline: ScheduleBaseline;
-  storedSchedule: Schedule;
-  draft: ScheduleDraft;
-  now: LocalDateTime;
+  /** Omitted when the sheet's footer shows it. */
+  summary: ReactNode;
   /** Shown below the amounts when one of them varies. */
   instructionsField: ReactNode;
 }
@@ -45,6 +38,7 @@ export function ScheduleSection({
   storedSchedule,
   draft,
   now,
+  summary,
   instructionsField,
   ...fieldProps
 }: ScheduleSectionProps): ReactElement {
@@ -79,12 +73,8 @@ export function ScheduleSection({
           <ScheduleDateFields {...fieldProps} phase={getPhase(baseline)}>
             {!opensWithSuspension && <SuspensionCards {...fieldProps} />}
           </ScheduleDateFields>
-          <ScheduleSummary
-            draft={draft}
-            storedSchedule={storedSchedule}
-            now={now}
-            onChangeEditStart={(editStart) => onChange({ ...values, editStart })}
-          />
+          {summary}
+          <ComingChanges draft={draft} storedSchedule={storedSchedule} now={now} />
         </>
       )}
     </Section>

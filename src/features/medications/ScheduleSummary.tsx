@@ -7,66 +7,69 @@ import type { ScheduleDraft } from '../../domain/scheduleDraft';
 import { describeForReadback, listReplacedChanges } from '../../domain/scheduleSentence';
 import type { EditStart } from '../../domain/scheduleValues';
 import type { LocalDateTime } from '../../domain/time';
-import { Field } from '../../ui/form/Field';
 import { Notice } from '../../ui/Notice';
 import { listOptions, SegmentedControl } from '../../ui/SegmentedControl';
-import { Text } from '../../ui/Text';
+import { VerticalStack } from '../../ui/Stack';
 
-const EDIT_START_OPTIONS = listOptions({ now: 'Now', tomorrow: 'Tomorrow' });
+const EDIT_START_OPTIONS = listOptions({ now: 'Start now', tomorrow: 'Start tomorrow' });
 
-interface ScheduleSummaryProps {
+export interface DraftProps {
   draft: ScheduleDraft;
   storedSchedule: Schedule;
   now: LocalDateTime;
-  onChangeEditStart: (editStart: EditStart) => void;
 }
 
-/** Reads back the schedule that Save would store. */
-export function ScheduleSummary({
-  draft,
-  storedSchedule,
-  now,
-  onChangeEditStart,
-}: ScheduleSummaryProps): ReactElement {
+function useReadback({ draft, storedSchedule, now }: DraftProps) {
   const display = useTimeDisplay();
-  if (draft.kind === 'invalid') {
-    const [message] = Object.values(draft.errors);
-    return (
-      <Notice
-        tone="neutral"
-        icon={CalendarClock}
-        title="The schedule isn’t finished"
-        message={message}
-      />
-    );
-  }
+  if (draft.kind === 'invalid') return null;
+  const { schedule, editStart } =
+    draft.kind === 'changed' ? draft : { schedule: storedSchedule, editStart: null };
+  return {
+    ...describeForReadback(schedule, now, editStart, display),
+    editStart,
+    replacedChanges: listReplacedChanges(storedSchedule, schedule, now, display),
+  };
+}
 
-  const schedule = draft.kind === 'changed' ? draft.schedule : storedSchedule;
-  const editStart = draft.kind === 'changed' ? draft.editStart : null;
-  const { sentence, notes } = describeForReadback(schedule, now, editStart, display);
-  const replacedChanges = listReplacedChanges(storedSchedule, schedule, now, display);
+/** Reads back the schedule that Save would store, with the choice of when an edit starts. */
+export function ScheduleSummary({
+  onChangeEditStart,
+  ...props
+}: DraftProps & { onChangeEditStart: (editStart: EditStart) => void }): ReactElement {
+  const readback = useReadback(props);
+  if (!readback) {
+    const [message] = props.draft.kind === 'invalid' ? Object.values(props.draft.errors) : [];
+    const title = 'The schedule isn’t finished';
+    return <Notice tone="neutral" icon={CalendarClock} title={title} message={message} />;
+  }
+  const { sentence, notes, editStart, replacedChanges } = readback;
   return (
-    <>
+    <VerticalStack gap="sm">
       {editStart && (
-        <Field label="This change starts">
-          <SegmentedControl
-            label="This change starts"
-            options={EDIT_START_OPTIONS}
-            value={editStart}
-            onChange={onChangeEditStart}
-          />
-        </Field>
+        <SegmentedControl
+          label="When this change starts"
+          options={EDIT_START_OPTIONS}
+          value={editStart}
+          onChange={onChangeEditStart}
+        />
       )}
-      <Notice tone="accent" icon={CalendarClock} title={sentence}>
-        {notes.map((note) => (
-          <Text key={note} variant="secondary">
-            {note}
-          </Text>
-        ))}
-      </Notice>
+      <Notice tone="accent" icon={CalendarClock} title={sentence} message={notes.join('. ')} />
       {replacedChanges.length > 0 && (
         <Notice title="Saving replaces" message={replacedChanges.join('\n')} />
       )}
-    </>
+    </VerticalStack>
+  );
+}
+
+export function ComingChanges(props: DraftProps): ReactElement | null {
+  const comingChanges = useReadback(props)?.comingChanges ?? [];
+  if (comingChanges.length === 0) return null;
+  return (
+    <Notice
+      tone="blue"
+      icon={CalendarClock}
+      title="Coming changes"
+      message={comingChanges.join('\n')}
+    />
   );
 }

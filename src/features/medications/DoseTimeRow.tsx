@@ -17,7 +17,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { QuantityBox } from './QuantityBox';
 
-interface DoseRowProps {
+interface DoseTimeRowProps {
   dosing: DosingValues;
   dose: DoseValues;
   /** Appended to each control's label, to tell the doses and the changes apart. */
@@ -27,7 +27,7 @@ interface DoseRowProps {
   onRemove?: () => void;
 }
 
-function WeekdayQuantities({ dosing, dose, labelSuffix, errors, onChange }: DoseRowProps) {
+function WeekdayQuantities({ dosing, dose, labelSuffix, errors, onChange }: DoseTimeRowProps) {
   return listQuantityWeekdays(dosing).map((weekday) => (
     <VerticalStack key={weekday} gap="xs">
       <HorizontalStack overflow="stack">
@@ -50,7 +50,7 @@ function WeekdayQuantities({ dosing, dose, labelSuffix, errors, onChange }: Dose
   ));
 }
 
-export function DoseRow(props: DoseRowProps): ReactElement {
+export function DoseTimeRow(props: DoseTimeRowProps): ReactElement {
   const { dosing, dose, labelSuffix, errors, onChange, onRemove } = props;
   const { isLargeText } = useTheme();
   const quantityKind = getQuantityKind(dosing, dose);

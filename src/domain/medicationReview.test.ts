@@ -1,0 +1,30 @@
+import { createStep } from '../../test/support/recordFixtures';
+import { NOW } from '../../test/support/scheduleFixtures';
+import { listReviewItems } from './medicationReview';
+
+const MEDICATION = {
+  id: 'm1',
+  name: 'Apixaban',
+  createdBy: 'anna',
+  schedule: [createStep()],
+  fieldTimestamps: {},
+};
+const STATE = { memberId: 'anna', initialMedications: [MEDICATION], keptMedications: [MEDICATION] };
+
+function editAs(memberId) {
+  return { ...MEDICATION, name: 'Eliquis', fieldTimestamps: { name: { memberId, updatedAt: 1 } } };
+}
+
+test('counts an edit by the reviewer as a decision', () => {
+  expect(listReviewItems([editAs('anna')], STATE, NOW)[0].decision).toBe('changed');
+});
+
+test('clears the decision to keep after an edit by another member', () => {
+  expect(listReviewItems([editAs('david')], STATE, NOW)[0].decision).toBeNull();
+});
+
+test('omits a medication that was stopped before the review', () => {
+  const stopped = { ...MEDICATION, schedule: [createStep({ kind: 'stopped' })] };
+
+  expect(listReviewItems([stopped], { ...STATE, initialMedications: [stopped] }, NOW)).toEqual([]);
+});
