@@ -10,7 +10,7 @@ export function useCallPhone(): (phone: string) => void {
     const { numbers, isUnambiguous } = parsePhoneField(phone);
     const [firstNumber] = numbers;
     if (!firstNumber) {
-      showError(`“${phone}” isn’t a complete phone number, so it wasn’t dialed.`);
+      showError(`Not dialed. We couldn’t find a complete phone number in “${phone}”.`);
       return;
     }
     const url = isUnambiguous

@@ -17,6 +17,7 @@ interface NumberMatch {
   text: string;
 }
 
+const WORD_JOINER = '\u2060';
 const LOCAL_DIGIT_COUNT = 7;
 const KEYPAD_LETTERS = ['', '', 'ABC', 'DEF', 'GHI', 'JKL', 'MNO', 'PQRS', 'TUV', 'WXYZ'];
 
@@ -24,7 +25,7 @@ const KEYPAD_LETTERS = ['', '', 'ABC', 'DEF', 'GHI', 'JKL', 'MNO', 'PQRS', 'TUV'
 const ANNOTATION_PATTERNS = [
   /(?<=[\s(])\d{1,2}(:\d\d)? ?([ap]m)? ?(-|to) ?\d{1,2}(:\d\d)? ?[ap]m\b/gi,
   /(?<=[\s(])(\d{1,2}(:\d\d| ?[ap]m\b|st\b|nd\b|rd\b|th\b)|24 ?(\/ ?7|h|hrs?|hours?)\b)/gi,
-  /(?<=[\s(])\d-\d(?![\d-])/g,
+  /(?<=[\s(])(\d(-| to )\d(?![\d-])|\d days\b)|(?<=\d ?)\(\d{1,2}\)$/gi,
   /\b(room|rm|suite|ste|apt|unit|rx|acct|account)\b[ .:#]*\d+(?=[,;)]|$| [^\d]| \d{3}-)/gi,
 ];
 const DIGIT_RUN = String.raw`\(?(?:\+ ?)?\(?\d[\d ().\-/]*`;
@@ -139,5 +140,7 @@ export function parsePhoneField(phone: string): ParsedPhoneField {
 
 /** Keeps each number on one line. The text around the numbers can still wrap. */
 export function formatPhoneField(phone: string): string {
-  return phone.replace(/\+?\(?\d[\d ().-]{5,14}\d\b/g, preventLineBreaks);
+  return phone.replace(/\+?\(?\d[\d ().-]{5,14}\d\b/g, (number) =>
+    preventLineBreaks(number).replaceAll('-', `-${WORD_JOINER}`),
+  );
 }

@@ -1,10 +1,14 @@
 import { MAX_PACKET_PAGE_COUNT } from '../domain/limits';
 import type { Document, DocumentPage } from '../domain/records';
+import { compareNames } from '../domain/text';
 import type { BinderStore } from './BinderStore';
 
 /** Newest first. The order does not depend on the Packet toggle, so a tile stays where it is. */
 export function listDocuments(binderStore: BinderStore): Document[] {
-  return [...binderStore.listRecords('document')].reverse();
+  return [...binderStore.listRecords('document')].sort(
+    (first, second) =>
+      second.createdAt - first.createdAt || compareNames(first.title, second.title),
+  );
 }
 
 /** In print order. Equal `packetOrder` values keep the store's order: creation time, then ID. */

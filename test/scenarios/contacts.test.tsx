@@ -48,7 +48,7 @@ describe('calling', () => {
 
     await pressButton('Call Dr. Okafor');
 
-    expect(screen.getByText(/isn’t a complete phone number/)).toBeOnTheScreen();
+    expect(screen.getByText(/couldn’t find a complete phone number/)).toBeOnTheScreen();
     expect(platform.links.openedUrls).toEqual([]);
   });
 

@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -34,10 +34,10 @@ export function CheckRow({
         <CheckMark shape="square" isChecked={props.isChecked} />
       ) : (
         <Icon
-          icon={props.isChecked ? CircleDot : Circle}
+          icon={props.isChecked ? CircleCheck : Circle}
           color={props.isChecked ? 'accent' : 'controlBorder'}
           size={26}
-          strokeWidth={props.isChecked ? 3 : 1.75}
+          strokeWidth={props.isChecked ? 2.5 : 1.75}
         />
       )}
       <View style={styles.text}>

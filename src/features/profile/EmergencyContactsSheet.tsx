@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { useBinderStore } from '../../components/BinderContext';
 import { useAppNavigation } from '../../components/routes';
 import { useWriteFeedback } from '../../components/useWriteFeedback';
-import { formatPhoneField } from '../../domain/phone';
+import { CONTACT_KIND_LABELS } from '../../domain/labels';
 import type { Contact } from '../../domain/records';
 import { capitalizeFirst, joinDetails } from '../../domain/text';
 import { listContacts } from '../../store/contacts';
@@ -47,8 +47,8 @@ export const EmergencyContactsSheet = observer(function EmergencyContactsSheet()
               key={contact.id}
               title={contact.name}
               subtitle={joinDetails([
-                capitalizeFirst(contact.relationship),
-                formatPhoneField(contact.phone) || 'No phone number',
+                capitalizeFirst(contact.relationship) || CONTACT_KIND_LABELS[contact.kind],
+                contact.phone === '' && 'No phone number',
               ])}
               isChecked={contact.isEmergencyContact}
               onPress={() => toggleContact(contact)}
