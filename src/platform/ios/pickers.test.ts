@@ -1,0 +1,76 @@
+import { presentContactPickerAsync } from 'expo-contacts/legacy';
+import { getDocumentAsync } from 'expo-document-picker';
+import ImageCropPicker from 'react-native-image-crop-picker';
+
+import { createPickers } from './pickers';
+
+jest.mock('expo-contacts/legacy', () => ({ presentContactPickerAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('react-native-image-crop-picker', () => ({
+  openCamera: jest.fn(),
+  openPicker: jest.fn(),
+}));
+
+const pickers = createPickers({ recordStart: jest.fn(), waitUntilIdle: jest.fn() });
+
+test('converts a photo path to a percent-encoded file URI', async () => {
+  ImageCropPicker.openCamera.mockResolvedValue({ path: '/My Files/a.jpg', size: 5 });
+
+  const { value } = await pickers.takePhoto('page');
+
+  expect(value).toMatchObject({ uri: 'file:///My%20Files/a.jpg', byteCount: 5 });
+});
+
+test('crops a page freely at page resolution', async () => {
+  await pickers.pickPhoto('page');
+
+  expect(ImageCropPicker.openPicker).toHaveBeenLastCalledWith(
+    expect.objectContaining({ freeStyleCropEnabled: true, width: 2100, height: 2800 }),
+  );
+});
+
+test.each([
+  ['E_PICKER_CANCELLED', 'cancelled'],
+  ['E_NO_CAMERA_PERMISSION', 'permissionDenied'],
+  ['E_NO_LIBRARY_PERMISSION', 'permissionDenied'],
+  ['E_CANNOT_SAVE_IMAGE', 'failed'],
+])('maps %s to %s', async (code, kind) => {
+  ImageCropPicker.openPicker.mockRejectedValue({ code });
+
+  expect(await pickers.pickPhoto('portrait')).toEqual({ kind });
+});
+
+test('returns the system copy of a file without making another', async () => {
+  getDocumentAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///a.zip', name: 'a.zip', size: 9 }],
+  });
+
+  const { value } = await pickers.pickFile('backup');
+
+  expect(value).toEqual({ uri: 'file:///a.zip', name: 'a.zip', byteCount: 9 });
+  expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(false);
+});
+
+test('reports a cancelled file picker', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await pickers.pickFile('document')).toEqual({ kind: 'cancelled' });
+});
+
+test('reports a cancelled contact picker', async () => {
+  presentContactPickerAsync.mockResolvedValue(undefined);
+
+  expect(await pickers.pickContact()).toEqual({ kind: 'cancelled' });
+});
+
+test('names a business contact by its company', async () => {
+  presentContactPickerAsync.mockResolvedValue({ company: 'Elm Pharmacy' });
+
+  expect((await pickers.pickContact()).value).toEqual({ name: 'Elm Pharmacy', phoneNumbers: [] });
+});
+
+test('keeps an unlabeled phone number', async () => {
+  presentContactPickerAsync.mockResolvedValue({ name: 'Ann', phoneNumbers: [{ number: '555' }] });
+
+  expect((await pickers.pickContact()).value.phoneNumbers).toEqual([{ label: '', number: '555' }]);
+});

@@ -1,0 +1,19 @@
+import { Share } from 'react-native';
+
+import { ModalTransitions } from './ModalTransitions';
+import { createShareSheet } from './shareSheet';
+
+const shareSheet = createShareSheet(new ModalTransitions());
+
+test('shares a file as a URL item', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+
+  expect(await shareSheet.shareFile('file:///a.pdf')).toBe('completed');
+  expect(share.mock.lastCall[0]).toEqual({ url: 'file:///a.pdf' });
+});
+
+test('reports a dismissed sheet as cancelled', async () => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.dismissedAction });
+
+  expect(await shareSheet.shareText('Join the binder')).toBe('cancelled');
+});

@@ -1,0 +1,20 @@
+import { Share, type ShareContent } from 'react-native';
+
+import type { OutputResult, ShareSheet } from '../output';
+import type { ModalTransitions } from './ModalTransitions';
+
+/** Saving to Photos needs a permission that the app does not declare. */
+const EXCLUDED_ACTIVITY_TYPES = ['com.apple.UIKit.activity.SaveToCameraRoll'];
+
+export function createShareSheet(transitions: ModalTransitions): ShareSheet {
+  async function shareContent(content: ShareContent): Promise<OutputResult> {
+    await transitions.waitUntilIdle();
+    const result = await Share.share(content, { excludedActivityTypes: EXCLUDED_ACTIVITY_TYPES });
+    return result.action === Share.sharedAction ? 'completed' : 'cancelled';
+  }
+
+  return {
+    shareFile: (uri) => shareContent({ url: uri }),
+    shareText: (text) => shareContent({ message: text }),
+  };
+}
