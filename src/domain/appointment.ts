@@ -18,3 +18,20 @@ export function formatAppointmentName(
   if (!provider) return title || 'Appointment';
   return [provider.name, provider.relationship].filter(Boolean).join(', ');
 }
+
+/**
+ * Keeps both texts when another member saved `storedNotes` while this one was editing
+ * `originalNotes` into `editedNotes`. Sync cannot detect that conflict, because the device had
+ * already received `storedNotes`.
+ */
+export function mergeVisitNotes(
+  originalNotes: string,
+  editedNotes: string,
+  storedNotes: string,
+): string {
+  if (editedNotes === originalNotes) return storedNotes;
+  if (storedNotes === originalNotes || editedNotes.includes(storedNotes)) return editedNotes;
+  const isAppended = editedNotes.startsWith(originalNotes);
+  const addedText = isAppended ? editedNotes.slice(originalNotes.length) : editedNotes;
+  return `${storedNotes}\n\n${addedText.trim()}`.trim();
+}

@@ -1,3 +1,4 @@
+import { mergeVisitNotes } from '../domain/appointment';
 import type { AppointmentDraft, AppointmentWithQuestions } from '../domain/appointmentDraft';
 import type { Appointment, Question } from '../domain/records';
 import { getChangedFields } from '../domain/records/editRecord';
@@ -5,6 +6,9 @@ import { compareLocalDateTimes, getLocalDateTime, resolveInstant } from '../doma
 import type { BinderStore } from './BinderStore';
 import type { RecordWriter } from './RecordWriter';
 import { WriteRejection, type WriteResult } from './writeResult';
+
+/** An appointment's notes as they were when the form opened. */
+type OriginalNotes = Pick<Appointment, 'id' | 'notesAfter'>;
 
 function createQuestions(
   binderStore: BinderStore,
@@ -43,11 +47,32 @@ function saveQuestions(
   createQuestions(binderStore, writer, appointmentId, addedTexts);
 }
 
+function mergeWithStoredNotes(
+  binderStore: BinderStore,
+  original: OriginalNotes,
+  editedNotes: string,
+): string {
+  const storedNotes = binderStore.findRecord('appointment', original.id)?.notesAfter ?? '';
+  return mergeVisitNotes(original.notesAfter, editedNotes, storedNotes);
+}
+
+export function saveVisitNotes(
+  binderStore: BinderStore,
+  original: OriginalNotes,
+  editedNotes: string,
+): WriteResult<Appointment> {
+  return binderStore.write((writer) =>
+    writer.updateRecord('appointment', original.id, {
+      notesAfter: mergeWithStoredNotes(binderStore, original, editedNotes),
+    }),
+  );
+}
+
 /** `original` holds the records as they were when the form opened, or is null to create them. */
 export function saveAppointment(
   binderStore: BinderStore,
   original: AppointmentWithQuestions | null,
-  { start, questions, ...otherFields }: AppointmentDraft,
+  { start, questions, notesAfter, ...otherFields }: AppointmentDraft,
 ): WriteResult<Appointment> {
   const { timeZone } = binderStore;
   const previous = original?.appointment;
@@ -60,8 +85,11 @@ export function saveAppointment(
 
   return binderStore.write((writer) => {
     const appointment = previous
-      ? writer.updateRecord('appointment', previous.id, getChangedFields(previous, fields))
-      : writer.createRecord('appointment', fields);
+      ? writer.updateRecord('appointment', previous.id, {
+          ...getChangedFields(previous, fields),
+          notesAfter: mergeWithStoredNotes(binderStore, previous, notesAfter),
+        })
+      : writer.createRecord('appointment', { ...fields, notesAfter });
     saveQuestions(binderStore, writer, appointment.id, original?.questions ?? [], questions);
     return appointment;
   });

@@ -118,6 +118,16 @@ describe('saving', () => {
     expect(saveDraft({ location: 'Suite 210' }).value.startsAt).toBe(startsAt);
   });
 
+  test.each([
+    ['Mine', 'Theirs\n\nMine'],
+    ['', 'Theirs'],
+  ])('saving notes %j keeps notes that arrived while the form was open', (notesAfter, expected) => {
+    const { binderStore, appointment, saveDraft } = openForm();
+    updateRecord(binderStore, 'appointment', appointment.id, { notesAfter: 'Theirs' });
+
+    expect(saveDraft({ notesAfter }).value.notesAfter).toBe(expected);
+  });
+
   test('rejects a question for a deleted appointment', () => {
     const { binderStore, appointment } = openForm();
     binderStore.write((writer) => writer.deleteRecord('appointment', appointment.id));

@@ -41,7 +41,7 @@ export function CheckRow({
     <View style={styles.container}>
       <View style={styles.row}>
         {check && (
-          <View style={styles.check}>
+          <View style={[styles.check, isLargeText && styles.topAlignedCheck]}>
             <CheckControl shape="square" isChecked={isChecked} {...check} />
           </View>
         )}
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
   container: { paddingHorizontal: SPACING.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   check: { marginLeft: -SPACING.xs },
+  topAlignedCheck: { alignSelf: 'flex-start', marginTop: SPACING.lg },
   content: {
     flex: 1,
     minHeight: 67,

@@ -155,10 +155,14 @@ describe('editing', () => {
 });
 
 describe('filtering', () => {
-  const ENTRIES = [{ text: 'Sore hip.', hasFall: true }, { text: 'Slept well.' }];
+  async function openSearch() {
+    const device = await openLog([{ text: 'Sore hip.', hasFall: true }, { text: 'Slept well.' }]);
+    await pressButton('Search and filter notes');
+    return device;
+  }
 
   test('hides notes that do not match the search text', async () => {
-    await openLog(ENTRIES);
+    await openSearch();
 
     await enterText('Search notes', 'HIP');
 
@@ -167,7 +171,7 @@ describe('filtering', () => {
   });
 
   test('updates the matches when a note arrives', async () => {
-    const { binderStore } = await openLog(ENTRIES);
+    const { binderStore } = await openSearch();
     await pressControl('checkbox', 'Show notes flagged Fall');
 
     await act(() => addRecord(binderStore, 'logEntry', { hasFall: true }));
@@ -177,7 +181,7 @@ describe('filtering', () => {
   });
 
   test('clears a filter that has no matches', async () => {
-    await openLog(ENTRIES);
+    await openSearch();
     await pressControl('checkbox', 'Show notes flagged Confusion');
 
     await pressButton('Show all notes');

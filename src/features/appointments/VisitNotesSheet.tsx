@@ -6,7 +6,7 @@ import { useBinderStore } from '../../components/BinderContext';
 import type { RouteProps } from '../../components/routes';
 import { useWriteFeedback } from '../../components/useWriteFeedback';
 import { createNoteRule } from '../../domain/formRules';
-import { getChangedFields } from '../../domain/records/editRecord';
+import { saveVisitNotes } from '../../store/appointmentWrites';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { NoteCardField } from '../../ui/form/NoteCardField';
 import { useSheetForm } from '../../ui/form/useSheetForm';
@@ -20,22 +20,14 @@ export const VisitNotesSheet = observer(function VisitNotesSheet({
   const { appointmentId } = route.params;
   const binderStore = useBinderStore();
   const reportWrite = useWriteFeedback();
-  const [defaultValues] = useState(() => ({
+  const [original] = useState(() => ({
+    id: appointmentId,
     notesAfter: binderStore.findRecord('appointment', appointmentId)?.notesAfter ?? '',
   }));
   const form = useSheetForm({
     schema,
-    defaultValues,
-    save: (values) =>
-      reportWrite(
-        binderStore.write((writer) =>
-          writer.updateRecord(
-            'appointment',
-            appointmentId,
-            getChangedFields(defaultValues, values),
-          ),
-        ),
-      ),
+    defaultValues: { notesAfter: original.notesAfter },
+    save: ({ notesAfter }) => reportWrite(saveVisitNotes(binderStore, original, notesAfter)),
   });
 
   return (

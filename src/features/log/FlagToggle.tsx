@@ -10,6 +10,9 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { RADII, SPACING, TONES } from '../../ui/tokens';
 
+/** Above this scale, "Confusion" no longer fits a third of a 375 pt screen. */
+const INLINE_MAX_SCALE = 1.2;
+
 interface FlagToggleProps {
   kind: LogFlag['kind'];
   value: boolean;
@@ -36,7 +39,11 @@ export function FlagToggle({ kind, value, onChange }: FlagToggleProps): ReactEle
       ]}
     >
       <Icon icon={icon} color={contentColor} size={24} />
-      <Text variant="bodyStrong" color={contentColor}>
+      <Text
+        variant="bodyStrong"
+        color={contentColor}
+        maxScale={isLargeText ? undefined : INLINE_MAX_SCALE}
+      >
         {LOG_FLAG_LABELS[kind]}
       </Text>
     </Pressable>
@@ -48,9 +55,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.md,
-    paddingHorizontal: SPACING.sm,
     borderWidth: 2,
     borderRadius: RADII.button,
   },
-  inlineToggle: { flexGrow: 1, minWidth: '28%' },
+  inlineToggle: { flex: 1 },
 });

@@ -121,7 +121,7 @@ export const LogEntrySheet = observer(function LogEntrySheet({
       {(hasFall || hasPain || hasConfusion) && (
         <FlaggedEntryNotice onShare={() => void form.handleSubmit(shareDraft)()} />
       )}
-      <Footnote>Flagged notes appear on the emergency page for 7 days.</Footnote>
+      <Footnote>Flagged notes appear on the emergency page for 7&nbsp;days.</Footnote>
       {entry && (
         <Button
           label="Delete note"

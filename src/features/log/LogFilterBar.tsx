@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import type { LogFlag } from '../../domain/labels';
 import { LOG_FLAG_LABELS } from '../../domain/logEntry';
 import type { LogFilter } from '../../domain/logFilter';
+import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { TextBox } from '../../ui/form/TextField';
 import { listOptions } from '../../ui/SegmentedControl';
-import { HorizontalStack, VerticalStack } from '../../ui/Stack';
+import { HorizontalStack } from '../../ui/Stack';
 
 interface LogFilterBarProps {
   filter: LogFilter;
@@ -21,7 +22,7 @@ export function LogFilterBar({ filter, onChange }: LogFilterBarProps): ReactElem
     onChange({ ...filter, flagKinds });
   };
   return (
-    <VerticalStack gap="sm">
+    <Card>
       <TextBox
         label="Search notes"
         placeholder="Search notes"
@@ -29,6 +30,7 @@ export function LogFilterBar({ filter, onChange }: LogFilterBarProps): ReactElem
         onChange={(searchText) => onChange({ ...filter, searchText })}
         autoCapitalize="none"
         autoCorrect={false}
+        autoFocus
         clearButtonMode="always"
         returnKeyType="search"
       />
@@ -44,6 +46,6 @@ export function LogFilterBar({ filter, onChange }: LogFilterBarProps): ReactElem
           />
         ))}
       </HorizontalStack>
-    </VerticalStack>
+    </Card>
   );
 }

@@ -1,4 +1,6 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +19,7 @@ import { listLogEntries } from '../../store/logEntries';
 import { Button, TextButton } from '../../ui/Button';
 import { Footnote } from '../../ui/Section';
 import { SectionListScreen } from '../../ui/SectionListScreen';
+import { HorizontalStack } from '../../ui/Stack';
 import { SPACING } from '../../ui/tokens';
 import { LogEmptyState } from './LogEmptyState';
 import { LogEntryCard } from './LogEntryCard';
@@ -28,6 +31,7 @@ export const LogScreen = observer(function LogScreen() {
   const binderStore = useBinderStore();
   const display = useTimeDisplay();
   const runGatedAction = useTierGate();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [filter, setFilter] = useState(EMPTY_LOG_FILTER);
   const { status, matches } = useLogSearch(filter);
   const { items: entries, loadMore } = usePagedRecords(
@@ -39,10 +43,13 @@ export const LogScreen = observer(function LogScreen() {
   const { binderId, canEdit } = binderStore;
   const isLogEmpty = status === 'inactive' && entries.length === 0;
 
-  const clearFilter = () => setFilter(EMPTY_LOG_FILTER);
+  const closeSearch = () => {
+    setFilter(EMPTY_LOG_FILTER);
+    setIsSearchOpen(false);
+  };
   const openComposer = () => {
     // An active filter could hide the new entry.
-    clearFilter();
+    closeSearch();
     navigation.navigate('LogEntryForm', { binderId });
   };
   const openExport = () =>
@@ -57,8 +64,25 @@ export const LogScreen = observer(function LogScreen() {
       header={
         !isLogEmpty && (
           <>
-            {canEdit && <Button label="Log a note" icon={PencilLine} onPress={openComposer} />}
-            <LogFilterBar filter={filter} onChange={setFilter} />
+            <HorizontalStack overflow="stack">
+              {canEdit && (
+                <Button
+                  label="Log a note"
+                  icon={PencilLine}
+                  onPress={openComposer}
+                  style={styles.wideButton}
+                />
+              )}
+              <Button
+                label={isSearchOpen ? 'Close' : 'Search'}
+                accessibilityLabel={isSearchOpen ? 'Close search' : 'Search and filter notes'}
+                icon={isSearchOpen ? X : Search}
+                variant="secondary"
+                onPress={isSearchOpen ? closeSearch : () => setIsSearchOpen(true)}
+                style={canEdit ? styles.searchButton : styles.wideButton}
+              />
+            </HorizontalStack>
+            {isSearchOpen && <LogFilterBar filter={filter} onChange={setFilter} />}
             {status === 'searching' && <Footnote>Searching…</Footnote>}
             {status === 'finished' && (
               <Footnote>{formatCount(matches?.length ?? 0, 'note')} found</Footnote>
@@ -81,11 +105,15 @@ export const LogScreen = observer(function LogScreen() {
         <LogEmptyState
           searchStatus={status}
           onAddEntry={openComposer}
-          onClearFilter={clearFilter}
+          onClearFilter={closeSearch}
         />
       }
     />
   );
 });
 
-const styles = StyleSheet.create({ subsequentEntry: { paddingTop: SPACING.md } });
+const styles = StyleSheet.create({
+  wideButton: { flexGrow: 1 },
+  searchButton: { minWidth: 120 },
+  subsequentEntry: { paddingTop: SPACING.md },
+});

@@ -1,17 +1,19 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useTimeDisplay } from '../../components/BinderContext';
 import { useServices } from '../../components/ServicesContext';
 import { capitalizeFirst } from '../../domain/text';
 import { getLocalDateTime, type LocalDateTime } from '../../domain/time';
 import { formatRelativeInstant } from '../../domain/timeFormat';
-import { TextButton } from '../../ui/Button';
-import { Card, RowGroup } from '../../ui/Card';
+import { Card } from '../../ui/Card';
 import { DateTimeField } from '../../ui/form/DateTimeFields';
+import { PickerField } from '../../ui/form/SelectField';
 import { IconTile } from '../../ui/Icon';
-import { Row } from '../../ui/Row';
+import { useTheme } from '../../ui/theme';
+import { SPACING } from '../../ui/tokens';
 
 interface OccurredAtFieldProps {
   /** Undefined for a new entry, whose time is the moment of saving. */
@@ -29,6 +31,7 @@ export const OccurredAtField = observer(function OccurredAtField({
 }: OccurredAtFieldProps) {
   const { device } = useServices();
   const display = useTimeDisplay();
+  const { isLargeText } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (isExpanded) {
@@ -48,18 +51,16 @@ export const OccurredAtField = observer(function OccurredAtField({
       ? 'Now'
       : capitalizeFirst(formatRelativeInstant(savedOccurredAt, display));
   return (
-    <RowGroup>
-      <Row
-        title="When"
-        leading={<IconTile icon={Clock} tone="accent" size={36} />}
-        trailing={
-          <TextButton
-            label={timeText}
-            accessibilityLabel={`When: ${timeText}`}
-            onPress={() => setIsExpanded(true)}
-          />
-        }
-      />
-    </RowGroup>
+    <Card style={styles.summary}>
+      {!isLargeText && <IconTile icon={Clock} tone="accent" size={36} />}
+      <View style={styles.field}>
+        <PickerField label="When" valueLabel={timeText} onPress={() => setIsExpanded(true)} />
+      </View>
+    </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.sm },
+  field: { flex: 1 },
 });

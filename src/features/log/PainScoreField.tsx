@@ -23,7 +23,7 @@ export function PainScoreField({ value, error, onChange }: PainScoreFieldProps):
       <HorizontalStack overflow="wrap" style={styles.header}>
         <Text variant="bodyStrong">How bad is the pain?</Text>
         <Text variant="secondary" color="textSecondary">
-          0 none, 10 worst
+          0&nbsp;none, 10&nbsp;worst
         </Text>
       </HorizontalStack>
       <HorizontalStack

@@ -48,7 +48,7 @@ export const TaskSheet = observer(function TaskSheet({ route }: RouteProps<'Task
           control={form.control}
           name="title"
           label="What needs doing"
-          placeholder="Pick up the prescription"
+          placeholder="Pick up refill"
           returnKeyType="done"
           autoFocus={!task}
         />

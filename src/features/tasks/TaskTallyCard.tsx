@@ -56,7 +56,7 @@ export const TaskTallyCard = observer(function TaskTallyCard() {
 
 const styles = StyleSheet.create({
   bar: { height: 12, flexDirection: 'row', gap: 2, overflow: 'hidden', borderRadius: RADII.pill },
-  legend: { minHeight: 28, columnGap: SPACING.xl },
-  member: { maxWidth: '100%' },
+  legend: { minHeight: 28 },
+  member: { maxWidth: '100%', paddingRight: SPACING.md },
   count: { flexShrink: 0 },
 });

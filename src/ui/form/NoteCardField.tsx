@@ -5,7 +5,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useCardStyle } from '../Card';
 import { VerticalStack } from '../Stack';
@@ -30,35 +30,37 @@ export function NoteCardField<Values extends FieldValues, Output>({
   ...inputProps
 }: NoteCardFieldProps<Values, Output>): ReactElement {
   const { colors, colorScheme } = useTheme();
+  const cardStyle = useCardStyle();
+  const textStyle = useTextStyle('body');
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
   return (
     <VerticalStack gap="sm">
-      <TextInput
-        {...inputProps}
-        ref={ref}
-        multiline
-        aria-label={label}
-        value={value}
-        onChangeText={onChange}
-        keyboardAppearance={colorScheme}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
-        style={[
-          useCardStyle(),
-          useTextStyle('body'),
-          styles.input,
-          { color: colors.text, borderColor: error ? colors.danger : colors.surface },
-        ]}
-      />
+      <View
+        style={[cardStyle, styles.card, { borderColor: error ? colors.danger : colors.surface }]}
+      >
+        <TextInput
+          {...inputProps}
+          ref={ref}
+          multiline
+          aria-label={label}
+          value={value}
+          onChangeText={onChange}
+          keyboardAppearance={colorScheme}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.accent}
+          style={[textStyle, styles.input, { color: colors.text }]}
+        />
+      </View>
       <FieldMessage error={error?.message} />
     </VerticalStack>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { padding: SPACING.xs, borderWidth: 1 },
   // Beyond maxHeight the input scrolls by itself, which keeps the caret above the keyboard.
-  input: { minHeight: 148, maxHeight: 260, padding: SPACING.lg, borderWidth: 1, outlineWidth: 0 },
+  input: { minHeight: 120, maxHeight: 240, padding: SPACING.md, outlineWidth: 0 },
 });
