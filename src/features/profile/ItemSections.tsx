@@ -6,9 +6,9 @@ import { useAppNavigation } from '../../components/routes';
 import { useWriteFeedback } from '../../components/useWriteFeedback';
 import { capitalizeFirst } from '../../domain/text';
 import { updateProfile, type ProfileItemType } from '../../store/profile';
+import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Row';
 import type { ColorName } from '../../ui/tokens';
-import { CheckRow } from './CheckRow';
 import { ITEM_FORMS } from './profileItemForms';
 import { FactRow, ProfileSection } from './ProfileSection';
 
@@ -50,21 +50,27 @@ export const AllergySection = observer(function AllergySection() {
   const binderStore = useBinderStore();
   const reportWrite = useWriteFeedback();
   const { hasNoKnownAllergies } = binderStore.profile;
-  const emptyRow = binderStore.canEdit ? (
-    <CheckRow
-      title="No known allergies"
-      subtitle={
-        hasNoKnownAllergies
-          ? undefined
-          : 'Until you check this or add one, allergies are not recorded.'
-      }
-      isChecked={hasNoKnownAllergies}
-      onPress={() =>
-        reportWrite(updateProfile(binderStore, { hasNoKnownAllergies: !hasNoKnownAllergies }))
+  // A button, because an unchecked box labeled "No known allergies" can be misread as a statement.
+  const emptyRow = (
+    <Row
+      title={hasNoKnownAllergies ? 'No known allergies' : 'Not recorded'}
+      titleColor={hasNoKnownAllergies ? 'text' : 'textSecondary'}
+      trailing={
+        binderStore.canEdit && (
+          <Button
+            label={hasNoKnownAllergies ? 'Clear' : 'Mark none known'}
+            accessibilityLabel={
+              hasNoKnownAllergies ? 'Clear no known allergies' : 'Mark no known allergies'
+            }
+            variant="secondary"
+            isCompact
+            onPress={() =>
+              reportWrite(updateProfile(binderStore, { hasNoKnownAllergies: !hasNoKnownAllergies }))
+            }
+          />
+        )
       }
     />
-  ) : (
-    <FactRow value={hasNoKnownAllergies ? 'No known allergies' : ''} />
   );
   return (
     <ItemSection
