@@ -34,6 +34,17 @@ export class PdfRenderer {
     });
   }
 
+  /** Renders a document that states its own length, until the stated `pageCount` is the real one. */
+  async renderWithPageCount(
+    createDocument: (pageCount: number) => Html,
+    pageCount = 1,
+  ): Promise<RenderedPdf> {
+    const pdf = await this.renderPdf(createDocument(pageCount));
+    if (pdf.pageCount <= pageCount) return pdf;
+    await this.deletePdf(pdf);
+    return this.renderWithPageCount(createDocument, pdf.pageCount);
+  }
+
   deletePdf({ uri }: RenderedPdf): Promise<void> {
     return this.platform.files.delete(uri);
   }

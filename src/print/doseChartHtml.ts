@@ -1,10 +1,11 @@
-import type { LocalDate } from '../domain/time';
+import { NO_BREAK_SPACE } from '../domain/text';
 import { formatDatePattern } from '../domain/timeFormat';
 import { createAllergyBand } from './allergyList';
 import type { ChartCell, ChartMedication, DoseChartContent } from './doseChartContent';
 import { html, type Html, type HtmlValue } from './html';
 import {
   CHECKBOX,
+  createContinuationBand,
   createDocument,
   createFooter,
   createHeader,
@@ -18,18 +19,18 @@ import { MIN_FONT_SIZE_PT } from './styles';
 
 export const DOSE_CHART_TITLE = 'Weekly dose chart';
 
-/** WebKit does not repeat table headings on a new page, so each short grid has its own. */
+/** WebKit does not repeat table headings on a new page, so each short grid has its own, with the name. */
 const MAX_GRID_ROW_COUNT = 6;
 /** Longer details take the row's full width, where they need fewer lines. */
 const MAX_INLINE_DETAILS_LENGTH = 90;
 
 const CSS = `
-  .grid { margin-top: 9pt; break-inside: avoid; }
+  .grid { margin: 9pt 1pt 0; break-inside: avoid; }
   .grid td {
     padding: 3pt 1pt; border: 0.5pt solid #777;
     font-size: ${MIN_FONT_SIZE_PT}pt; text-align: center; vertical-align: middle;
   }
-  .grid td:first-child { width: 29%; padding: 3pt 5pt; font-size: 1em; text-align: left; }
+  .grid td:first-child { width: 27%; padding: 3pt 5pt; font-size: 1em; text-align: left; }
   .grid .dates td { border-bottom: 1.25pt solid #111; background: #f1f0ea; }
   .grid .none { color: #555; background: #e4e4e4; }
   .grid .blank { height: 40pt; }
@@ -48,7 +49,7 @@ function createCell(cell: ChartCell): Html {
       return html`<td><b>${cell.text}</b></td>`;
     case 'open':
       return html`<td>
-        ${CHECKBOX}${cell.amount ?? 'Amount: ______'}${cell.note && html`<p><b>${cell.note}</b></p>`}
+        ${CHECKBOX}${cell.amount?.replace(NO_BREAK_SPACE, ' ') ?? 'Amount: ______'}${cell.note && html`<p><b>${cell.note}</b></p>`}
       </td>`;
   }
 }
@@ -68,7 +69,11 @@ function createGridRow({ name, details, cells }: GridRow): Html {
     ${!isInline && detailsRow}`;
 }
 
-function createGrids(title: string, dates: LocalDate[], rows: GridRow[]): HtmlValue {
+function createGrids(
+  title: string,
+  { header, dates }: DoseChartContent,
+  rows: GridRow[],
+): HtmlValue {
   const dateCells = dates.map(
     (date) =>
       html`<td>
@@ -80,7 +85,10 @@ function createGrids(title: string, dates: LocalDate[], rows: GridRow[]): HtmlVa
     return html`<div class="grid">
       <table>
         <tr class="dates">
-          <td><b class="large">${title}</b>${gridIndex > 0 && ' continued'}</td>
+          <td>
+            <b class="large">${title}</b>${gridIndex > 0 && ' continued'}
+            <p class="small truncated">${header.personName}</p>
+          </td>
           ${dateCells}
         </tr>
         ${rows.slice(firstRowIndex, firstRowIndex + MAX_GRID_ROW_COUNT).map(createGridRow)}
@@ -89,7 +97,11 @@ function createGrids(title: string, dates: LocalDate[], rows: GridRow[]): HtmlVa
   });
 }
 
-export function createDoseChartHtml(content: DoseChartContent, stampLines: string[]): Html {
+export function createDoseChartHtml(
+  content: DoseChartContent,
+  stampLines: string[],
+  pageCount: number,
+): Html {
   const { header, range, dates, groups, asNeeded, notDue } = content;
   const blankCells = dates.map(() => html`<td class="blank"></td>`);
   const notDueRows = notDue.map(({ name, details }) => createRow(html`<b>${name}</b> ${details}`));
@@ -99,19 +111,20 @@ export function createDoseChartHtml(content: DoseChartContent, stampLines: strin
       stampLines,
       extraLine: html`<b>${formatPrintedRange(range)}</b>`,
     }),
+    createContinuationBand('chart', pageCount),
     createAllergyBand(content.allergies),
     createWarningBand(content.conflicts),
     groups.length === 0 && createParagraph('No doses are scheduled on these days.'),
     groups.map(({ time, rows }) =>
       createGrids(
         time,
-        dates,
+        content,
         rows.map((row) => ({ ...row, cells: row.cells.map(createCell) })),
       ),
     ),
     createGrids(
       'As needed',
-      dates,
+      content,
       asNeeded.map((medication) => ({ ...medication, cells: blankCells })),
     ),
     asNeeded.length > 0 && html`<p class="small text">Write the time of each as-needed dose.</p>`,

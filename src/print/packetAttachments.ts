@@ -1,6 +1,7 @@
 import { formatCount } from '../domain/text';
 import type { BinderStore } from '../store/BinderStore';
 import { listDocumentPages, listPacketDocuments } from '../store/documents';
+import { formatPageRange } from './pageLayout';
 
 export interface PacketAttachment {
   documentId: string;
@@ -43,13 +44,6 @@ export function listMissingPageWarnings(attachments: readonly PacketAttachment[]
       const missingText = `${pageCount - pages.length} of ${formatCount(pageCount, 'page')}`;
       return `${title}: ${missingText} not downloaded yet.`;
     });
-}
-
-/** `page 7` or `pages 2–4`. */
-export function formatPageRange(firstPageNumber: number, pageCount: number): string {
-  return pageCount === 1
-    ? `page ${firstPageNumber}`
-    : `pages ${firstPageNumber}–${firstPageNumber + pageCount - 1}`;
 }
 
 /** `Living will (pages 2–4)` for each attachment. */

@@ -4,22 +4,24 @@ import { countAttachedPages } from './packetAttachments';
 import type { PacketContent } from './packetContent';
 import { createSummary, createSummaryCss, type SummaryOptions } from './packetSummary';
 import { getSafeContentHeightPx } from './pageLayout';
-import { createDocument, createIdentityLine, createJpegImage } from './pageParts';
+import { createDocument, createJpegImage } from './pageParts';
 import type { PdfRenderer } from './PdfRenderer';
 import type { RenderContext } from './printout';
+import { formatBirthDate, type PrintoutHeader } from './printoutHeader';
 import { DEFAULT_DENSITY, MIN_FONT_SIZE_PT, type Density } from './styles';
 
 export const PACKET_TITLE = 'Emergency packet';
 
 const ACCENT_COLOR = '#b3261e';
 /** The caption of an attached page, with spare height. */
-const CAPTION_HEIGHT_PX = 64;
+const CAPTION_HEIGHT_PX = 72;
 
-const TIGHTER_DENSITIES: Density[] = [
-  { fontSizePt: 9.5, gapPt: 3 },
-  { fontSizePt: 9, gapPt: 2 },
-  { fontSizePt: MIN_FONT_SIZE_PT, gapPt: 1.25 },
+const PREFERRED_DENSITIES: Density[] = [
+  DEFAULT_DENSITY,
+  { fontSizePt: 9.5, lineHeight: 1.2, gapPt: 3 },
+  { fontSizePt: 9, lineHeight: 1.15, gapPt: 2 },
 ];
+const TIGHTEST_DENSITY: Density = { fontSizePt: MIN_FONT_SIZE_PT, lineHeight: 1.12, gapPt: 1.25 };
 
 interface PacketOptions extends SummaryOptions {
   density: Density;
@@ -48,20 +50,30 @@ export function createPacketHtml(
 /** Tightens the summary until it fits one page. At the floor, it continues on further pages. */
 async function fitSummary(
   content: PacketContent,
-  initialOptions: PacketOptions,
+  baseOptions: Omit<PacketOptions, 'density' | 'summaryPageCount'>,
   renderer: PdfRenderer,
 ): Promise<{ pdf: RenderedPdf; options: PacketOptions }> {
-  const remainingDensities = [...TIGHTER_DENSITIES];
-  let options = initialOptions;
-  let pdf = await renderer.renderPdf(createPacketHtml(content, options));
-  // The continuation notice can itself add a page, so a new page count is measured again.
-  while (pdf.pageCount > options.summaryPageCount) {
+  for (const density of PREFERRED_DENSITIES) {
+    const options = { ...baseOptions, density, summaryPageCount: 1 };
+    const pdf = await renderer.renderPdf(createPacketHtml(content, options));
+    if (pdf.pageCount === 1) return { pdf, options };
     await renderer.deletePdf(pdf);
-    const density = remainingDensities.shift();
-    options = density ? { ...options, density } : { ...options, summaryPageCount: pdf.pageCount };
-    pdf = await renderer.renderPdf(createPacketHtml(content, options));
   }
-  return { pdf, options };
+  const options = { ...baseOptions, density: TIGHTEST_DENSITY };
+  const pdf = await renderer.renderWithPageCount((summaryPageCount) =>
+    createPacketHtml(content, { ...options, summaryPageCount }),
+  );
+  return { pdf, options: { ...options, summaryPageCount: pdf.pageCount } };
+}
+
+/** One line whatever the name's length, so that the image below it always fits its page. */
+function createCaption(header: PrintoutHeader, pageText: string): Html {
+  return html`<table>
+    <tr>
+      <td class="truncated"><b>${header.personName}</b></td>
+      <td class="right">${formatBirthDate(header)} · ${pageText}</td>
+    </tr>
+  </table>`;
 }
 
 async function createAttachedPages(
@@ -77,7 +89,7 @@ async function createAttachedPages(
       attachedPages.push(
         html`<div class="attachment">
           <div class="caption small">
-            ${createIdentityLine(header, `Page ${pageNumber} of ${totalPageCount}`)}
+            ${createCaption(header, `Page ${pageNumber} of ${totalPageCount}`)}
             <p class="truncated">
               ${title}${pageCount > 1 && ` (${pageIndex + 1} of ${pageCount})`}
             </p>
@@ -98,11 +110,7 @@ export async function renderPacketPdf(
   const { platform, layout } = renderer;
   const photo =
     photoUri === null ? null : createJpegImage(await platform.files.readBase64(photoUri));
-  const { pdf, options } = await fitSummary(
-    content,
-    { stampLines, photo, layout, density: DEFAULT_DENSITY, summaryPageCount: 1 },
-    renderer,
-  );
+  const { pdf, options } = await fitSummary(content, { stampLines, photo, layout }, renderer);
   if (countAttachedPages(attachments) === 0) return pdf;
   await renderer.deletePdf(pdf);
   const attachedPages = await createAttachedPages(content, options.summaryPageCount, renderer);

@@ -3,12 +3,13 @@ import type { PageLayout } from '../platform/output';
 import { createFlaggedNoteRows } from './flaggedNotes';
 import { html, type Html } from './html';
 import { createMedicationSection } from './medicationSection';
-import { countAttachedPages, formatPageRange, listAttachmentReferences } from './packetAttachments';
+import { countAttachedPages, listAttachmentReferences } from './packetAttachments';
 import type { PacketContact, PacketContent } from './packetContent';
 import { getSafeContentHeightPx } from './pageLayout';
 import {
   createCells,
   createColumns,
+  createContinuationBand,
   createFooter,
   createHeader,
   createLines,
@@ -20,7 +21,7 @@ import {
 } from './pageParts';
 import type { Density } from './styles';
 
-const FOOTER_HEIGHT_PX = 56;
+const FOOTER_HEIGHT_PX = 44;
 
 export interface SummaryOptions {
   stampLines: string[];
@@ -30,7 +31,7 @@ export interface SummaryOptions {
 
 export function createSummaryCss({ gapPt }: Density, layout: PageLayout): string {
   return `
-    .summary { min-height: ${getSafeContentHeightPx(layout) - FOOTER_HEIGHT_PX}px; }
+    .single-page { min-height: ${getSafeContentHeightPx(layout) - FOOTER_HEIGHT_PX}px; }
     .critical { margin-top: ${gapPt * 2}pt; }
     .critical .box { padding: ${gapPt + 1}pt 8pt; border: 1.5pt solid var(--accent); }
     .critical .gutter { width: 8pt; }
@@ -82,47 +83,42 @@ function createInsuranceRows({ insurance, preferredHospital }: PacketContent): H
   ].map(createRow);
 }
 
-function createContinuationBand(summaryPageCount: number, pageCount: number): Html {
-  return html`<p class="band warning">
-    Page 1 of ${pageCount}.
-    <b>This summary continues on ${formatPageRange(2, summaryPageCount - 1)}.</b>
-  </p>`;
-}
-
 export function createSummary(content: PacketContent, options: SummaryOptions): Html {
   const { header, alerts, flaggedNotes, attachments } = content;
   const { stampLines, photo, summaryPageCount } = options;
   const pageCount = summaryPageCount + countAttachedPages(attachments);
-  return html`<div class="summary">
-      ${[
-        createHeader(header, {
-          label: 'Emergency information',
-          stampLines: [...stampLines, content.reviewedText ?? ''],
-          personDetails: content.personDetails,
-          extraLine: content.address,
-          photo,
-        }),
-        summaryPageCount > 1 && createContinuationBand(summaryPageCount, pageCount),
-        createCriticalBoxes(content),
-        alerts.map(({ label, text }) => html`<p class="band"><b>${label}:</b> ${text}</p>`),
-        createMedicationSection(content.medications),
-        createColumns(
-          createSection('Conditions', createTextBlocks(joinDetails(content.conditions))),
-          createSection('On a usual day', createTextBlocks(joinDetails(content.usualState))),
-        ),
-        createSection(
-          formatCountedTitle('Flagged in the last 7 days', flaggedNotes.length),
-          createFlaggedNoteRows(flaggedNotes),
-        ),
-        createColumns(
-          createSection('Emergency contacts', content.emergencyContacts.map(createContactRow)),
-          createSection('Insurance and hospital', createInsuranceRows(content)),
-        ),
-        createSection(
-          'Attached',
-          createTextBlocks(joinDetails(listAttachmentReferences(attachments, summaryPageCount))),
-        ),
-      ]}
-    </div>
-    ${createFooter(header, `Page ${summaryPageCount} of ${pageCount}`)}`;
+  const sections = [
+    createHeader(header, {
+      label: 'Emergency information',
+      stampLines: [...stampLines, content.reviewedText ?? ''],
+      personDetails: content.personDetails,
+      extraLine: content.address,
+      photo,
+    }),
+    createContinuationBand('summary', summaryPageCount, pageCount),
+    createCriticalBoxes(content),
+    alerts.map(({ label, text }) => html`<p class="band"><b>${label}:</b> ${text}</p>`),
+    createMedicationSection(content.medications),
+    createColumns(
+      createSection('Conditions', createTextBlocks([joinDetails(content.conditions)])),
+      createSection('On a usual day', createTextBlocks(content.usualState)),
+    ),
+    createSection(
+      formatCountedTitle('Flagged in the last 7 days', flaggedNotes.length),
+      createFlaggedNoteRows(flaggedNotes),
+    ),
+    createColumns(
+      createSection('Emergency contacts', content.emergencyContacts.map(createContactRow)),
+      createSection('Insurance and hospital', createInsuranceRows(content)),
+    ),
+  ];
+  const references = joinDetails(listAttachmentReferences(attachments, summaryPageCount));
+  const lastSection = createSection('Attached', createTextBlocks([references]));
+  const footer = createFooter(header, `Page ${summaryPageCount} of ${pageCount}`);
+  // A single page has its footer at the bottom. A further page never holds the footer alone.
+  return summaryPageCount === 1
+    ? html`<div class="single-page">${sections}${lastSection}</div>
+        ${footer}`
+    : html`${sections}
+        <div class="unbroken">${lastSection}${footer}</div>`;
 }

@@ -16,3 +16,10 @@ export function getPageLayout(regionCode: string | null): PageLayout {
 export function getSafeContentHeightPx({ heightPt, marginPt }: PageLayout): number {
   return Math.floor((heightPt - 2 * marginPt) * MIN_PIXELS_PER_POINT);
 }
+
+/** `page 7` or `pages 2–4`. */
+export function formatPageRange(firstPageNumber: number, pageCount: number): string {
+  return pageCount === 1
+    ? `page ${firstPageNumber}`
+    : `pages ${firstPageNumber}–${firstPageNumber + pageCount - 1}`;
+}

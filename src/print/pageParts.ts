@@ -1,4 +1,6 @@
+import { joinDetails } from '../domain/text';
 import { html, Html, type HtmlValue } from './html';
+import { formatPageRange } from './pageLayout';
 import { formatBirthDate, formatPersonDetails, type PrintoutHeader } from './printoutHeader';
 import { createBaseCss, DEFAULT_DENSITY, type Density } from './styles';
 
@@ -48,6 +50,17 @@ export function createWarningBand(lines: readonly HtmlValue[]): Html | null {
   return lines.length > 0 ? html`<div class="band warning">${createLines(lines)}</div>` : null;
 }
 
+/** Tells the reader of a first page that there are more. `subject` is a noun, such as `chart`. */
+export function createContinuationBand(
+  subject: string,
+  subjectPageCount: number,
+  totalPageCount = subjectPageCount,
+): Html | null {
+  if (subjectPageCount === 1) return null;
+  const text = `This ${subject} continues on ${formatPageRange(2, subjectPageCount - 1)}.`;
+  return createWarningBand([html`Page 1 of ${totalPageCount}. <b>${text}</b>`]);
+}
+
 export function createJpegImage(base64: string): Html {
   // Base64 holds no markup characters, and escaping would scan megabytes of it.
   return new Html(`<img alt="" src="data:image/jpeg;base64,${base64}">`);
@@ -80,20 +93,10 @@ export function createHeader(header: PrintoutHeader, options: HeaderOptions): Ht
     ${createWarningBand(warnings)}`;
 }
 
-/** One line of fixed height that identifies the person. `endText` is short. */
-export function createIdentityLine(header: PrintoutHeader, endText: string): Html {
-  return html`<table>
-    <tr>
-      <td class="truncated"><b>${header.personName}</b></td>
-      <td class="right" style="width: 55%">${formatBirthDate(header)} · ${endText}</td>
-    </tr>
-  </table>`;
-}
-
 export function createFooter(header: PrintoutHeader, endText: string): Html {
+  const identity = joinDetails([header.personName, formatBirthDate(header), endText]);
   return html`<footer class="small">
-    ${createIdentityLine(header, endText)}
-    <p>${DISCLAIMER}</p>
+    ${createCells([44, 56], [DISCLAIMER, html`<p class="right">${identity}</p>`])}
   </footer>`;
 }
 
@@ -120,9 +123,9 @@ export function createParagraph(text: HtmlValue): Html {
   return html`<p class="text">${text}</p>`;
 }
 
-/** Returns no block for an empty `text`. */
-export function createTextBlocks(text: string): Html[] {
-  return text === '' ? [] : [createParagraph(text)];
+/** Returns one block, or none when every entry of `lines` is empty. */
+export function createTextBlocks(lines: readonly string[]): Html[] {
+  return lines.some(Boolean) ? [html`<div class="text">${createLines(lines)}</div>`] : [];
 }
 
 export function createColumns(left: Html, right: Html): Html {

@@ -4,21 +4,22 @@ export const MIN_FONT_SIZE_PT = 8.5;
 /** How tightly a page is set. `gapPt` is the padding of a row; other spacing is a multiple of it. */
 export interface Density {
   fontSizePt: number;
+  lineHeight: number;
   gapPt: number;
 }
 
-export const DEFAULT_DENSITY: Density = { fontSizePt: 10, gapPt: 4 };
+export const DEFAULT_DENSITY: Density = { fontSizePt: 10, lineHeight: 1.25, gapPt: 4 };
 
 /**
  * Block and table layout only, which WebKit paginates reliably. It ignores `break-inside` on table
  * rows, so each row is a block that holds a table of its own.
  */
-export function createBaseCss({ fontSizePt, gapPt }: Density): string {
+export function createBaseCss({ fontSizePt, lineHeight, gapPt }: Density): string {
   return `
     * { box-sizing: border-box; margin: 0; padding: 0; }
     html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; }
     body {
-      font: ${fontSizePt}pt/1.25 Helvetica, Arial, sans-serif;
+      font: ${fontSizePt}pt/${lineHeight} Helvetica, Arial, sans-serif;
       color: #111; overflow-wrap: break-word;
     }
     table { width: 100%; table-layout: fixed; border-collapse: collapse; }
@@ -29,7 +30,7 @@ export function createBaseCss({ fontSizePt, gapPt }: Density): string {
       letter-spacing: 0.06em; text-transform: uppercase;
     }
     h2 {
-      margin-top: ${gapPt * 3}pt; padding-bottom: ${gapPt / 2 + 1}pt;
+      margin-top: ${gapPt * 2 + 3}pt; padding-bottom: ${gapPt / 2 + 1}pt;
       border-bottom: 0.75pt solid #111; break-after: avoid;
     }
     .label { color: var(--accent); }

@@ -5,6 +5,7 @@ import { createMedicationSection } from './medicationSection';
 import {
   CHECKBOX,
   createCells,
+  createContinuationBand,
   createDocument,
   createFooter,
   createHeader,
@@ -16,15 +17,20 @@ import type { VisitSheetContent } from './visitSheetContent';
 
 export const VISIT_SHEET_TITLE = 'Visit sheet';
 
-const BLANK_LINE_COUNT = 4;
+const BLANK_LINE_COUNT = 5;
 const QUESTION_WIDTH_PERCENTS = [4, 96];
 
 const CSS = `
+  .blank-line:last-child { border: 0; }
   .visit { margin-top: 9pt; }
   .blank-line { height: 22pt; border-bottom: 0.5pt solid #999; }
 `;
 
-export function createVisitSheetHtml(content: VisitSheetContent, stampLines: string[]): Html {
+export function createVisitSheetHtml(
+  content: VisitSheetContent,
+  stampLines: string[],
+  pageCount: number,
+): Html {
   const { header, periodText } = content;
   const questionRows = content.questions.map(({ text, isAsked }) =>
     createRow(createCells(QUESTION_WIDTH_PERCENTS, [CHECKBOX, [text, isAsked && ' (asked)']])),
@@ -38,13 +44,14 @@ export function createVisitSheetHtml(content: VisitSheetContent, stampLines: str
   );
   return createDocument({ title: VISIT_SHEET_TITLE, css: CSS }, [
     createHeader(header, { label: VISIT_SHEET_TITLE, stampLines }),
+    createContinuationBand('sheet', pageCount),
     html`<p class="visit"><b class="large">${content.title}</b><br />${content.details}</p>`,
     createAllergyBand(content.allergies),
     createSection('Questions to ask', questionRows),
     createMedicationSection(content.medications),
     createSection(`Medication changes ${periodText}`, changeRows),
     createSection(`Flagged ${periodText}`, createFlaggedNoteRows(content.flaggedNotes)),
-    createSection('What the doctor said', [[createTextBlocks(content.notesAfter), blankLines]]),
+    createSection('What the doctor said', [[createTextBlocks([content.notesAfter]), blankLines]]),
     createFooter(header, 'End of visit sheet'),
   ]);
 }

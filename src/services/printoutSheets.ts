@@ -24,7 +24,9 @@ export function createDoseChartPrintout(
         firstDate,
       ),
     renderPdf: (content, { renderer, stampLines }) =>
-      renderer.renderPdf(createDoseChartHtml(content, stampLines)),
+      renderer.renderWithPageCount((pageCount) =>
+        createDoseChartHtml(content, stampLines, pageCount),
+      ),
   };
 }
 
@@ -43,6 +45,8 @@ export function createVisitSheetPrintout(
         appointment,
       ),
     renderPdf: (content, { renderer, stampLines }) =>
-      renderer.renderPdf(createVisitSheetHtml(content, stampLines)),
+      renderer.renderWithPageCount((pageCount) =>
+        createVisitSheetHtml(content, stampLines, pageCount),
+      ),
   };
 }

@@ -1,0 +1,173 @@
+import {
+  addPacketDocument,
+  getPrintedText,
+  listCacheFiles,
+} from '../../test/support/printoutFixtures';
+import { addRecord } from '../../test/support/recordFixtures';
+import { createDeviceWithBinder } from '../../test/support/testDevice';
+import { MINUTE_MS } from '../domain/time';
+import { A4_LAYOUT, LETTER_LAYOUT } from '../print/pageLayout';
+import { RENDER_TIMEOUT_MS } from '../print/PdfRenderer';
+import { PrintoutController } from './printoutController';
+import { startPrintoutCleanup } from './printoutFiles';
+import { createPacketPrintout } from './printoutPacket';
+
+function settlePromises() {
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
+async function startController(prepareDevice = () => undefined) {
+  const device = await createDeviceWithBinder();
+  const { platform, binderStore, services } = device;
+  prepareDevice(device);
+  services.device.start();
+  const printout = createPacketPrintout(binderStore, services.device);
+  const controller = new PrintoutController(platform, binderStore, printout);
+  const stopController = controller.start();
+  await settlePromises();
+  return { ...device, printer: platform.printer, controller, stopController };
+}
+
+const suspendRendering = ({ platform }) => platform.printer.suspendRendering();
+
+test('uses one file for the preview, print and share', async () => {
+  const { controller, printer } = await startController();
+
+  await controller.outputPdf('print');
+  await controller.outputPdf('share');
+
+  expect(printer.renderRequests).toHaveLength(1);
+});
+
+test('waits for the PDF before printing', async () => {
+  const { controller, printer } = await startController(suspendRendering);
+  const pendingResult = controller.outputPdf('print');
+
+  printer.resumeRendering();
+
+  expect(await pendingResult).toBe('completed');
+});
+
+test('prints a change that arrives while the output is waiting', async () => {
+  const { controller, printer, binderStore, platform } = await startController(suspendRendering);
+  const pendingResult = controller.outputPdf('print');
+  addRecord(binderStore, 'allergy', { substance: 'Latex' });
+
+  printer.resumeRendering();
+  await pendingResult;
+
+  expect(getPrintedText(platform)).toContain('Latex');
+});
+
+test('prints while the content changes during every render', async () => {
+  const { controller, printer, binderStore, stopController } = await startController();
+  printer.countPages = () => {
+    addRecord(binderStore, 'condition');
+    return 1;
+  };
+  addRecord(binderStore, 'condition');
+
+  const result = await controller.outputPdf('print');
+  stopController();
+
+  expect(result).toBe('completed');
+});
+
+test('does not print after it is stopped', async () => {
+  const { controller, printer, stopController } = await startController(suspendRendering);
+  const pendingResult = controller.outputPdf('print');
+
+  stopController();
+  printer.resumeRendering();
+
+  expect(await pendingResult).toBe('unavailable');
+});
+
+test('does not render again when only the time passes', async () => {
+  const { platform, printer } = await startController();
+
+  platform.clock.advanceBy(30 * MINUTE_MS);
+  await settlePromises();
+
+  expect(printer.renderRequests).toHaveLength(1);
+});
+
+test('renews the printed time of an old PDF before printing', async () => {
+  const { controller, platform } = await startController();
+  platform.clock.advanceBy(30 * MINUTE_MS);
+
+  await controller.outputPdf('print');
+
+  expect(getPrintedText(platform)).toContain('Printed Jan 12, 2027, 10:11 AM');
+});
+
+test('ends a waiting output at the timeout', async () => {
+  const { controller, platform } = await startController(suspendRendering);
+  const pendingResult = controller.outputPdf('print');
+
+  platform.clock.advanceBy(RENDER_TIMEOUT_MS);
+
+  expect(await pendingResult).toBe('unavailable');
+  expect(controller.state).toEqual({ kind: 'failed', reason: 'timeout' });
+});
+
+test('renders again when Print follows a failure', async () => {
+  const { controller, platform } = await startController((device) => {
+    device.platform.files.isDiskFull = true;
+  });
+  platform.files.isDiskFull = false;
+
+  expect(await controller.outputPdf('print')).toBe('completed');
+});
+
+test.each([
+  ['US', LETTER_LAYOUT],
+  ['CA', LETTER_LAYOUT],
+  ['GB', A4_LAYOUT],
+  [null, LETTER_LAYOUT],
+])('chooses the paper size of regionCode %s', async (regionCode, expectedLayout) => {
+  const { printer } = await startController(({ platform }) =>
+    platform.device.setState({ regionCode }),
+  );
+
+  expect(printer.renderRequests[0].layout).toEqual(expectedLayout);
+});
+
+describe('generated files', () => {
+  test('keeps only the current PDF', async () => {
+    const { controller, binderStore, platform } = await startController();
+
+    addPacketDocument(binderStore);
+    await settlePromises();
+
+    expect(listCacheFiles(platform)).toEqual([controller.state.uri]);
+  });
+
+  test('deletes a PDF that arrives after the timeout', async () => {
+    const { platform, printer } = await startController(suspendRendering);
+    platform.clock.advanceBy(RENDER_TIMEOUT_MS);
+
+    printer.resumeRendering();
+    await settlePromises();
+
+    expect(listCacheFiles(platform)).toEqual([]);
+  });
+
+  test('deletes the PDF of a terminated launch', async () => {
+    const { platform, store } = await startController();
+
+    startPrintoutCleanup(store);
+
+    expect(listCacheFiles(platform)).toEqual([]);
+  });
+
+  test('deletes the PDF of a removed binder', async () => {
+    const { platform, store, binderStore } = await startController((device) =>
+      startPrintoutCleanup(device.store),
+    );
+
+    await store.removeBinder(binderStore);
+
+    expect(listCacheFiles(platform)).toEqual([]);
+  });
+});
