@@ -12,7 +12,7 @@ import { undoDose } from '../store/doseWrites';
 import { Badge } from '../ui/Badge';
 import { usePlatform } from '../ui/PlatformContext';
 import { Row } from '../ui/Row';
-import { VerticalStack } from '../ui/Stack';
+import { HorizontalStack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { SPACING } from '../ui/tokens';
 import { useBinderStore, useTimeDisplay } from './BinderContext';
@@ -24,6 +24,9 @@ import { useServices } from './ServicesContext';
 import { useCheckOff } from './useCheckOff';
 import { useComputed } from './useComputed';
 import { useWriteFeedback } from './useWriteFeedback';
+
+const MISSED_BADGE = { tone: 'warning', icon: Clock } as const;
+const OTHER_BADGE = { tone: 'neutral' } as const;
 
 /** Each row derives its own state, so that a check-off renders no other row. */
 function useDoseRowState({ medicationId, date, time }: DoseKey) {
@@ -95,8 +98,6 @@ export const DoseRow = observer(function DoseRow({
   return (
     <Row
       title={title}
-      subtitle={summary}
-      subtitleColor={status === 'given' ? 'accent' : 'textSecondary'}
       accessibilityLabel={[title, timeLabel, statusLabel, summary, note, ...warnings]
         .filter(Boolean)
         .join(', ')}
@@ -113,6 +114,14 @@ export const DoseRow = observer(function DoseRow({
         )
       }
     >
+      <HorizontalStack overflow="wrap" style={{ rowGap: SPACING.xs }}>
+        {statusLabel !== null && (
+          <Badge label={statusLabel} {...(status === 'missed' ? MISSED_BADGE : OTHER_BADGE)} />
+        )}
+        <Text variant="secondary" color={status === 'given' ? 'accent' : 'textSecondary'}>
+          {summary}
+        </Text>
+      </HorizontalStack>
       {note !== '' && (
         <Text variant="secondary" color="textSecondary">
           {note}
@@ -123,15 +132,6 @@ export const DoseRow = observer(function DoseRow({
           {warning}
         </Text>
       ))}
-      {statusLabel !== null && (
-        <VerticalStack style={{ marginTop: SPACING.xs }}>
-          {status === 'missed' ? (
-            <Badge label={statusLabel} tone="warning" icon={Clock} />
-          ) : (
-            <Badge label={statusLabel} tone="neutral" />
-          )}
-        </VerticalStack>
-      )}
     </Row>
   );
 });

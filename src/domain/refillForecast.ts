@@ -25,6 +25,13 @@ export interface RefillStatus extends Quantity {
   warningDate: LocalDate | null;
 }
 
+export const NO_FORECAST = {
+  daysRemaining: null,
+  runOutDate: null,
+  isLow: false,
+  warningDate: null,
+};
+
 /** Counts the whole days, all of `today` included, that `quantity` covers under `schedule`. */
 export function calculateDaysRemaining(
   schedule: Schedule,
@@ -72,13 +79,7 @@ export function calculateRefillStatus(
     : null;
   if (daysRemaining === null) {
     const isLow = isLowWithoutForecast(schedule, quantity, now);
-    return {
-      ...quantity,
-      daysRemaining,
-      runOutDate: null,
-      isLow,
-      warningDate: isLow ? now.date : null,
-    };
+    return { ...quantity, ...NO_FORECAST, isLow, warningDate: isLow ? now.date : null };
   }
   return {
     ...quantity,

@@ -1,5 +1,10 @@
 import type { InventoryAdjustment, Medication } from '../domain/records';
-import { calculateRefillStatus, type Quantity, type RefillStatus } from '../domain/refillForecast';
+import {
+  calculateRefillStatus,
+  NO_FORECAST,
+  type Quantity,
+  type RefillStatus,
+} from '../domain/refillForecast';
 import { getDisplayedStep, type ScheduledDose } from '../domain/schedule';
 import { getLocalDateTime } from '../domain/time';
 import type { BinderStore } from './BinderStore';
@@ -28,15 +33,16 @@ export function getQuantityOnHand(
   };
 }
 
-/** Null when the quantity on hand is not tracked. */
+/** Null when the quantity on hand is not tracked. An archived binder has no forecast or warning. */
 export function getRefillStatus(
   binderStore: BinderStore,
   medication: Medication,
   nowMs: number,
 ): RefillStatus | null {
   const quantity = getQuantityOnHand(binderStore, medication, nowMs);
-  const now = getLocalDateTime(nowMs, binderStore.timeZone);
-  return quantity && calculateRefillStatus(medication, quantity, now);
+  if (!quantity) return null;
+  if (binderStore.isArchived) return { ...quantity, ...NO_FORECAST };
+  return calculateRefillStatus(medication, quantity, getLocalDateTime(nowMs, binderStore.timeZone));
 }
 
 /** Call inside `binderStore.write`, which passes the `writer`. */

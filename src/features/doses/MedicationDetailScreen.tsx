@@ -11,7 +11,6 @@ import { useAppNavigation, type RouteProps } from '../../components/routes';
 import { useServices } from '../../components/ServicesContext';
 import type { Medication } from '../../domain/records';
 import { describeSchedule } from '../../domain/scheduleText';
-import { joinDetails, preventLineBreaks } from '../../domain/text';
 import { getLocalDateTime } from '../../domain/time';
 import { TextButton } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
@@ -43,7 +42,7 @@ const MedicationContacts = observer(function MedicationContacts({
       <Row
         key={fieldName}
         title={contact.name}
-        subtitle={joinDetails([label, preventLineBreaks(contact.phone)])}
+        subtitle={label}
         leading={<IconTile icon={icon} tone={tone} />}
         trailing={contact.phone !== '' && <CallButton contact={contact} />}
       />

@@ -9,9 +9,9 @@ import { useServices } from '../../components/ServicesContext';
 import { useComputed } from '../../components/useComputed';
 import { findAsNeededQuantity } from '../../domain/doseAsNeeded';
 import { formatDoseDirections, formatEventTime } from '../../domain/doseText';
-import { formatMedicationName } from '../../domain/medicationName';
 import type { Medication } from '../../domain/records';
 import { getDisplayedStep } from '../../domain/schedule';
+import { joinDetails, NO_BREAK_SPACE } from '../../domain/text';
 import { getLocalDateTime } from '../../domain/time';
 import { listAsNeededMedications } from '../../store/doseOverview';
 import { findLastGivenDose } from '../../store/doses';
@@ -30,19 +30,18 @@ const AsNeededRow = observer(function AsNeededRow({ medication }: { medication: 
     medication.schedule,
     getLocalDateTime(device.nowMs, display.timeZone),
   );
-  const title = formatMedicationName(medication.name, step.strength);
   const quantity = { quantityThousandths: findAsNeededQuantity(step), unit: step.unit };
-  const directions = formatDoseDirections(quantity, medication);
+  const directions = joinDetails([step.strength, formatDoseDirections(quantity, medication)]);
   const lastDose = findLastGivenDose(binderStore, medication.id);
   const lastDoseText = lastDose
-    ? `Last given ${formatEventTime(lastDose, display.today, display)} by ${binderStore.getMemberName(lastDose.givenBy)}`
+    ? `Last given ${formatEventTime(lastDose, display.today, display)} by${NO_BREAK_SPACE}${binderStore.getMemberName(lastDose.givenBy)}`
     : 'No dose recorded yet';
 
   return (
     <Row
-      title={title}
+      title={medication.name}
       subtitle={directions}
-      accessibilityLabel={`${title}, ${directions}, ${lastDoseText}`}
+      accessibilityLabel={`${medication.name}, ${directions}, ${lastDoseText}`}
       leading={<MedicationIcon medication={medication} />}
       trailing={canEdit && <GiveNowButton medication={medication} />}
       onPress={() =>
