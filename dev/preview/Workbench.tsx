@@ -1,5 +1,6 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 
+import { eraseSharedCloud } from './previewCloud';
 import {
   parseSettings,
   SETTING_NAMES,
@@ -8,26 +9,46 @@ import {
   type Settings,
 } from './settings';
 
-function getDeviceUrl(deviceName: string, settings: Settings, data?: DataScenario): string {
-  return `/?${new URLSearchParams({ device: deviceName, ...settings, ...(data && { data }) })}`;
+const CLOUD_ID_KEY = 'cloudId';
+const MEMBER_SCENARIO_KEY = 'memberScenario';
+
+function getCloudId(): string {
+  const cloudId = localStorage.getItem(CLOUD_ID_KEY) ?? crypto.randomUUID();
+  localStorage.setItem(CLOUD_ID_KEY, cloudId);
+  return cloudId;
 }
 
-function DevicePanel({ deviceName }: { deviceName: string }): ReactElement {
+function getDeviceUrl(deviceName: string, settings: Settings, data: string | null): string {
+  const parameters = { device: deviceName, cloud: getCloudId(), ...settings };
+  return `/?${new URLSearchParams({ ...parameters, ...(data && { data }) })}`;
+}
+
+interface DevicePanelProps {
+  deviceName: string;
+  /** Replaces the device's stored data when the frame first loads. */
+  scenario: string | null;
+  onLoad?: () => void;
+}
+
+function DevicePanel({
+  deviceName,
+  scenario,
+  onLoad,
+  children,
+}: PropsWithChildren<DevicePanelProps>): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [settings, setSettings] = useState(() => parseSettings(new URLSearchParams()));
-  const [initialUrl] = useState(() => getDeviceUrl(deviceName, settings));
+  const [initialUrl] = useState(() => getDeviceUrl(deviceName, settings, scenario));
 
   const changeSettings = (changedSettings: Settings) => {
     setSettings(changedSettings);
     frameRef.current?.contentWindow?.postMessage({ settings: changedSettings }, location.origin);
   };
-  const replaceData = (data: DataScenario) =>
-    frameRef.current?.contentWindow?.location.replace(getDeviceUrl(deviceName, settings, data));
 
   return (
     <>
-      <iframe ref={frameRef} title={`${deviceName}’s iPhone`} src={initialUrl} />
-      <div className="controls">
+      <iframe ref={frameRef} title={`${deviceName}’s iPhone`} src={initialUrl} onLoad={onLoad} />
+      <section className="controls" aria-label={`${deviceName}’s settings`}>
         <h1>{deviceName}’s iPhone</h1>
         {SETTING_NAMES.map((name) => (
           <label key={name}>
@@ -42,17 +63,39 @@ function DevicePanel({ deviceName }: { deviceName: string }): ReactElement {
             </select>
           </label>
         ))}
-        <button onClick={() => replaceData('fresh')}>Fresh install</button>
-        <button onClick={() => replaceData('sample')}>Load the sample family</button>
-      </div>
+        {children}
+      </section>
     </>
   );
 }
 
 export function Workbench(): ReactElement {
+  const [isMemberShown, setIsMemberShown] = useState(false);
+  const [reset, setReset] = useState<{ count: number; scenario: DataScenario } | null>(null);
+
+  const replaceData = async (scenario: DataScenario) => {
+    await eraseSharedCloud(getCloudId());
+    // David's device may be hidden, so its data is replaced the next time that it loads.
+    localStorage.setItem(MEMBER_SCENARIO_KEY, scenario);
+    setReset({ count: (reset?.count ?? 0) + 1, scenario });
+  };
+
   return (
-    <main className="workbench">
-      <DevicePanel deviceName="Anna" />
+    <main className="workbench" key={reset?.count}>
+      <DevicePanel deviceName="Anna" scenario={reset?.scenario ?? null}>
+        <button onClick={() => void replaceData('fresh')}>Fresh install</button>
+        <button onClick={() => void replaceData('sample')}>Load the sample family</button>
+        <button onClick={() => setIsMemberShown(!isMemberShown)}>
+          {isMemberShown ? 'Hide' : 'Show'} David’s iPhone
+        </button>
+      </DevicePanel>
+      {isMemberShown && (
+        <DevicePanel
+          deviceName="David"
+          scenario={localStorage.getItem(MEMBER_SCENARIO_KEY)}
+          onLoad={() => localStorage.removeItem(MEMBER_SCENARIO_KEY)}
+        />
+      )}
     </main>
   );
 }

@@ -14,9 +14,12 @@ import { systemClock } from '../../src/platform/clock';
 import { FONTS } from '../../src/ui/tokens';
 import { createFakePlatform, type FakePlatform } from '../../test/fakes/createFakePlatform';
 import { FakeDialogHost } from '../../test/fakes/FakeDialogs';
-import { installSampleFamily } from '../sample/installSampleFamily';
+import { SAMPLE_MEMBER_ACCOUNT_NAME } from '../sample/shareSampleBinder';
+import { applySettings } from './applySettings';
 import { connectStorage } from './deviceStorage';
-import { readResponseBytes, requestServer, SERVER_URL } from './serverRequest';
+import { installMemberSample, installOwnerSample } from './installSample';
+import { connectSharedCloud, openPageCloud } from './previewCloud';
+import { SERVER_URL } from './serverRequest';
 import type { Settings } from './settings';
 import { BrowserDatabases } from './standIns/BrowserDatabases';
 import { createBrowserImages, createBrowserPickers } from './standIns/browserMedia';
@@ -24,24 +27,7 @@ import { createBrowserOutput } from './standIns/browserOutput';
 import { createBrowserViews } from './standIns/browserViews';
 
 const TOAST_DURATION_MS = 5000;
-
-function applySettings(fakes: FakePlatform, settings: Settings, previousSettings?: Settings): void {
-  const isDenied = settings.permissions === 'denied';
-  document.body.style.setProperty('--font-scale', settings.fontScale);
-  fakes.calendar.result = isDenied ? 'permissionDenied' : 'added';
-  fakes.notifications.permission = settings.permissions;
-  fakes.cloud.accountStatus = settings.account;
-  fakes.purchases.isReachable = settings.network === 'online';
-  if (settings.tier !== previousSettings?.tier) fakes.purchases.setTier(settings.tier);
-  fakes.device.setState({
-    colorScheme: settings.appearance,
-    fontScale: Number(settings.fontScale),
-    isOnline: settings.network === 'online',
-    isReduceMotionEnabled: matchMedia('(prefers-reduced-motion)').matches,
-    timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
-    uses24HourClock: settings.clock === '24-hour',
-  });
-}
+const MEMBER_NAME = 'David';
 
 function hideToastsAfterDelay({ toasts }: FakePlatform): void {
   reaction(
@@ -60,6 +46,11 @@ function takeDataScenario(): string | null {
   return scenario;
 }
 
+/**
+ * Besides `data` and the settings, the page's URL may hold:
+ * - `cloud`: the ID of a cloud on the dev server. Without it, the page has a cloud of its own.
+ * - `role`: `viewer` or `editor`, which opens the sample binder on David's device with that role.
+ */
 export async function launchDevice(
   root: Root,
   deviceName: string,
@@ -75,12 +66,33 @@ export async function launchDevice(
     }),
   ]);
 
+  const scenario = takeDataScenario();
+  const parameters = new URLSearchParams(location.search);
+  const cloudId = parameters.get('cloud');
+  const role = parameters.get('role');
+  const userName = role === null ? deviceName : MEMBER_NAME;
+  const storageName = [deviceName, cloudId, role].filter(Boolean).join('-');
+  const transport = cloudId
+    ? connectSharedCloud(cloudId)
+    : await openPageCloud(storageName, scenario !== null);
+  // Lets a script that drives the page act as another account.
+  Object.assign(globalThis, { sendCloudRequest: transport.sendRequest.bind(transport) });
+
+  const createFakes = () => {
+    const createdFakes: FakePlatform = createFakePlatform(
+      {
+        clock: systemClock,
+        databases: new BrowserDatabases(sqlJs, () => createdFakes.files),
+        generateId: () => crypto.randomUUID(),
+      },
+      transport,
+    );
+    return createdFakes;
+  };
   let settings = initialSettings;
-  const fakes: FakePlatform = createFakePlatform({
-    clock: systemClock,
-    databases: new BrowserDatabases(sqlJs, () => fakes.files),
-    generateId: () => crypto.randomUUID(),
-  });
+  const fakes = createFakes();
+  const ownerAccountName = fakes.cloud.accountName;
+  const accountName = userName === MEMBER_NAME ? SAMPLE_MEMBER_ACCOUNT_NAME : ownerAccountName;
   const platform: PlatformServices = {
     ...fakes,
     ...createBrowserOutput(fakes),
@@ -89,8 +101,7 @@ export async function launchDevice(
     views: createBrowserViews(fakes),
   };
 
-  const scenario = takeDataScenario();
-  await connectStorage(deviceName, fakes.files, scenario !== null);
+  await connectStorage(storageName, fakes.files, scenario !== null);
   fakes.device.onStateChange(() => {
     document.documentElement.style.colorScheme = fakes.device.getState().colorScheme;
   });
@@ -98,20 +109,25 @@ export async function launchDevice(
     const sampleSettings: Settings = {
       ...settings,
       account: 'available',
+      cloudSaves: 'accepted',
       network: 'online',
       tier: 'family',
     };
-    applySettings(fakes, sampleSettings);
-    await installSampleFamily(platform, async (fileName) =>
-      readResponseBytes(await requestServer(`/sample/${fileName}`)),
-    );
+    applySettings(fakes, accountName, sampleSettings);
+    if (role !== null) {
+      const ownerFakes = createFakes();
+      applySettings(ownerFakes, ownerAccountName, sampleSettings);
+      await installOwnerSample(ownerFakes, transport, role === 'viewer' ? 'viewer' : 'editor');
+    }
+    if (userName === MEMBER_NAME) await installMemberSample(platform);
+    else await installOwnerSample(platform, transport, 'editor');
   }
 
-  applySettings(fakes, settings);
+  applySettings(fakes, accountName, settings);
   hideToastsAfterDelay(fakes);
   addEventListener('message', ({ data, origin }: MessageEvent<{ settings?: Settings }>) => {
     if (origin !== location.origin || !data.settings) return;
-    applySettings(fakes, data.settings, settings);
+    applySettings(fakes, accountName, data.settings, settings);
     settings = data.settings;
   });
 
@@ -121,7 +137,7 @@ export async function launchDevice(
       <App platform={platform} />
       <FakeDialogHost dialogs={fakes.dialogs} />
       <div className="status-bar" aria-hidden>
-        {deviceName}
+        {userName}
       </div>
       <div className="home-indicator" />
     </View>,

@@ -4,7 +4,11 @@ export const SETTING_OPTIONS = {
   fontScale: { label: 'Text size', values: ['1', '1.353', '2', '3.571'] },
   clock: { label: 'Clock', values: ['12-hour', '24-hour'] },
   permissions: { label: 'Permissions', values: ['granted', 'denied'] },
-  account: { label: 'iCloud account', values: ['available', 'noAccount'] },
+  account: { label: 'iCloud account', values: ['available', 'noAccount', 'otherAccount'] },
+  cloudSaves: {
+    label: 'iCloud saves',
+    values: ['accepted', 'quotaExceeded', 'serverRejectedRequest'],
+  },
   network: { label: 'Network', values: ['online', 'offline'] },
   tier: { label: 'Plan', values: ['family', 'free'] },
 } as const;

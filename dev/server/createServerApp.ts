@@ -6,11 +6,13 @@ import { cors } from 'hono/cors';
 import type { Browser } from 'playwright-core';
 
 import type { PageLayout } from '../../src/platform/output';
+import { createCloudRoutes } from '../cloud/cloudRoutes';
 import { renderPdf } from './chromium';
 import { countPdfPages, inspectPdf, rasterizePdf, type RasterizeOptions } from './pdf';
 
 const SQL_JS_DIRECTORY = dirname(require.resolve('sql.js'));
 const SAMPLE_DIRECTORY = join(__dirname, '../sample/documents');
+const CLOUD_JOURNAL_DIRECTORY = join(__dirname, '../../.cache/cloud');
 
 function serveDirectory(root: string) {
   return serveStatic({ root, rewriteRequestPath: (path) => path.replace(/^\/\w+/, '') });
@@ -25,6 +27,7 @@ export function createServerApp(browser: Browser, allowedOrigins: string[]): Hon
         ? next()
         : context.body(null, 403),
     )
+    .route('/cloud', createCloudRoutes(CLOUD_JOURNAL_DIRECTORY))
     .get('/sql/*', serveDirectory(SQL_JS_DIRECTORY))
     .get('/sample/*', serveDirectory(SAMPLE_DIRECTORY))
     .post('/pdf/render', async ({ req }) => {

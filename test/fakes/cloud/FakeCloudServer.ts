@@ -32,7 +32,11 @@ export interface CloudTransport {
 
 /** One CloudKit container, shared by the devices that connect to it. */
 export class FakeCloudServer extends CloudState implements CloudTransport {
-  async sendRequest({ accountName, method, parameters }: CloudRequest) {
+  async sendRequest(request: CloudRequest): Promise<CloudResult<unknown>> {
+    return this.handleRequest(request);
+  }
+
+  handleRequest({ accountName, method, parameters }: CloudRequest): CloudResult<unknown> {
     const handler = createHandlers(this, accountName)[method] as (...values: unknown[]) => unknown;
     return captureCloudResult(() => handler(...parameters));
   }

@@ -1,0 +1,42 @@
+import type { CloudErrorCode, CloudResult } from '../../src/platform/cloud';
+import type { Unsubscribe } from '../../src/platform/subscription';
+import type { CloudRequest, CloudTransport } from '../../test/fakes/cloud/FakeCloudServer';
+
+export interface CloudResponse {
+  result: CloudResult<unknown>;
+  /** The accounts whose subscriptions the request fired. */
+  pushedAccountNames: string[];
+}
+
+/** Carries silent pushes from the device that made a change to the other devices. */
+export interface PushChannel {
+  publish(accountName: string): void;
+  subscribe(listener: (accountName: string) => void): Unsubscribe;
+}
+
+function createFailure(code: CloudErrorCode): CloudResult<never> {
+  return { kind: 'failure', error: { code } };
+}
+
+/** The client of `createCloudRoutes`. It reports HTTP failures as CloudKit would. */
+export class HttpCloudTransport implements CloudTransport {
+  constructor(
+    private readonly cloudUrl: string,
+    private readonly pushChannel: PushChannel,
+  ) {}
+
+  async sendRequest(request: CloudRequest): Promise<CloudResult<unknown>> {
+    const options = { method: 'POST', body: JSON.stringify(request) };
+    const response = await fetch(this.cloudUrl, options).catch(() => null);
+    if (!response) return createFailure('networkFailure');
+    if (!response.ok) return createFailure('serviceUnavailable');
+    const body = (await response.json().catch(() => null)) as CloudResponse | null;
+    if (!body) return createFailure('serverResponseLost');
+    body.pushedAccountNames.forEach((accountName) => this.pushChannel.publish(accountName));
+    return body.result;
+  }
+
+  onPush(listener: (accountName: string) => void): Unsubscribe {
+    return this.pushChannel.subscribe(listener);
+  }
+}
