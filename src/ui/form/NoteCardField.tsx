@@ -11,7 +11,7 @@ import { useCardStyle } from '../Card';
 import { VerticalStack } from '../Stack';
 import { useTextStyle } from '../Text';
 import { useTheme } from '../theme';
-import { SPACING } from '../tokens';
+import { RADII, SPACING } from '../tokens';
 import { FieldMessage } from './Field';
 
 interface NoteCardFieldProps<Values extends FieldValues, Output> {
@@ -38,9 +38,7 @@ export function NoteCardField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   return (
     <VerticalStack gap="sm">
-      <View
-        style={[cardStyle, styles.card, { borderColor: error ? colors.danger : colors.surface }]}
-      >
+      <View style={[cardStyle, styles.card]}>
         <TextInput
           {...inputProps}
           ref={ref}
@@ -51,7 +49,11 @@ export function NoteCardField<Values extends FieldValues, Output>({
           keyboardAppearance={colorScheme}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
-          style={[textStyle, styles.input, { color: colors.text }]}
+          style={[
+            textStyle,
+            styles.input,
+            { color: colors.text, borderColor: error ? colors.danger : colors.surface },
+          ]}
         />
       </View>
       <FieldMessage error={error?.message} />
@@ -60,7 +62,13 @@ export function NoteCardField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.xs, borderWidth: 1 },
+  card: { padding: SPACING.xs },
   // Beyond maxHeight the input scrolls by itself, which keeps the caret above the keyboard.
-  input: { minHeight: 120, maxHeight: 240, padding: SPACING.md, outlineWidth: 0 },
+  input: {
+    minHeight: 120,
+    maxHeight: 240,
+    padding: SPACING.md,
+    borderWidth: 1,
+    borderRadius: RADII.button,
+  },
 });
