@@ -70,3 +70,33 @@ export function getSyncStatus({ sync, binderStore }) {
 export function getCloudZone(cloudServer, { binderStore }) {
   return cloudServer.zones.get(`${binderStore.ownerName}/${binderStore.binderId}`);
 }
+
+/** Syncs until each of the two devices has the other's changes and conflicts. */
+export function syncBothDevices({ ownerDevice, memberDevice }) {
+  return syncDevices([ownerDevice, memberDevice, ownerDevice]);
+}
+
+/** Waits for the requests that a started device has begun. */
+export function waitForSync() {
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
+/** Writes a one-page document whose image holds `bytes`. */
+export function addDocumentWithPage(binderStore, fields = {}, bytes = new Uint8Array([1, 2, 3])) {
+  const document = addRecord(binderStore, 'document', fields);
+  const page = addRecord(binderStore, 'documentPage', { documentId: document.id });
+  binderStore.store.files.setBytes(binderStore.getAssetUri(page.id), bytes);
+  return { document, page };
+}
+
+/** Saves `payload` on the server as a device outside the test would. */
+export function saveCloudPayload(cloudServer, device, recordName, payload) {
+  const { ownerName, zoneName, records } = getCloudZone(cloudServer, device);
+  const systemFields = records.get(recordName)?.record.systemFields ?? null;
+  const upload = { recordName, payload, systemFields, asset: { kind: 'keep' } };
+  cloudServer.handleRequest({
+    accountName: ownerName,
+    method: 'saveRecords',
+    parameters: [{ scope: 'private', ownerName, zoneName }, [upload]],
+  });
+}

@@ -1,0 +1,219 @@
+import { addRecord, updateRecord } from '../../test/support/recordFixtures';
+import {
+  addDocumentWithPage,
+  addSharedRecord,
+  createOwnerFixture,
+  createSharedBinderFixture,
+  getCloudZone,
+  getSyncStatus,
+  syncBothDevices,
+  syncDevices,
+} from '../../test/support/sharedBinderFixtures';
+import { createSignedInDevice } from '../../test/support/testDevice';
+import { dismissRejectedChanges, listRejectedChanges } from '../store/rejectedChanges';
+
+function demoteMember({ ownerDevice, memberDevice }) {
+  return ownerDevice.sync.circle.changeRole(
+    ownerDevice.binderStore,
+    memberDevice.memberId,
+    'viewer',
+  );
+}
+
+describe('a failed save', () => {
+  test.each([
+    ['networkFailure', { kind: 'offline' }],
+    ['requestRateLimited', { kind: 'busy' }],
+    ['notAuthenticated', { kind: 'signedOut' }],
+    ['accountTemporarilyUnavailable', { kind: 'accountUnavailable' }],
+    ['managedAccountRestricted', { kind: 'accountRestricted' }],
+    ['badContainer', { kind: 'failed' }],
+    ['quotaExceeded', { kind: 'quotaExceeded', ownerDisplayName: null }],
+    ['serverRejectedRequest', { kind: 'stuckRecords', recordCount: 1 }],
+    ['operationCancelled', null],
+  ])('with %s stays queued and sets the problem', async (code, problem) => {
+    const { ownerDevice } = await createOwnerFixture();
+    ownerDevice.platform.cloud.failNextRequest('saveRecords', { code });
+    addRecord(ownerDevice.binderStore, 'allergy');
+
+    await ownerDevice.sync.syncNow();
+
+    expect(getSyncStatus(ownerDevice)).toMatchObject({ pendingChangeCount: 1, problem });
+  });
+
+  test('is halved when the request is too large', async () => {
+    const { cloudServer, ownerDevice } = await createOwnerFixture();
+    cloudServer.behavior.maxItemCount = 2;
+    for (let index = 0; index < 7; index += 1) addRecord(ownerDevice.binderStore, 'logEntry');
+
+    await ownerDevice.sync.syncNow();
+
+    expect(getSyncStatus(ownerDevice).pendingChangeCount).toBe(0);
+  });
+
+  test('of one record does not hold back the others', async () => {
+    const { cloudServer, ownerDevice } = await createOwnerFixture();
+    const stuckId = addRecord(ownerDevice.binderStore, 'logEntry').id;
+    const otherId = addRecord(ownerDevice.binderStore, 'logEntry').id;
+    cloudServer.behavior.getItemError = (_operation, id) =>
+      id === stuckId ? { code: 'invalidArguments' } : null;
+
+    await ownerDevice.sync.syncNow();
+
+    expect(getCloudZone(cloudServer, ownerDevice).records.has(otherId)).toBe(true);
+  });
+
+  test('recreates a record that the server no longer has', async () => {
+    const { cloudServer, ownerDevice } = await createOwnerFixture();
+    const { records } = getCloudZone(cloudServer, ownerDevice);
+    records.delete('profile');
+    updateRecord(ownerDevice.binderStore, 'profile', 'profile', { language: 'Polish' });
+
+    await ownerDevice.sync.syncNow();
+
+    expect(records.get('profile').record.payload).toContain('Polish');
+  });
+});
+
+describe('a write by a demoted member', () => {
+  test('is replaced with the server’s copy and listed with its values', async () => {
+    const fixture = await createSharedBinderFixture();
+    const { binderStore, sync } = fixture.memberDevice;
+    const { id } = await addSharedRecord(fixture, 'allergy', { reaction: 'hives' });
+    updateRecord(binderStore, 'allergy', id, { reaction: 'rash' });
+    await demoteMember(fixture);
+
+    await sync.syncNow();
+
+    expect(binderStore.findRecord('allergy', id).reaction).toBe('hives');
+    expect(listRejectedChanges(binderStore)).toMatchObject([
+      { action: 'update', fieldNames: ['reaction'], record: { reaction: 'rash' } },
+    ]);
+  });
+
+  test('is not listed when an earlier attempt was applied', async () => {
+    const fixture = await createSharedBinderFixture();
+    const { binderStore, platform, sync } = fixture.memberDevice;
+    platform.cloud.failNextRequest(
+      'saveRecords',
+      { code: 'networkFailure' },
+      { isCommitted: true },
+    );
+    addRecord(binderStore, 'logEntry');
+    await sync.syncNow();
+    await demoteMember(fixture);
+
+    await sync.syncNow();
+
+    expect(listRejectedChanges(binderStore)).toEqual([]);
+  });
+
+  test('leaves the list when it is dismissed', async () => {
+    const fixture = await createSharedBinderFixture();
+    const { binderStore, sync } = fixture.memberDevice;
+    addRecord(binderStore, 'logEntry');
+    await demoteMember(fixture);
+    await sync.syncNow();
+
+    dismissRejectedChanges(binderStore, [listRejectedChanges(binderStore)[0].id]);
+
+    expect(listRejectedChanges(binderStore)).toEqual([]);
+  });
+});
+
+describe('a failed fetch', () => {
+  test('of one record is repeated by the next sync', async () => {
+    const fixture = await createSharedBinderFixture();
+    const { behavior } = fixture.cloudServer;
+    behavior.getItemError = (operation) => (operation === 'fetch' ? { code: 'zoneBusy' } : null);
+    const { id } = await addSharedRecord(fixture, 'allergy');
+    behavior.getItemError = () => null;
+
+    await fixture.memberDevice.sync.syncNow();
+
+    expect(fixture.memberDevice.binderStore.findRecord('allergy', id)).not.toBeNull();
+  });
+
+  test('with an expired token starts again', async () => {
+    const fixture = await createSharedBinderFixture();
+    fixture.cloudServer.expireTokens();
+
+    const { id } = await addSharedRecord(fixture, 'allergy');
+
+    expect(fixture.memberDevice.binderStore.findRecord('allergy', id)).not.toBeNull();
+  });
+
+  test('of an asset is repeated by the next sync', async () => {
+    const fixture = await createSharedBinderFixture();
+    const { binderStore, platform, sync } = fixture.memberDevice;
+    const { page } = addDocumentWithPage(fixture.ownerDevice.binderStore, {}, new Uint8Array([7]));
+    platform.cloud.failNextRequest('downloadAsset', { code: 'assetNotAvailable' });
+    await syncBothDevices(fixture);
+
+    await sync.syncNow();
+
+    const uri = binderStore.findAssetUri('documentPage', page.id);
+    expect([...platform.files.getBytes(uri)]).toEqual([7]);
+  });
+});
+
+describe('the owner’s missing zone', () => {
+  async function createMissingZoneFixture(reason) {
+    const fixture = await createSharedBinderFixture();
+    const { page } = addDocumentWithPage(fixture.ownerDevice.binderStore);
+    await syncBothDevices(fixture);
+    fixture.cloudServer.deleteZone(getCloudZone(fixture.cloudServer, fixture.ownerDevice), reason);
+    await fixture.ownerDevice.sync.syncNow();
+    return { ...fixture, page };
+  }
+
+  test.each(['deleted', 'purged'])('with reason %s keeps the local copy', async (reason) => {
+    const { cloudServer, ownerDevice } = await createMissingZoneFixture(reason);
+
+    expect(getSyncStatus(ownerDevice).problem).toEqual({ kind: 'zoneMissing' });
+    expect(ownerDevice.store.listReadyBinders()).toHaveLength(1);
+    expect(cloudServer.zones.size).toBe(0);
+  });
+
+  test('is uploaded again with its assets on request', async () => {
+    const { cloudServer, ownerDevice, page } = await createMissingZoneFixture('purged');
+
+    await ownerDevice.sync.uploadAgain(ownerDevice.binderStore);
+
+    expect(getCloudZone(cloudServer, ownerDevice).records.get(page.id).assetBase64).toBe('AQID');
+    expect(getSyncStatus(ownerDevice)).toMatchObject({ pendingChangeCount: 0, problem: null });
+  });
+
+  test('marks the members as removed once it is uploaded again', async () => {
+    const { ownerDevice, memberDevice } = await createMissingZoneFixture('purged');
+
+    await ownerDevice.sync.uploadAgain(ownerDevice.binderStore);
+
+    expect(ownerDevice.binderStore.findRecord('member', memberDevice.memberId).status).toBe(
+      'removed',
+    );
+  });
+
+  test('is uploaded again without asking after an encrypted data reset', async () => {
+    const { cloudServer, ownerDevice, page } = await createMissingZoneFixture('encryptedDataReset');
+
+    await ownerDevice.sync.syncNow();
+
+    expect(getCloudZone(cloudServer, ownerDevice).records.has(page.id)).toBe(true);
+  });
+
+  test('receives the records that only the owner’s other device holds', async () => {
+    const { cloudServer, ownerDevice } = await createOwnerFixture();
+    const otherDevice = await createSignedInDevice({ cloudServer });
+    await otherDevice.sync.syncNow();
+    const { id } = addRecord(otherDevice.store.listBinders()[0], 'allergy');
+    await otherDevice.sync.syncNow();
+    cloudServer.deleteZone(getCloudZone(cloudServer, ownerDevice), 'purged');
+    await ownerDevice.sync.syncNow();
+    await ownerDevice.sync.uploadAgain(ownerDevice.binderStore);
+
+    await syncDevices([otherDevice, ownerDevice]);
+
+    expect(ownerDevice.binderStore.findRecord('allergy', id)).not.toBeNull();
+  });
+});
