@@ -6,7 +6,7 @@ import {
   listDoseSummaries,
   NOW,
 } from '../../test/support/scheduleFixtures';
-import { addDoseTime, setUnit } from './scheduleDosingValues';
+import { addDoseTime, setQuantityKind, setUnit } from './scheduleDosingValues';
 import {
   addLaterDosing,
   getMidnight,
@@ -118,6 +118,16 @@ describe('quantities', () => {
     const { schedule } = createNewDraft(editFirstDose({ quantityText }));
 
     expect(listDoseSummaries(schedule, NOW.date)).toEqual([`01-12 08:00 ${expected}`]);
+  });
+
+  test('stores a variable injection in units, with no fixed quantity', () => {
+    const { schedule } = createNewDraft((values) => ({
+      ...values,
+      dosing: setQuantityKind(setUnit(values.dosing, 'injection'), 'variable'),
+    }));
+
+    expect(schedule[0].unit).toBe('unit');
+    expect(schedule[0].doseTimes).toEqual([{ time: '08:00', quantity: { kind: 'variable' } }]);
   });
 
   test('keeps 1000.5 through a reopening and another edit', () => {
