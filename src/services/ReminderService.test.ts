@@ -137,7 +137,7 @@ describe('pending requests', () => {
     expect(requests.filter(({ title }) => title.includes('Dad'))).toHaveLength(29);
   });
 
-  test('extends the plan when the app returns to the foreground', async () => {
+  test('extends the plan as time passes', async () => {
     const { platform, listRequests } = await createFixture();
 
     platform.clock.setNow(parseInstant('2027-01-22 07:00'));

@@ -89,7 +89,7 @@ export const TimeZoneSheet = observer(function TimeZoneSheet() {
       header={
         <TextBox
           label="Search time zones"
-          placeholder="City or country"
+          placeholder="Search"
           value={query}
           onChange={setQuery}
           autoCorrect={false}
