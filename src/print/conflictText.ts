@@ -1,5 +1,4 @@
 import { CODE_STATUS_LABELS } from '../domain/labels';
-import type { FieldConflict } from '../domain/records';
 import { PROFILE_RECORD_ID } from '../domain/records/binder';
 import { scheduleSchema } from '../domain/records/medication';
 import { codeStatusSchema, type CodeStatus } from '../domain/records/profile';
@@ -8,6 +7,7 @@ import { joinDetails } from '../domain/text';
 import { getLocalDateTime } from '../domain/time';
 import type { TimeDisplay } from '../domain/timeFormat';
 import type { BinderStore } from '../store/BinderStore';
+import { listOpenConflicts, type OpenConflict } from '../store/conflicts';
 
 const UNREADABLE_VALUE_TEXT = 'a version that could not be read';
 
@@ -18,14 +18,9 @@ export interface CodeStatusText {
   conflicts: string[];
 }
 
-export function listFieldConflicts(
-  binderStore: BinderStore,
-  targetId: string,
-  fieldName: string,
-): FieldConflict[] {
-  return binderStore
-    .listRecords('fieldConflict')
-    .filter((conflict) => conflict.targetId === targetId && conflict.fieldName === fieldName);
+/** The unsettled conflicts that affect the doses or code status of `targetId`. */
+export function listUrgentConflicts(binderStore: BinderStore, targetId: string): OpenConflict[] {
+  return listOpenConflicts(binderStore, targetId).filter(({ isUrgent }) => isUrgent);
 }
 
 function listCodeStatusDetails({ note, orderLocation }: CodeStatus): string[] {
@@ -34,21 +29,21 @@ function listCodeStatusDetails({ note, orderLocation }: CodeStatus): string[] {
 
 export function readCodeStatusText(binderStore: BinderStore): CodeStatusText {
   const { codeStatus } = binderStore.profile;
-  const conflicts = listFieldConflicts(binderStore, PROFILE_RECORD_ID, 'codeStatus');
+  const conflicts = listUrgentConflicts(binderStore, PROFILE_RECORD_ID);
   return {
     label: CODE_STATUS_LABELS[codeStatus.kind],
     details: listCodeStatusDetails(codeStatus),
-    conflicts: conflicts.map(({ losingValue, losingMemberId }) => {
-      const valueText = codeStatusSchema.allows(losingValue)
-        ? joinDetails([CODE_STATUS_LABELS[losingValue.kind], ...listCodeStatusDetails(losingValue)])
+    conflicts: conflicts.map(({ losing: { value, memberId } }) => {
+      const valueText = codeStatusSchema.allows(value)
+        ? joinDetails([CODE_STATUS_LABELS[value.kind], ...listCodeStatusDetails(value)])
         : UNREADABLE_VALUE_TEXT;
-      return `Two versions, not settled. ${binderStore.getMemberName(losingMemberId)} entered: ${valueText}`;
+      return `Two versions, not settled. ${binderStore.getMemberName(memberId)} entered: ${valueText}`;
     }),
   };
 }
 
 /** Includes stopped medications, because a stop wins over a concurrent edit. */
-export function listScheduleConflictTexts(
+export function listMedicationConflictTexts(
   binderStore: BinderStore,
   display: TimeDisplay,
   nowMs: number,
@@ -57,9 +52,11 @@ export function listScheduleConflictTexts(
   const formatValue = (value: unknown) =>
     scheduleSchema.allows(value) ? formatSchedule(value, now, display) : UNREADABLE_VALUE_TEXT;
   return binderStore.listRecords('medication').flatMap(({ id, name, schedule }) =>
-    listFieldConflicts(binderStore, id, 'schedule').map(({ losingValue, losingMemberId }) => {
-      const memberName = binderStore.getMemberName(losingMemberId);
-      return `${name} has two versions, not settled. The binder shows: ${formatValue(schedule)}. ${memberName} entered: ${formatValue(losingValue)}.`;
+    listUrgentConflicts(binderStore, id).map(({ fieldName, losing }) => {
+      const memberName = binderStore.getMemberName(losing.memberId);
+      const losingText =
+        fieldName === 'schedule' ? `entered: ${formatValue(losing.value)}` : 'deleted it';
+      return `${name} has two versions, not settled. The binder shows: ${formatValue(schedule)}. ${memberName} ${losingText}.`;
     }),
   );
 }

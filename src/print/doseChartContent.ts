@@ -2,17 +2,17 @@ import { getRangeStartingOn, type DateRange } from '../domain/dateRange';
 import type { DayDose } from '../domain/doseStatus';
 import { formatDoseQuantity } from '../domain/doseText';
 import { formatMedicationName } from '../domain/medicationName';
-import type { Medication } from '../domain/records';
+import type { DoseEvent, Medication } from '../domain/records';
 import { findStepAt, isDosingStep, listStepsAfter } from '../domain/schedule';
 import { describeSchedule } from '../domain/scheduleText';
 import { compareNames, joinDetails } from '../domain/text';
 import { getLocalDateTime, getStartOfDay, listDates, type LocalDate } from '../domain/time';
 import { formatInstantTime, formatShortTime, type TimeDisplay } from '../domain/timeFormat';
 import type { BinderStore } from '../store/BinderStore';
-import { listDayDoses } from '../store/doses';
+import { listAsNeededDoses, listDayDoses } from '../store/doses';
 import { listCurrentMedications } from '../store/medications';
 import { readAllergyList, type AllergyList } from './allergyList';
-import { listScheduleConflictTexts } from './conflictText';
+import { listMedicationConflictTexts } from './conflictText';
 import { readPrintoutHeader, type PrintoutContent } from './printoutHeader';
 
 const CHART_DAY_COUNT = 7;
@@ -21,17 +21,18 @@ export type ChartCell =
   | { kind: 'none' }
   /** `amount` is null for a variable dose. */
   | { kind: 'open'; amount: string | null; note: string | null }
-  | { kind: 'recorded'; text: string };
+  | { kind: 'recorded'; text: string }
+  /** Room to write times, below those already recorded. */
+  | { kind: 'asNeeded'; givenTexts: string[] };
 
 export interface ChartMedication {
   name: string;
   details: string;
 }
 
-export interface ChartGroup {
-  time: string;
-  /** Each row has one cell for each date. */
-  rows: (ChartMedication & { cells: ChartCell[] })[];
+export interface ChartRow extends ChartMedication {
+  /** One for each date. */
+  cells: ChartCell[];
 }
 
 export interface DoseChartContent extends PrintoutContent {
@@ -39,11 +40,15 @@ export interface DoseChartContent extends PrintoutContent {
   dates: LocalDate[];
   allergies: AllergyList;
   conflicts: string[];
-  groups: ChartGroup[];
+  groups: { time: string; rows: ChartRow[] }[];
   /** Current medications that are as needed on these dates. */
-  asNeeded: ChartMedication[];
+  asNeeded: ChartRow[];
   /** Current medications with no dose on these dates. */
   notDue: ChartMedication[];
+}
+
+function formatGivenTime({ givenAt }: DoseEvent, display: TimeDisplay): string {
+  return `Given ${formatInstantTime(givenAt, display)}`;
 }
 
 /** A recorded dose has no box, so that the chart does not invite a second one. */
@@ -52,7 +57,7 @@ function createCell(dose: DayDose | undefined, display: TimeDisplay): ChartCell 
   const { outcome, unlistedGivenEvents } = dose;
   if (outcome?.status === 'skipped') return { kind: 'recorded', text: 'Skipped' };
   if (outcome) {
-    return { kind: 'recorded', text: `Given ${formatInstantTime(outcome.givenAt, display)}` };
+    return { kind: 'recorded', text: formatGivenTime(outcome, display) };
   }
   const givenTimes = unlistedGivenEvents.map(({ givenAt }) => formatInstantTime(givenAt, display));
   return {
@@ -108,13 +113,22 @@ export function readDoseChartContent(
       details: joinDetails([isDosingStep(step) && summary, route, instructions, ...notes]),
     };
   };
+  const createAsNeededRow = (medication: Medication): ChartRow => ({
+    ...describeMedication(medication),
+    cells: dates.map((date) => ({
+      kind: 'asNeeded',
+      givenTexts: listAsNeededDoses(binderStore, date)
+        .filter(({ event }) => event.medicationId === medication.id)
+        .map(({ event }) => formatGivenTime(event, display)),
+    })),
+  });
 
   return {
     header: readPrintoutHeader(binderStore, display),
     range,
     dates,
     allergies: readAllergyList(binderStore),
-    conflicts: listScheduleConflictTexts(binderStore, display, nowMs),
+    conflicts: listMedicationConflictTexts(binderStore, display, nowMs),
     groups: times.map((time) => ({
       time: formatShortTime(time, display),
       rows: createRows(
@@ -123,7 +137,7 @@ export function readDoseChartContent(
         display,
       ),
     })),
-    asNeeded: medications.filter(isAsNeeded).map(describeMedication),
+    asNeeded: medications.filter(isAsNeeded).map(createAsNeededRow),
     notDue: medications
       .filter((item) => !isAsNeeded(item) && !hasDose(item))
       .map(describeMedication),

@@ -1,7 +1,7 @@
 import { NO_BREAK_SPACE } from '../domain/text';
 import { formatDatePattern } from '../domain/timeFormat';
 import { createAllergyBand } from './allergyList';
-import type { ChartCell, ChartMedication, DoseChartContent } from './doseChartContent';
+import type { ChartCell, ChartRow, DoseChartContent } from './doseChartContent';
 import { html, type Html, type HtmlValue } from './html';
 import {
   CHECKBOX,
@@ -33,13 +33,9 @@ const CSS = `
   .grid td:first-child { width: 27%; padding: 3pt 5pt; font-size: 1em; text-align: left; }
   .grid .dates td { border-bottom: 1.25pt solid #111; background: #f1f0ea; }
   .grid .none { color: #555; background: #e4e4e4; }
-  .grid .blank { height: 40pt; }
+  .grid .blank { height: 48pt; vertical-align: top; }
   .grid .checkbox { display: block; margin: 0 auto 1pt; }
 `;
-
-interface GridRow extends ChartMedication {
-  cells: Html[];
-}
 
 function createCell(cell: ChartCell): Html {
   switch (cell.kind) {
@@ -47,6 +43,8 @@ function createCell(cell: ChartCell): Html {
       return html`<td class="none">No dose</td>`;
     case 'recorded':
       return html`<td><b>${cell.text}</b></td>`;
+    case 'asNeeded':
+      return html`<td class="blank"><b>${cell.givenTexts.join('\n')}</b></td>`;
     case 'open':
       return html`<td>
         ${CHECKBOX}${cell.amount?.replace(NO_BREAK_SPACE, ' ') ?? 'Amount: ______'}${cell.note && html`<p><b>${cell.note}</b></p>`}
@@ -54,7 +52,7 @@ function createCell(cell: ChartCell): Html {
   }
 }
 
-function createGridRow({ name, details, cells }: GridRow): Html {
+function createGridRow({ name, details, cells }: ChartRow): Html {
   const isInline = details.length <= MAX_INLINE_DETAILS_LENGTH;
   const detailsBlock = html`<p class="small">${details}</p>`;
   const detailsRow = html`<tr>
@@ -64,7 +62,7 @@ function createGridRow({ name, details, cells }: GridRow): Html {
   </tr>`;
   return html`<tr>
       <td><b>${name}</b>${isInline && detailsBlock}</td>
-      ${cells}
+      ${cells.map(createCell)}
     </tr>
     ${!isInline && detailsRow}`;
 }
@@ -72,7 +70,7 @@ function createGridRow({ name, details, cells }: GridRow): Html {
 function createGrids(
   title: string,
   { header, dates }: DoseChartContent,
-  rows: GridRow[],
+  rows: ChartRow[],
 ): HtmlValue {
   const dateCells = dates.map(
     (date) =>
@@ -102,8 +100,7 @@ export function createDoseChartHtml(
   stampLines: string[],
   pageCount: number,
 ): Html {
-  const { header, range, dates, groups, asNeeded, notDue } = content;
-  const blankCells = dates.map(() => html`<td class="blank"></td>`);
+  const { header, range, groups, asNeeded, notDue } = content;
   const notDueRows = notDue.map(({ name, details }) => createRow(html`<b>${name}</b> ${details}`));
   return createDocument({ title: DOSE_CHART_TITLE, css: CSS }, [
     createHeader(header, {
@@ -115,18 +112,8 @@ export function createDoseChartHtml(
     createAllergyBand(content.allergies),
     createWarningBand(content.conflicts),
     groups.length === 0 && createParagraph('No doses are scheduled on these days.'),
-    groups.map(({ time, rows }) =>
-      createGrids(
-        time,
-        content,
-        rows.map((row) => ({ ...row, cells: row.cells.map(createCell) })),
-      ),
-    ),
-    createGrids(
-      'As needed',
-      content,
-      asNeeded.map((medication) => ({ ...medication, cells: blankCells })),
-    ),
+    groups.map(({ time, rows }) => createGrids(time, content, rows)),
+    createGrids('As needed', content, asNeeded),
     asNeeded.length > 0 && html`<p class="small text">Write the time of each as-needed dose.</p>`,
     notDue.length > 0 && createSection('No dose on these days', notDueRows),
     createFooter(header, 'End of dose chart'),

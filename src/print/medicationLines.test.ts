@@ -106,7 +106,7 @@ describe('last recorded dose', () => {
   });
 });
 
-describe('schedule conflict', () => {
+describe('conflict', () => {
   test('prints both values, also when the winning value is a stop', () => {
     const { binderStore, medication, getText } = createMedicationFixture([{}, STOP_STEP]);
 
@@ -121,6 +121,14 @@ describe('schedule conflict', () => {
     addFieldConflict(binderStore, medication, 'schedule', [{ kind: 'hourly' }]);
 
     expect(getText()).toContain('David entered: a version that could not be read');
+  });
+
+  test('states a deletion that lost to an edit', () => {
+    const { binderStore, medication, getText } = createMedicationFixture([{}]);
+
+    addFieldConflict(binderStore, medication, 'deletedAt', medication.createdAt);
+
+    expect(getText()).toContain('David deleted it.');
   });
 
   test('is omitted once it is settled', () => {

@@ -10,7 +10,7 @@ import { formatInstant, type TimeDisplay } from '../domain/timeFormat';
 import type { BinderStore } from '../store/BinderStore';
 import { findLastGivenDose } from '../store/doses';
 import { listCurrentMedications } from '../store/medications';
-import { listScheduleConflictTexts } from './conflictText';
+import { listMedicationConflictTexts } from './conflictText';
 
 export interface MedicationLine {
   id: string;
@@ -91,6 +91,6 @@ export function readMedicationList(
     lines: listCurrentMedications(binderStore, nowMs).map(({ medication }) =>
       createMedicationLine(binderStore, medication, display, nowMs),
     ),
-    conflicts: listScheduleConflictTexts(binderStore, display, nowMs),
+    conflicts: listMedicationConflictTexts(binderStore, display, nowMs),
   };
 }

@@ -4,7 +4,7 @@ import { PROFILE_RECORD_ID } from '../domain/records/binder';
 import { isStoppedAt } from '../domain/schedule';
 import { getLocalDateTime } from '../domain/time';
 import type { BinderStore } from '../store/BinderStore';
-import { listFieldConflicts } from './conflictText';
+import { listUrgentConflicts } from './conflictText';
 import { listPacketAttachments } from './packetAttachments';
 import { findHealthCareAgent, listEmergencyContacts } from './packetContent';
 
@@ -16,8 +16,8 @@ export interface PacketFact {
   isStoppedMedication?: boolean;
 }
 
-function listLosingValues(binderStore: BinderStore, targetId: string, fieldName: string) {
-  return listFieldConflicts(binderStore, targetId, fieldName).map(({ losingValue }) => losingValue);
+function listLosingValues(binderStore: BinderStore, targetId: string): unknown[] {
+  return listUrgentConflicts(binderStore, targetId).map(({ losing }) => losing.value);
 }
 
 function listProfileFacts(binderStore: BinderStore): PacketFact[] {
@@ -33,7 +33,7 @@ function listProfileFacts(binderStore: BinderStore): PacketFact[] {
     {
       key: 'codeStatus',
       label: 'Code status',
-      value: [codeStatus, listLosingValues(binderStore, PROFILE_RECORD_ID, 'codeStatus')],
+      value: [codeStatus, listLosingValues(binderStore, PROFILE_RECORD_ID)],
     },
     { key: 'agent', label: 'Health care agent', value: agent && [agent.name, agent.phone] },
     { key: 'familyAlerts', label: 'Family alerts', value: familyAlerts },
@@ -48,7 +48,7 @@ export function listPacketFacts(binderStore: BinderStore, nowMs: number): Packet
     ...binderStore.listRecords('medication').map(({ id, name, route, instructions, schedule }) => ({
       key: id,
       label: name,
-      value: [name, route, instructions, schedule, listLosingValues(binderStore, id, 'schedule')],
+      value: [name, route, instructions, schedule, listLosingValues(binderStore, id)],
       isStoppedMedication: isStoppedAt(schedule, now),
     })),
     ...listEmergencyContacts(binderStore).map(({ id, name, phone }) => ({

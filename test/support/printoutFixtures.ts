@@ -5,8 +5,10 @@ import { strFromU8 } from 'fflate';
 
 import { PROFILE_RECORD_ID } from '../../src/domain/records/binder';
 import { getLocalDate } from '../../src/domain/time';
+import { DeviceMonitor } from '../../src/services/DeviceMonitor';
+import { FakeDevice } from '../fakes/FakeDevice';
 import { addRecord, createDoseTime, createStep, updateRecord } from './recordFixtures';
-import { parseInstant } from './storeFixtures';
+import { createBinderFixture, parseInstant } from './storeFixtures';
 
 const PAGE_BYTES = readFileSync(join(__dirname, '../../dev/sample/documents/living-will-1.jpg'));
 
@@ -192,4 +194,10 @@ export function fillProfile(binderStore) {
     preferredHospital: 'Riverside General',
     reviewedAt: parseInstant('2027-01-04 10:00'),
   });
+}
+
+/** A binder without screens, with the `device` that printouts read the time from. */
+export function createPrintoutFixture(options = {}) {
+  const fixture = createBinderFixture(options);
+  return { ...fixture, device: new DeviceMonitor({ ...fixture, device: new FakeDevice() }) };
 }
