@@ -26,14 +26,15 @@ export interface RecordRow {
 export interface StoredRow extends RecordRow {
   type: string;
   parentId: string | null;
+  groupKey: string | null;
   validity: ClassifiedRecord['validity'];
 }
 
 /** The select list that produces a `StoredRow`. */
-export const ROW_COLUMNS = `id, json, type, validity, parent_id AS parentId, changed_at AS changedAt,
-  is_pending AS isPending, asset_state AS assetState, server_json AS serverJson,
-  server_created_at AS serverCreatedAt, server_modified_at AS serverModifiedAt,
-  change_tag AS changeTag, system_fields AS systemFields`;
+export const ROW_COLUMNS = `id, json, type, validity, parent_id AS parentId, group_key AS groupKey,
+  changed_at AS changedAt, is_pending AS isPending, asset_state AS assetState,
+  server_json AS serverJson, server_created_at AS serverCreatedAt,
+  server_modified_at AS serverModifiedAt, change_tag AS changeTag, system_fields AS systemFields`;
 
 /**
  * One binder's rows. It applies no role or limit checks: user edits go through
@@ -50,9 +51,18 @@ export class RecordTable {
     return `records/${this.binderKey}/${type}/${parentId}`;
   }
 
+  /** The topic of the records of `type` that have `groupKey`. */
+  getGroupTopicName(type: string, groupKey: string): string {
+    return `${this.getTopicName(type)}/${groupKey}`;
+  }
+
   /** Runs an observable query. `columns` is a constant SQL select list. */
   selectRows<Row>(columns: string, type: RecordType, query: RecordQuery): Row[] {
-    this.database.observeTopic(this.getTopicName(type, query.parentId));
+    this.database.observeTopic(
+      query.groupKey === undefined
+        ? this.getTopicName(type, query.parentId)
+        : this.getGroupTopicName(type, query.groupKey),
+    );
     const { sql, parameters } = buildRecordQuery(this.binderKey, type, query);
     return this.database.getAll<Row>(`SELECT ${columns} ${sql}`, parameters);
   }
@@ -108,8 +118,12 @@ export class RecordTable {
         row.systemFields,
       ],
     );
-    this.invalidateTopics(type, index?.parentId ?? null);
-    if (previousRow) this.invalidateTopics(previousRow.type, previousRow.parentId);
+    this.invalidateTopics({
+      type,
+      parentId: index?.parentId ?? null,
+      groupKey: index?.groupKey ?? null,
+    });
+    if (previousRow) this.invalidateTopics(previousRow);
   }
 
   deleteRow(row: StoredRow): void {
@@ -117,7 +131,7 @@ export class RecordTable {
       this.binderKey,
       row.id,
     ]);
-    this.invalidateTopics(row.type, row.parentId);
+    this.invalidateTopics(row);
   }
 
   countPendingRows(): number {
@@ -139,9 +153,14 @@ export class RecordTable {
     );
   }
 
-  private invalidateTopics(type: string, parentId: string | null): void {
+  private invalidateTopics({
+    type,
+    parentId,
+    groupKey,
+  }: Pick<StoredRow, 'type' | 'parentId' | 'groupKey'>): void {
     this.database.invalidateTopic(this.getTopicName());
     this.database.invalidateTopic(this.getTopicName(type));
     if (parentId !== null) this.database.invalidateTopic(this.getTopicName(type, parentId));
+    if (groupKey !== null) this.database.invalidateTopic(this.getGroupTopicName(type, groupKey));
   }
 }

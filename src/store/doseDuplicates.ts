@@ -1,9 +1,8 @@
-import { findOutcome } from '../domain/doseOutcome';
-import type { DoseKey } from '../domain/doseStatus';
+import { listOutcomes } from '../domain/doseOutcome';
 import type { DoseEvent, Medication } from '../domain/records';
-import { addDays, type LocalDate } from '../domain/time';
+import { addDays, listDates, type LocalDate } from '../domain/time';
 import type { BinderStore } from './BinderStore';
-import { listDoseEvents } from './doseEvents';
+import { getEventOutcome, listDayEvents } from './doseEvents';
 import type { LocalKey } from './LocalValues';
 
 const NOTICE_DAY_COUNT = 30;
@@ -19,31 +18,25 @@ export interface DuplicateCheckOff {
   ownEvent: DoseEvent;
 }
 
-function listDosesWithSeveralEvents({ table }: BinderStore, firstDate: LocalDate): DoseKey[] {
-  return table.database.getCached(table.getTopicName('doseEvent'), `repeated:${firstDate}`, () =>
-    table.database.getAll<DoseKey>(
-      `SELECT parent_id AS medicationId, group_key AS date, json ->> 'doseTime' AS time
-       FROM records INDEXED BY records_by_group
-       WHERE binder_key = ? AND type = 'doseEvent' AND group_key >= ? AND deleted_at IS NULL
-       GROUP BY date, time, medicationId HAVING time IS NOT NULL AND count(*) > 1`,
-      [table.binderKey, firstDate],
-    ),
-  );
+/** The check-offs of `date` that are not their dose's outcome. */
+function listDuplicateEvents(binderStore: BinderStore, date: LocalDate): DoseEvent[] {
+  const { table } = binderStore;
+  return table.database.getCached(table.getGroupTopicName('doseEvent', date), 'duplicates', () => {
+    const events = listDayEvents(binderStore, date);
+    const outcomes = new Set(listOutcomes(events));
+    return events.filter((event) => event.status === 'given' && !outcomes.has(event));
+  });
 }
 
 function listOwnDuplicates(binderStore: BinderStore, today: LocalDate): DuplicateCheckOff[] {
-  const { memberId } = binderStore.access;
-  const doses = listDosesWithSeveralEvents(binderStore, addDays(today, -NOTICE_DAY_COUNT));
-  return doses.flatMap((dose) => {
-    const medication = binderStore.findRecord('medication', dose.medicationId);
-    const events = listDoseEvents(binderStore, dose);
-    const outcome = findOutcome(events);
-    if (!medication || !outcome) return [];
-    return events
-      .filter((event) => event !== outcome && event.status === 'given')
-      .filter(({ createdBy }) => createdBy === memberId)
-      .map((ownEvent) => ({ medication, outcome, ownEvent }));
-  });
+  return listDates(addDays(today, -NOTICE_DAY_COUNT), today)
+    .flatMap((date) => listDuplicateEvents(binderStore, date))
+    .filter(({ createdBy }) => createdBy === binderStore.access.memberId)
+    .flatMap((ownEvent) => {
+      const medication = binderStore.findRecord('medication', ownEvent.medicationId);
+      const outcome = getEventOutcome(binderStore, ownEvent);
+      return medication ? { medication, outcome, ownEvent } : [];
+    });
 }
 
 /** This member's undismissed check-offs of the last 30 days that came second. */

@@ -1,4 +1,4 @@
-import { sortBySyncOrder } from '../domain/doseOutcome';
+import { findOutcome, sortBySyncOrder } from '../domain/doseOutcome';
 import type { DoseKey } from '../domain/doseStatus';
 import type { DoseEvent } from '../domain/records';
 import type { LocalDate } from '../domain/time';
@@ -23,7 +23,7 @@ export function queryDoseEvents({ table }: BinderStore, query: RecordQuery): Dos
 /** The live events of every medication whose `doseDate` is `date`, in sync order. */
 export function listDayEvents(binderStore: BinderStore, date: LocalDate): readonly DoseEvent[] {
   const { table } = binderStore;
-  return table.database.getCached(table.getTopicName('doseEvent'), `date:${date}`, () =>
+  return table.database.getCached(table.getGroupTopicName('doseEvent', date), 'all', () =>
     queryDoseEvents(binderStore, { groupKey: date }),
   );
 }
@@ -33,4 +33,11 @@ export function listDoseEvents(binderStore: BinderStore, dose: DoseKey): DoseEve
   return listDayEvents(binderStore, dose.date).filter(
     (event) => event.medicationId === dose.medicationId && event.doseTime === dose.time,
   );
+}
+
+/** The outcome of the dose that the live `event` belongs to. An as-needed event is its own. */
+export function getEventOutcome(binderStore: BinderStore, event: DoseEvent): DoseEvent {
+  const { medicationId, doseDate: date, doseTime: time } = event;
+  if (time === null) return event;
+  return findOutcome(listDoseEvents(binderStore, { medicationId, date, time })) ?? event;
 }

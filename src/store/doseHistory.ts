@@ -1,10 +1,10 @@
-import { canUndoDose, findOutcome } from '../domain/doseOutcome';
+import { canUndoDose } from '../domain/doseOutcome';
 import type { DayDose } from '../domain/doseStatus';
 import type { DoseEvent, InventoryAdjustment, Medication } from '../domain/records';
 import type { ScheduleStep } from '../domain/records/medication';
 import { addDays, getLocalDate, listDates, resolveInstant, type LocalDate } from '../domain/time';
 import type { BinderStore } from './BinderStore';
-import { listDoseEvents } from './doseEvents';
+import { getEventOutcome } from './doseEvents';
 import { listAsNeededDoses, listMedicationDoses } from './doses';
 import { PAGE_SIZE, queryRecordPages } from './recordPages';
 
@@ -24,12 +24,6 @@ export type HistoryEntry = { id: string; occurredAt: number } & (
 function isUndone(event: DoseEvent): boolean {
   const deletedBy = event.fieldTimestamps.deletedAt?.memberId ?? null;
   return event.deletedAt !== null && canUndoDose(event, deletedBy, event.deletedAt);
-}
-
-function isDuplicateEvent(binderStore: BinderStore, event: DoseEvent): boolean {
-  const { medicationId, doseDate: date, doseTime: time } = event;
-  if (time === null || event.deletedAt !== null) return false;
-  return findOutcome(listDoseEvents(binderStore, { medicationId, date, time }))?.id !== event.id;
 }
 
 /** Includes events that a correction deleted, but not those that their author undid. */
@@ -55,7 +49,7 @@ export function listMedicationHistory(
       id: event.id,
       occurredAt: event.givenAt,
       event,
-      isDuplicate: isDuplicateEvent(binderStore, event),
+      isDuplicate: event.deletedAt === null && getEventOutcome(binderStore, event).id !== event.id,
     }),
   );
   const adjustmentEntries = queryRecordPages(binderStore, 'inventoryAdjustment', {
