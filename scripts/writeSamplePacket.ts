@@ -73,5 +73,5 @@ if (outputPath === undefined || extraArguments.length > 0) {
   reportFailure('Usage: npm run sample:packet -- OUTPUT.pdf');
 } else {
   // npm runs scripts in the package directory and passes the caller's directory as INIT_CWD.
-  writeSamplePacket(resolve(process.env.INIT_CWD ?? '', outputPath)).catch(reportFailure);
+  writeSamplePacket(resolve(String(process.env.INIT_CWD ?? ''), outputPath)).catch(reportFailure);
 }

@@ -91,7 +91,7 @@ export const PacketChecklist = observer(function PacketChecklist() {
       </HorizontalStack>
       <ProgressBar label={progressText} fraction={doneCount / PACKET_PARTS.length} />
       <Text variant="secondary" color="textSecondary">
-        {progressText}. Add the rest whenever you have a minute.
+        {progressText}
       </Text>
       <HorizontalStack overflow={isLargeText ? 'stack' : 'wrap'}>
         {missingParts.map((part) => (

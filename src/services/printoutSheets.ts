@@ -30,6 +30,7 @@ export function createDoseChartPrintout(
   };
 }
 
+/** Follows later edits of `appointment`. */
 export function createVisitSheetPrintout(
   binderStore: BinderStore,
   device: DeviceMonitor,
@@ -42,7 +43,7 @@ export function createVisitSheetPrintout(
         binderStore,
         getTimeDisplay(binderStore, device),
         device.nowMs,
-        appointment,
+        binderStore.findRecord('appointment', appointment.id) ?? appointment,
       ),
     renderPdf: (content, { renderer, stampLines }) =>
       renderer.renderWithPageCount((pageCount) =>

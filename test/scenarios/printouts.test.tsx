@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { getPrintedText } from '../support/printoutFixtures';
-import { addRecord } from '../support/recordFixtures';
+import { addRecord, updateRecord } from '../support/recordFixtures';
 import {
   enterText,
   pressButton,
@@ -56,6 +56,17 @@ describe('visit sheet', () => {
     await pressButton('Print');
 
     expect(getPrintedText(platform)).toMatch(/Checkup Thursday, January 14.*Can the dose be lower/);
+  });
+
+  test('prints an edit that arrives while it is open', async () => {
+    const { binderStore, appointment, platform } = await openVisitSheet();
+    await act(async () => {
+      updateRecord(binderStore, 'appointment', appointment.id, { location: 'Room 204' });
+    });
+
+    await pressButton('Print');
+
+    expect(getPrintedText(platform)).toContain('Room 204');
   });
 
   test('says when the appointment is deleted', async () => {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { PacketContent } from '../../print/packetContent';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
+import { LargeText } from './LargeText';
 import { CriticalCard } from './PacketTextParts';
 
 export function PacketCriticalCards({ content }: { content: PacketContent }): ReactElement {
@@ -14,12 +15,12 @@ export function PacketCriticalCards({ content }: { content: PacketContent }): Re
       <CriticalCard title="Code status">
         <Text variant="heading">{codeStatus.label}</Text>
         {codeStatus.details.map((detail, index) => (
-          <Text key={index}>{detail}</Text>
+          <LargeText key={index}>{detail}</LargeText>
         ))}
         {codeStatus.conflicts.map((conflict, index) => (
-          <Text key={index} variant="bodyStrong" color="danger">
+          <LargeText key={index} variant="bodyStrong" color="danger">
             {conflict}
-          </Text>
+          </LargeText>
         ))}
       </CriticalCard>
       <CriticalCard title="Allergies">
@@ -27,13 +28,13 @@ export function PacketCriticalCards({ content }: { content: PacketContent }): Re
         {allergies.items.map(({ id, substance, reaction }) => (
           <View key={id} accessible>
             <Text variant="heading">{substance}</Text>
-            {reaction !== '' && <Text>{reaction}</Text>}
+            {reaction !== '' && <LargeText>{reaction}</LargeText>}
           </View>
         ))}
       </CriticalCard>
       {alerts.map(({ label, text }) => (
         <Notice key={label} icon={TriangleAlert} title={label}>
-          <Text>{text}</Text>
+          <LargeText>{text}</LargeText>
         </Notice>
       ))}
     </>

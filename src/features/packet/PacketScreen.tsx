@@ -34,6 +34,10 @@ export const PacketScreen = observer(function PacketScreen() {
 
   const { warnings } = content.header;
   const { lastSyncedAt } = binderStore.localValues.get(SYNC_PROGRESS_KEY);
+  const syncText =
+    lastSyncedAt === null
+      ? 'Not synced yet'
+      : `Last synced ${formatRelativeInstant(lastSyncedAt, display)}`;
   const hasFailed = handle.state.kind === 'failed';
   const canOmitPages = !isSummaryOnly && countAttachedPages(content.attachments) > 0;
   const summaryFallback = {
@@ -48,16 +52,12 @@ export const PacketScreen = observer(function PacketScreen() {
       isEmergency
       handle={handle}
       title={printout.title}
-      subtitle={
-        lastSyncedAt === null
-          ? 'Not synced yet'
-          : `Last synced ${formatRelativeInstant(lastSyncedAt, display)}`
-      }
+      subtitle={syncText}
       fallback={canOmitPages ? summaryFallback : undefined}
       textView={
         isTextShown && (
           <>
-            <PacketTextView content={content} />
+            <PacketTextView content={content} syncText={syncText} />
             {staleNotice}
           </>
         )

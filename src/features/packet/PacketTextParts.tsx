@@ -5,9 +5,9 @@ import { NONE_RECORDED } from '../../print/pageParts';
 import { Card, RowGroup } from '../../ui/Card';
 import { Section } from '../../ui/Section';
 import { HorizontalStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { LargeText } from './LargeText';
 
 type Line = string | null | false;
 
@@ -32,20 +32,16 @@ export function TextItem({
   return (
     <HorizontalStack overflow="stack" style={styles.item}>
       <View accessible style={[styles.text, !isLargeText && styles.inlineText]}>
-        {Boolean(title) && (
-          <Text variant="section" role="none">
-            {title}
-          </Text>
-        )}
+        {Boolean(title) && <LargeText variant="bodyStrong">{title}</LargeText>}
         {lines.filter(Boolean).map((line, index) => (
-          <Text key={index}>{line}</Text>
+          <LargeText key={index}>{line}</LargeText>
         ))}
         {notes.map((note, index) => (
-          <Text key={index} variant="bodyStrong" color="warning">
+          <LargeText key={index} variant="bodyStrong" color="warning">
             {note}
-          </Text>
+          </LargeText>
         ))}
-        {Boolean(footnote) && <Text color="textSecondary">{footnote}</Text>}
+        {Boolean(footnote) && <LargeText color="textSecondary">{footnote}</LargeText>}
       </View>
       {trailing}
     </HorizontalStack>
@@ -72,9 +68,9 @@ export function CriticalCard({
   const { colors } = useTheme();
   return (
     <Card style={[styles.critical, { borderColor: colors.danger }]}>
-      <Text variant="bodyStrong" color="danger" role="heading">
+      <LargeText variant="bodyStrong" color="danger" role="heading">
         {title}
-      </Text>
+      </LargeText>
       {children}
     </Card>
   );

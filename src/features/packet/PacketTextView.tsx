@@ -11,6 +11,7 @@ import { Card } from '../../ui/Card';
 import { Footnote } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { LargeText } from './LargeText';
 import { PacketCriticalCards } from './PacketCriticalCards';
 import { TextItem, TextSection } from './PacketTextParts';
 
@@ -19,7 +20,7 @@ function MedicationItem({ line }: { line: MedicationLine }): ReactElement {
   return (
     <TextItem
       title={name}
-      lines={[dose, joinDetails([frequency, times]), instructions, purpose && `For: ${purpose}`]}
+      lines={[joinDetails([dose, frequency, times]), instructions, purpose && `For: ${purpose}`]}
       notes={notes}
       footnote={
         lastDose
@@ -40,8 +41,13 @@ function ContactItem({ contact }: { contact: PacketContact }): ReactElement {
   );
 }
 
+interface PacketTextViewProps {
+  content: PacketContent;
+  syncText: string;
+}
+
 /** The packet's summary as native text, which needs no PDF. */
-export function PacketTextView({ content }: { content: PacketContent }): ReactElement {
+export function PacketTextView({ content, syncText }: PacketTextViewProps): ReactElement {
   const { header, address, medications, flaggedNotes, healthCareAgent, preferredHospital } =
     content;
   return (
@@ -50,8 +56,8 @@ export function PacketTextView({ content }: { content: PacketContent }): ReactEl
         <Text variant="heading" role="heading">
           {header.personName}
         </Text>
-        <Text>{formatPersonDetails(header, content.personDetails)}</Text>
-        {address !== '' && <Text>{address}</Text>}
+        <LargeText>{formatPersonDetails(header, content.personDetails)}</LargeText>
+        {address !== '' && <LargeText>{address}</LargeText>}
       </Card>
       <PacketCriticalCards content={content} />
       <TextSection title={formatCountedTitle('Current medications', medications.lines.length)}>
@@ -95,7 +101,7 @@ export function PacketTextView({ content }: { content: PacketContent }): ReactEl
         ))}
       </TextSection>
       <TimeZoneNote />
-      <Footnote>{[content.reviewedText, DISCLAIMER].filter(Boolean).join('. ')}</Footnote>
+      <Footnote>{[syncText, content.reviewedText, DISCLAIMER].filter(Boolean).join('. ')}</Footnote>
     </>
   );
 }

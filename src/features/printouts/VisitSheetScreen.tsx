@@ -1,6 +1,6 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { observer } from 'mobx-react-lite';
-import { useMemo } from 'react';
+import { useState } from 'react';
 
 import { useBinderStore } from '../../components/BinderContext';
 import { PrintoutScreen } from '../../components/PrintoutScreen';
@@ -15,10 +15,7 @@ import { Screen } from '../../ui/Screen';
 const VisitSheet = observer(function VisitSheet({ appointment }: { appointment: Appointment }) {
   const binderStore = useBinderStore();
   const { device } = useServices();
-  const printout = useMemo(
-    () => createVisitSheetPrintout(binderStore, device, appointment),
-    [binderStore, device, appointment],
-  );
+  const [printout] = useState(() => createVisitSheetPrintout(binderStore, device, appointment));
   const handle = usePrintout(printout);
   return <PrintoutScreen handle={handle} title={printout.title} subtitle="To take to the visit" />;
 });
@@ -27,7 +24,7 @@ export const VisitSheetScreen = observer(function VisitSheetScreen({
   route,
 }: RouteProps<'VisitSheet'>) {
   const appointment = useBinderStore().findRecord('appointment', route.params.appointmentId);
-  if (appointment) return <VisitSheet appointment={appointment} />;
+  if (appointment) return <VisitSheet key={appointment.id} appointment={appointment} />;
   return (
     <Screen>
       <EmptyState
