@@ -5,27 +5,30 @@ import { join } from 'node:path';
 import { PROJECT_DIRECTORY, runCommand } from './project';
 
 const MAX_BUNDLE_BYTE_COUNT = 6_000_000;
-const DEVELOPMENT_MODULE_PATH = /^\/?(dev|test|scripts)\/|^\/?src\/.*\.test\.tsx?$/;
+const DEVELOPMENT_MODULE_PATH = /^\/(dev|test|scripts)\/|^\/src\/.*\.test\.tsx?$/;
 
-async function exportBundle(projectDirectory: string, outputDirectory: string, options: string[]) {
-  const outputOptions = ['--platform', 'ios', '--source-maps', '--output-dir', outputDirectory];
-  await runCommand(
-    'expo',
-    ['export', ...outputOptions, ...options],
-    join(PROJECT_DIRECTORY, projectDirectory),
-  );
-  const [sourceMapPath] = globSync(`${outputDirectory}/_expo/static/js/ios/*.map`);
-  assert.ok(sourceMapPath, `The export of ${projectDirectory} has no source map`);
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
-  return { bundlePath: sourceMapPath.replace(/\.map$/, ''), modulePaths: sources };
+/** Returns the path of the exported bundle. */
+async function exportBundle(
+  entryDirectory: string,
+  outputDirectory: string,
+  option: string,
+): Promise<string> {
+  const exportArguments = ['export', '--platform', 'ios', '--output-dir', outputDirectory, option];
+  await runCommand('expo', exportArguments, entryDirectory);
+  const [bundlePath] = globSync(`${outputDirectory}/_expo/static/js/ios/*.{hbc,js}`);
+  assert.ok(bundlePath, `The export of ${entryDirectory} has no bundle`);
+  return bundlePath;
 }
 
 export async function checkProductionBundle(outputDirectory: string): Promise<string> {
-  const { bundlePath, modulePaths } = await exportBundle('.', outputDirectory, []);
+  const bundlePath = await exportBundle(PROJECT_DIRECTORY, outputDirectory, '--source-maps');
   assert.match(bundlePath, /\.hbc$/);
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
+    sources: string[];
+  };
   // Confirms the path format that DEVELOPMENT_MODULE_PATH depends on.
-  assert.ok(modulePaths.includes('/src/App.tsx'), 'The source map does not list /src/App.tsx');
-  const developmentPaths = modulePaths.filter((path) => DEVELOPMENT_MODULE_PATH.test(path));
+  assert.ok(sources.includes('/src/App.tsx'), 'The source map does not list /src/App.tsx');
+  const developmentPaths = sources.filter((path) => DEVELOPMENT_MODULE_PATH.test(path));
   assert.deepEqual(developmentPaths, []);
   const byteCount = statSync(bundlePath).size;
   assert.ok(
@@ -36,8 +39,9 @@ export async function checkProductionBundle(outputDirectory: string): Promise<st
 }
 
 export async function checkDeviceBundle(outputDirectory: string): Promise<string> {
-  const { modulePaths } = await exportBundle('dev/device', outputDirectory, ['--no-bytecode']);
-  const hasFakePurchases = modulePaths.some((path) => path.endsWith('/FakePurchases.ts'));
-  assert.ok(hasFakePurchases, 'The dev/device bundle does not contain FakePurchases.ts');
+  const entryDirectory = join(PROJECT_DIRECTORY, 'dev/device');
+  const bundlePath = await exportBundle(entryDirectory, outputDirectory, '--no-bytecode');
+  const hasFakePurchases = readFileSync(bundlePath, 'utf8').includes('FakePurchases');
+  assert.ok(hasFakePurchases, 'The dev/device bundle does not contain FakePurchases');
   return 'The dev/device entry point bundles';
 }

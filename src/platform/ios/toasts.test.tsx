@@ -3,7 +3,9 @@ import { AccessibilityInfo, Keyboard, Text } from 'react-native';
 
 import { createToasts } from './toasts';
 
-jest.mock('react-native-screens', () => ({ FullWindowOverlay: require('react-native').View }));
+jest.mock('react-native-screens', () => ({
+  FullWindowOverlay: jest.requireActual('react-native').View,
+}));
 jest.mock('react-native-safe-area-context', () => ({ useSafeAreaInsets: () => ({ bottom: 34 }) }));
 jest.useFakeTimers();
 
