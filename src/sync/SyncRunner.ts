@@ -1,7 +1,12 @@
 import { observable, runInAction } from 'mobx';
 
 import type { Cloud } from '../platform/cloud';
-import { ConnectionFailure, RequestFailure, type ConnectionProblem } from './cloudErrors';
+import {
+  ConnectionFailure,
+  isTransientError,
+  RequestFailure,
+  type ConnectionProblem,
+} from './cloudErrors';
 import { isStorageFailure, type PassResult, type SyncEngine, type SyncMode } from './SyncEngine';
 
 export type AccountProblem = ConnectionProblem | 'diskFull' | 'failed';
@@ -9,7 +14,7 @@ export type AccountProblem = ConnectionProblem | 'diskFull' | 'failed';
 /** Rethrows an error that is a defect rather than an expected failure. */
 export function getAccountProblem(error: unknown): AccountProblem {
   if (error instanceof ConnectionFailure) return error.problem;
-  if (error instanceof RequestFailure) return 'failed';
+  if (error instanceof RequestFailure) return isTransientError(error.error) ? 'busy' : 'failed';
   if (isStorageFailure(error)) return 'diskFull';
   throw error;
 }

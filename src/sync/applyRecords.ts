@@ -53,7 +53,7 @@ export function applyRecord(
   const assetState = getAssetState(row, stored, server);
 
   if (resolution.kind === 'rejected') {
-    if (row?.isPending) recordRejection(binderStore, row, resolution.reason);
+    if (row?.isPending) recordRejection(binderStore, row, server.record, resolution.reason);
   } else if (server.record) {
     for (const edit of resolution.losingEdits) storeConflict(binderStore, server.record, edit);
   }

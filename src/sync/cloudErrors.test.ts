@@ -108,6 +108,22 @@ describe('a write by a demoted member', () => {
     expect(listRejectedChanges(binderStore)).toEqual([]);
   });
 
+  test('is listed when it deletes a record that another member has restored', async () => {
+    const fixture = await createSharedBinderFixture();
+    const { ownerDevice, memberDevice } = fixture;
+    const { id } = await addSharedRecord(fixture, 'allergy');
+    ownerDevice.binderStore.write((writer) => writer.deleteRecord('allergy', id));
+    await syncBothDevices(fixture);
+    ownerDevice.binderStore.write((writer) => writer.restoreRecord('allergy', id));
+    memberDevice.binderStore.write((writer) => writer.restoreRecord('allergy', id));
+    memberDevice.binderStore.write((writer) => writer.deleteRecord('allergy', id));
+    await demoteMember(fixture);
+
+    await syncBothDevices(fixture);
+
+    expect(listRejectedChanges(memberDevice.binderStore)).toMatchObject([{ action: 'delete' }]);
+  });
+
   test('leaves the list when it is dismissed', async () => {
     const fixture = await createSharedBinderFixture();
     const { binderStore, sync } = fixture.memberDevice;

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../domain/time';
 import type { CloudError } from '../platform/cloud';
 import { addRemovalNotice } from '../store/removalNotices';
+import { SYNC_PROGRESS_KEY } from '../store/syncProgress';
 import { markRowsForUpload } from '../store/syncRows';
 import type { BinderSync } from './BinderSync';
 import { isZoneMissingError, RequestFailure } from './cloudErrors';
@@ -50,7 +51,8 @@ export async function handleLostZone(sync: BinderSync, error: CloudError): Promi
     return false;
   }
   if ((await isZoneListed(sync)) || isJoining(sync)) return false;
-  if (zone.scope === 'private' && binderStore.isReady) {
+  const { isFirstDownloadPending } = binderStore.localValues.get(SYNC_PROGRESS_KEY);
+  if (zone.scope === 'private' && (binderStore.isReady || !isFirstDownloadPending)) {
     sync.updateState({ status: 'missing' });
   } else {
     if (binderStore.isReady) addRemovalNotice(binderStore);

@@ -1,9 +1,11 @@
-import { hasAsset, type BinderRecord } from '../domain/records';
+import { compareStructural } from 'mobx';
+
+import { hasAsset, type BinderRecord, type RecordEnvelope } from '../domain/records';
 import { classifyJson } from '../domain/records/classifyRecord';
 import type { BinderStore } from '../store/BinderStore';
 import type { StoredRow } from '../store/RecordTable';
 import { addRejectedChange, type RejectedChange } from '../store/rejectedChanges';
-import { listLaterFieldNames } from './fieldTimestamps';
+import { getFieldValue, listLaterFieldNames } from './fieldTimestamps';
 
 type ChangeDescription = Pick<RejectedChange, 'action' | 'record' | 'fieldNames'>;
 
@@ -21,28 +23,39 @@ function describeLosingEdit(
     : { action: 'update', record, fieldNames: [fieldName] };
 }
 
-/** Returns null for a change that the user would not recognize as their own. */
-function describeChange(binderStore: BinderStore, row: StoredRow): ChangeDescription | null {
+/** Returns null when rolling back changes nothing that the user would recognize as their edit. */
+function describeChange(
+  binderStore: BinderStore,
+  row: StoredRow,
+  server: RecordEnvelope | null,
+): ChangeDescription | null {
   const { validity, record } = classifyJson(row.json);
   if (validity !== 'valid' || hasAsset(record.type)) return null;
   const base = classifyJson(row.serverJson ?? '').record;
-  if (record.type === 'fieldConflict') return base ? null : describeLosingEdit(binderStore, record);
-  if (!base) return record.deletedAt === null ? { action: 'create', record, fieldNames: [] } : null;
+  const replacement = server ?? base;
+  if (!replacement) {
+    if (record.type === 'fieldConflict') return describeLosingEdit(binderStore, record);
+    return record.deletedAt === null ? { action: 'create', record, fieldNames: [] } : null;
+  }
 
-  const fieldNames = listLaterFieldNames(record, base).filter((name) => name !== 'deletedAt');
+  const editedNames = listLaterFieldNames(record, base).filter(
+    (name) => !compareStructural(getFieldValue(record, name), getFieldValue(replacement, name)),
+  );
+  const fieldNames = editedNames.filter((name) => name !== 'deletedAt');
   const isDeleted = record.deletedAt !== null;
-  if (isDeleted !== (base.deletedAt !== null)) {
+  if (editedNames.includes('deletedAt') && isDeleted !== (replacement.deletedAt !== null)) {
     return { action: isDeleted ? 'delete' : 'restore', record, fieldNames };
   }
   return fieldNames.length > 0 ? { action: 'update', record, fieldNames } : null;
 }
 
-/** Lists the pending change of `row` for the user. Call it before the row is rolled back. */
+/** Lists the pending change of `row` for the user. Call it before `server` replaces the row. */
 export function recordRejection(
   binderStore: BinderStore,
   row: StoredRow,
+  server: RecordEnvelope | null,
   reason: RejectedChange['reason'],
 ): void {
-  const description = describeChange(binderStore, row);
+  const description = describeChange(binderStore, row, server);
   if (description) addRejectedChange(binderStore, { ...description, reason });
 }

@@ -17,7 +17,7 @@ function isAlreadySaved(binderStore: BinderStore, row: StoredRow, record: CloudR
 
 function rollBackRow(binderStore: BinderStore, row: StoredRow, record: CloudRecord | null): void {
   if (!record || !isAlreadySaved(binderStore, row, record)) {
-    recordRejection(binderStore, row, 'forbidden');
+    recordRejection(binderStore, row, record && classifyCloudRecord(record).record, 'forbidden');
   }
   if (record) {
     applyRecord(binderStore, record, { ...row, isPending: 0 });

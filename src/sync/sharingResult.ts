@@ -1,5 +1,5 @@
 import { WriteRejection, type WriteFailure } from '../store/writeResult';
-import { isTransientError, isZoneMissingError, RequestFailure } from './cloudErrors';
+import { isZoneMissingError, RequestFailure } from './cloudErrors';
 import { getAccountProblem, type AccountProblem } from './SyncRunner';
 
 export type SharingProblem = AccountProblem | 'quotaExceeded' | 'zoneMissing' | 'circleFull';
@@ -18,7 +18,6 @@ export function getSharingProblem(failure: unknown): SharingProblem {
     if (error.code === 'quotaExceeded') return 'quotaExceeded';
     if (error.code === 'tooManyParticipants') return 'circleFull';
     if (isZoneMissingError(error)) return 'zoneMissing';
-    if (isTransientError(error)) return 'busy';
   }
   return getAccountProblem(failure);
 }
