@@ -24,16 +24,16 @@ export function DoseControl({
   doseLabel,
   canUndo,
   onPress,
-}: DoseControlProps): ReactElement {
+}: DoseControlProps): ReactElement | null {
   const { colors, isLargeText } = useTheme();
   const checkOffLabel = `Check off ${doseLabel}`;
 
   if (isLargeText && (status === 'given' || status === 'skipped')) {
-    const label = canUndo ? 'Undo or edit' : 'Edit';
+    if (!canUndo) return null;
     return (
       <Button
-        label={label}
-        accessibilityLabel={`${label} ${doseLabel}`}
+        label="Undo"
+        accessibilityLabel={`Undo ${doseLabel}`}
         variant="secondary"
         onPress={onPress}
       />

@@ -6,6 +6,7 @@ import { joinDetails } from '../domain/text';
 import type { LocalDate } from '../domain/time';
 import { listDayDoses } from '../store/doses';
 import { ScreenTitle } from '../ui/Screen';
+import { useTheme } from '../ui/theme';
 import { useBinderStore } from './BinderContext';
 import { useServices } from './ServicesContext';
 import { useComputed } from './useComputed';
@@ -24,11 +25,14 @@ export const DoseDayTitle = observer(function DoseDayTitle({
 }: DoseDayTitleProps) {
   const binderStore = useBinderStore();
   const { device } = useServices();
+  const { isLargeText } = useTheme();
   const tallyText = useComputed(
     useCallback(
       () => formatDoseTally(tallyDoses(listDayDoses(binderStore, date, device.nowMs))),
       [binderStore, date, device],
     ),
   );
-  return <ScreenTitle title={title} subtitle={joinDetails([dateText, tallyText])} />;
+  return (
+    <ScreenTitle title={title} subtitle={joinDetails([dateText, !isLargeText && tallyText])} />
+  );
 });

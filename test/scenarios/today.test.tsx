@@ -248,6 +248,16 @@ test('a device in Los Angeles lists the dose in New York time', async () => {
   expect(screen.getByText('Times are in New York time.')).toBeOnTheScreen();
 });
 
+test('at the accessibility text sizes a dose has a "Check off" button', async () => {
+  const device = await createDeviceWithMedications();
+  device.platform.device.setState({ fontScale: 2 });
+  await renderBinderTab(device);
+
+  await pressButton('Check off Apixaban, 8 AM');
+
+  expect(getDose(device).status).toBe('given');
+});
+
 test('Home shows the next dose', async () => {
   await renderApp(await createDeviceWithMedications(FIVE_MEDICATIONS, `${TODAY} 07:00`));
 

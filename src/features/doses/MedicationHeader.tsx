@@ -40,7 +40,7 @@ export function MedicationHeader({
           <MedicationIcon medication={medication} isStopped={status === 'stopped'} size={64} />
         )}
         <View style={{ flex: 1 }}>
-          <Text variant="heading" role="heading" maxScale={1.6}>
+          <Text variant="heading" role="heading">
             {formatMedicationName(name, step.strength)}
           </Text>
           {subtitles.filter(Boolean).map((subtitle) => (

@@ -7,7 +7,7 @@ import { useServices } from '../../components/ServicesContext';
 import { tallyDoses, type DayDose } from '../../domain/doseStatus';
 import type { Medication } from '../../domain/records';
 import { formatCount } from '../../domain/text';
-import { formatShortDate, formatShortTime } from '../../domain/timeFormat';
+import { formatDatePattern, formatShortTime } from '../../domain/timeFormat';
 import { listRecentDays, RECENT_DAY_COUNT } from '../../store/doseHistory';
 import { Card } from '../../ui/Card';
 import { Section } from '../../ui/Section';
@@ -114,7 +114,7 @@ export const RecentDaysSection = observer(function RecentDaysSection({
           )}
           <View aria-hidden style={[styles.axis, !isLabelAbove && styles.inlineAxis]}>
             <Text variant="caption" color="textSecondary">
-              {formatShortDate(days[0]?.date ?? display.today, display)}
+              {formatDatePattern(days[0]?.date ?? display.today, 'MMM d')}
             </Text>
             <Text variant="caption" color="textSecondary">
               Today
@@ -124,7 +124,7 @@ export const RecentDaysSection = observer(function RecentDaysSection({
         {givenCount < expectedCount && (
           <HorizontalStack overflow="wrap" gap="lg">
             {listStatusCounts(doses).map(({ status, count }) => (
-              <HorizontalStack key={status} gap="xs">
+              <HorizontalStack key={status}>
                 <DoseDot status={status} />
                 <Text variant="secondary" color="textSecondary">
                   {count} {status}

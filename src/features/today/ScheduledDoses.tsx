@@ -74,7 +74,7 @@ export const ScheduledDoses = observer(function ScheduledDoses() {
         </RowGroup>
       )}
       {groups.length > 0 && canEdit && (
-        <Footnote>Tap a name to skip a dose, set its time or add a note.</Footnote>
+        <Footnote>Tap a name to skip, set the time or add a note.</Footnote>
       )}
       {isLargeText && (
         <Button
