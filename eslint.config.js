@@ -22,7 +22,7 @@ const UNTYPED_FILES = [...TEST_FILES, 'test/!(fakes)/**', '**/*.js'];
 
 const NATIVE_PACKAGES = {
   regex:
-    '^(expo($|-|/)|@react-native-community/|react-native-(pdf|blob-util|image-crop-picker|toast-message|screens))',
+    '^(expo($|-|/)|@react-native-community/|react-native-(pdf|blob-util|image-crop-picker|screens))',
   message: 'Native packages are used only in src/platform/ios; depend on PlatformServices.',
 };
 const REACT_PACKAGES = {

@@ -97,7 +97,11 @@ function maskRange(text: string, index: number, length: number): string {
   return text.slice(0, index) + '|'.repeat(length) + text.slice(index + length);
 }
 
-/** Finds the complete numbers in a phone field. An incomplete number is never guessed. */
+/**
+ * Finds the complete numbers in a phone field. An incomplete number is never guessed.
+ * libphonenumber-js is unsuitable: it reads `Room 204 555-0119` as area code 204, and finds no
+ * local, short or lettered number.
+ */
 export function parsePhoneField(phone: string): ParsedPhoneField {
   const normalizedText = normalizeCharacters(phone);
   if (/^\d{3,6}$/.test(normalizedText)) {

@@ -19,6 +19,8 @@ export interface FileImageProps {
   /** Null for a decorative image. */
   label: string | null;
   contentFit: 'cover' | 'contain';
+  /** Decodes at full resolution instead of at the view's size. */
+  isZoomable?: boolean;
   style: StyleProp<ImageStyle>;
 }
 

@@ -76,12 +76,12 @@ export const FONTS = {
 export const TEXT_VARIANTS = {
   title: { fontFamily: FONTS.serif, fontSize: 34, lineHeight: 41, maxScale: 1.4 },
   heading: { fontFamily: FONTS.serif, fontSize: 24, lineHeight: 30, maxScale: 2 },
-  section: { fontFamily: FONTS.bold, fontSize: 19, lineHeight: 24, maxScale: 2.5 },
-  body: { fontFamily: FONTS.regular, fontSize: 17, lineHeight: 22, maxScale: 2.8 },
-  bodyStrong: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 22, maxScale: 2.8 },
+  section: { fontFamily: FONTS.bold, fontSize: 19, lineHeight: 24, maxScale: 2.3 },
+  body: { fontFamily: FONTS.regular, fontSize: 17, lineHeight: 22, maxScale: 2.4 },
+  bodyStrong: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 22, maxScale: 2.4 },
   button: { fontFamily: FONTS.bold, fontSize: 17, lineHeight: 22, maxScale: 2.4 },
-  secondary: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 20, maxScale: 2.8 },
-  secondaryStrong: { fontFamily: FONTS.semibold, fontSize: 15, lineHeight: 20, maxScale: 2.8 },
+  secondary: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 20, maxScale: 2.5 },
+  secondaryStrong: { fontFamily: FONTS.semibold, fontSize: 15, lineHeight: 20, maxScale: 2.5 },
   caption: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 17, maxScale: 2.8 },
 } as const;
 export type TextVariant = keyof typeof TEXT_VARIANTS;

@@ -3,6 +3,14 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRoot } from '../../src/AppRoot';
 import { FakeDialogHost } from '../fakes/FakeDialogs';
 
+const TAB_CHANGE_LABEL = /^Open binder| tab$/;
+const TAB_TRANSITION_MS = 40;
+
+/** The tab navigator updates its state from a real 32 ms timer, which must fire inside `act`. */
+export async function waitForTabTransition() {
+  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
+}
+
 /** Lets every promise that does not wait on the fake clock settle. */
 export async function flushPromises() {
   await act(() => new Promise((resolve) => setImmediate(resolve)));
@@ -19,8 +27,11 @@ export async function renderApp({ platform, services }) {
 }
 
 export async function pressControl(role, name) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  const label = control.props['aria-label'] ?? control.props.accessibilityLabel;
+  await fireEvent.press(control);
   await flushPromises();
+  if (TAB_CHANGE_LABEL.test(label)) await waitForTabTransition();
 }
 
 export function pressButton(name) {

@@ -40,6 +40,7 @@ const ViewerPage = observer(function ViewerPage({
           image={image}
           label={`${document.title}, ${label}`}
           maxWidth={width - 2 * SPACING.sm}
+          isZoomable
         />
       ) : (
         <Card style={styles.missingPage}>

@@ -15,6 +15,7 @@ interface PageViewProps {
   label: string | null;
   maxWidth: number;
   maxHeight?: number;
+  isZoomable?: boolean;
 }
 
 /** A page in its own proportions, as large as fits. */
@@ -23,6 +24,7 @@ export function PageView({
   label,
   maxWidth,
   maxHeight = Infinity,
+  isZoomable,
 }: PageViewProps): ReactElement {
   const { FileImage } = usePlatform().views;
   const { colors } = useTheme();
@@ -35,6 +37,7 @@ export function PageView({
         uri={image.uri}
         label={label}
         contentFit="contain"
+        isZoomable={isZoomable}
         style={[styles.page, size]}
       />
     </View>

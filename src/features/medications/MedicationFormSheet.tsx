@@ -14,12 +14,11 @@ import { hasVariableDose, isLeftStopped, setDosing } from '../../domain/schedule
 import { capitalizeFirst } from '../../domain/text';
 import { getLocalDateTime } from '../../domain/time';
 import { getQuantityOnHand } from '../../store/inventory';
-import { TextButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { FormSheet } from '../../ui/form/FormSheet';
 import { SelectField } from '../../ui/form/SelectField';
 import { FormTextField, TextField } from '../../ui/form/TextField';
 import { Notice } from '../../ui/Notice';
-import { Sheet } from '../../ui/Sheet';
 import { useTheme } from '../../ui/theme';
 import { DetailFields, InstructionsField, RefillFields } from './MedicationDetailFields';
 import { ScheduleSection } from './ScheduleSection';
@@ -66,11 +65,9 @@ export const MedicationFormSheet = observer(function MedicationFormSheet({
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={original ? 'Edit medication' : 'New medication'}
-      barRight={
-        <TextButton label="Save" isInBar isDisabled={form.isSaving} onPress={form.submit} />
-      }
+      form={form}
       footer={
         summary &&
         !isLargeText && (
@@ -136,6 +133,6 @@ export const MedicationFormSheet = observer(function MedicationFormSheet({
         quantityOnHand={stored && getQuantityOnHand(binderStore, stored, nowMs)}
         isAsNeeded={dosing.frequency === 'asNeeded'}
       />
-    </Sheet>
+    </FormSheet>
   );
 });

@@ -18,9 +18,6 @@ import { HorizontalStack, VerticalStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 
-// At a larger scale, a name as long as Acetaminophen breaks in the middle.
-const MAX_NAME_SCALE = 2.4;
-
 const DECISION_BADGES = {
   changed: { label: 'Changed', tone: 'blue' },
   added: { label: 'Added', tone: 'accent' },
@@ -70,7 +67,7 @@ export const ReviewCard = observer(function ReviewCard({
       <HorizontalStack gap="md">
         {!isLargeText && <MedicationIcon medication={medication} isStopped={isStopped} />}
         <VerticalStack gap="xs" style={styles.fill}>
-          <Text variant="bodyStrong" role="heading" maxScale={MAX_NAME_SCALE}>
+          <Text variant="bodyStrong" role="heading">
             {title}
           </Text>
           <Text variant="secondary" color="textSecondary">

@@ -1,6 +1,7 @@
 import { formatCount } from '../../domain/text';
 import { getLocalDate } from '../../domain/time';
 import { formatDate, formatRelativeDate, type TimeDisplay } from '../../domain/timeFormat';
+import { listNextAppointments } from '../../store/appointments';
 import type { BinderStore } from '../../store/BinderStore';
 import { OPEN_TASK_GROUP } from '../../store/recordIndex';
 
@@ -12,7 +13,7 @@ export function getSectionSummaries(
   nowMs: number,
   display: TimeDisplay,
 ): Record<SectionName, string> {
-  const [nextAppointment] = binderStore.queryRecords('appointment', { fromTime: nowMs, limit: 1 });
+  const [nextAppointment] = listNextAppointments(binderStore, nowMs);
   const openTaskCount = binderStore.countRecords('task', { groupKey: OPEN_TASK_GROUP });
   const documents = binderStore.listRecords('document');
   const contactCount = binderStore.listRecords('contact').length;

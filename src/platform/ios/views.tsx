@@ -11,7 +11,7 @@ import type { FileImageProps, NativeViews, PdfViewProps } from '../views';
 import { DateTimePicker } from './DateTimePicker';
 import type { ModalTransitions } from './ModalTransitions';
 
-function FileImage({ uri, label, contentFit, style }: FileImageProps): ReactElement {
+function FileImage({ uri, label, contentFit, isZoomable, style }: FileImageProps): ReactElement {
   return (
     <Image
       source={{ uri }}
@@ -19,6 +19,7 @@ function FileImage({ uri, label, contentFit, style }: FileImageProps): ReactElem
       // A disk cache would keep a copy of a document after its binder is removed.
       cachePolicy="memory"
       contentFit={contentFit}
+      allowDownscaling={!isZoomable}
       accessible={label !== null}
       accessibilityLabel={label ?? undefined}
       accessibilityIgnoresInvertColors

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
 import { TextButton } from '../Button';
 import { Sheet } from '../Sheet';
@@ -8,17 +8,20 @@ interface FormSheetProps {
   title: string;
   form: SheetControls;
   saveLabel?: string;
+  footer?: ReactNode;
 }
 
 export function FormSheet({
   title,
   form,
   saveLabel = 'Save',
+  footer,
   children,
 }: PropsWithChildren<FormSheetProps>): ReactElement {
   return (
     <Sheet
       title={title}
+      footer={footer}
       barRight={
         <TextButton label={saveLabel} isInBar isDisabled={form.isSaving} onPress={form.submit} />
       }
