@@ -22,8 +22,13 @@ let browser;
 before(async () => (browser = await launchChromium()));
 after(() => browser.close());
 
-function renderPacket({ binderStore, device }, layout) {
-  return renderPageTexts(browser, binderStore, createPacketPrintout(binderStore, device), layout);
+function renderPacket({ binderStore, device }, ...pageOptions) {
+  return renderPageTexts(
+    browser,
+    binderStore,
+    createPacketPrintout(binderStore, device),
+    ...pageOptions,
+  );
 }
 
 function createFilledFixture({ medicationCount, noteCount, sentenceCount }) {
@@ -42,6 +47,15 @@ for (const [paperName, layout] of PAPER_SIZES) {
 
     assert.equal(pageTexts.length, 1);
     assertContainsAll(pageTexts, fixture.expectedTexts);
+  });
+
+  test(`adds no page on ${paperName} at the scale of older WebKit`, async () => {
+    const fixture = createFilledFixture({ medicationCount: 15, noteCount: 3, sentenceCount: 1 });
+    addPacketDocument(fixture.binderStore);
+
+    const pageTexts = await renderPacket(fixture, layout, 1.25);
+
+    assert.equal(pageTexts.length, 2);
   });
 
   test(`prints all of 40 medications and 20 long notes on ${paperName}`, async () => {

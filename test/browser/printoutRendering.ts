@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { createChromiumRenderer } from '../../dev/server/createChromiumRenderer';
 import { extractPageTexts } from '../../dev/server/pdf';
 import { A4_LAYOUT, LETTER_LAYOUT } from '../../src/print/pageLayout';
+import { PdfRenderer } from '../../src/print/PdfRenderer';
 import { listStampLines } from '../../src/print/printoutHeader';
 
 export const PAPER_SIZES = [
@@ -10,12 +11,31 @@ export const PAPER_SIZES = [
   ['A4', A4_LAYOUT],
 ];
 
+const CHROMIUM_PIXELS_PER_POINT = 4 / 3;
+
+/** Imitates a renderer with another `pixelsPerPoint` by resizing the area between the margins. */
+function createScaledRenderer(browser, files, layout, pixelsPerPoint) {
+  const { platform } = createChromiumRenderer(browser, files, layout);
+  const { widthPt, heightPt, marginPt } = layout;
+  const scaleLength = (lengthPt) =>
+    ((lengthPt - 2 * marginPt) * pixelsPerPoint) / CHROMIUM_PIXELS_PER_POINT + 2 * marginPt;
+  const scaledLayout = { widthPt: scaleLength(widthPt), heightPt: scaleLength(heightPt), marginPt };
+  const printer = { renderPdf: (html) => platform.printer.renderPdf(html, scaledLayout) };
+  return new PdfRenderer({ ...platform, printer }, layout);
+}
+
 /** Renders `printout` with Chromium and returns the text of each page. */
-export async function renderPageTexts(browser, binderStore, printout, layout = LETTER_LAYOUT) {
+export async function renderPageTexts(
+  browser,
+  binderStore,
+  printout,
+  layout = LETTER_LAYOUT,
+  pixelsPerPoint = CHROMIUM_PIXELS_PER_POINT,
+) {
   const { files } = binderStore.store;
   const content = printout.readContent();
   const { uri } = await printout.renderPdf(content, {
-    renderer: createChromiumRenderer(browser, files, layout),
+    renderer: createScaledRenderer(browser, files, layout, pixelsPerPoint),
     stampLines: listStampLines(binderStore, content.header.display),
     reportProgress: () => undefined,
   });
