@@ -27,12 +27,17 @@ export function findOutcome(events: readonly DoseEvent[]): DoseEvent | null {
   return events.find(({ status }) => status === 'given') ?? events[0] ?? null;
 }
 
+/** Equal for the events of one dose, including concurrent corrections of an as-needed dose. */
+export function getEventDoseKey(event: DoseEvent): string {
+  const { id, originalEventId = id, medicationId, doseDate, doseTime } = event;
+  return `${medicationId} ${doseDate} ${doseTime ?? originalEventId}`;
+}
+
 /** Returns one outcome for each dose. `events` are live and in sync order. */
 export function listOutcomes(events: readonly DoseEvent[]): DoseEvent[] {
   const eventsByDose = new Map<string, DoseEvent[]>();
   for (const event of events) {
-    const { id, medicationId, doseDate, doseTime } = event;
-    const key = doseTime === null ? id : `${medicationId} ${doseDate} ${doseTime}`;
+    const key = getEventDoseKey(event);
     eventsByDose.set(key, [...(eventsByDose.get(key) ?? []), event]);
   }
   return [...eventsByDose.values()].flatMap((doseEvents) => findOutcome(doseEvents) ?? []);

@@ -1,4 +1,4 @@
-import { findOutcome, sortBySyncOrder } from '../domain/doseOutcome';
+import { findOutcome, getEventDoseKey, sortBySyncOrder } from '../domain/doseOutcome';
 import type { DoseKey } from '../domain/doseStatus';
 import type { DoseEvent } from '../domain/records';
 import type { LocalDate } from '../domain/time';
@@ -35,9 +35,9 @@ export function listDoseEvents(binderStore: BinderStore, dose: DoseKey): DoseEve
   );
 }
 
-/** The outcome of the dose that the live `event` belongs to. An as-needed event is its own. */
+/** The outcome of the dose that the live `event` belongs to. */
 export function getEventOutcome(binderStore: BinderStore, event: DoseEvent): DoseEvent {
-  const { medicationId, doseDate: date, doseTime: time } = event;
-  if (time === null) return event;
-  return findOutcome(listDoseEvents(binderStore, { medicationId, date, time })) ?? event;
+  const key = getEventDoseKey(event);
+  const dayEvents = listDayEvents(binderStore, event.doseDate);
+  return findOutcome(dayEvents.filter((other) => getEventDoseKey(other) === key)) ?? event;
 }

@@ -132,6 +132,7 @@ export function correctDose(
     const corrected = { ...original, ...details, replacesEventId: doseEventId };
     if (corrected.doseTime === null) {
       corrected.doseDate = getLocalDate(corrected.givenAt, binderStore.timeZone);
+      corrected.originalEventId ??= original.id;
     }
     return createDoseEvent(writer, corrected);
   });

@@ -1,3 +1,4 @@
+import { listOutcomes } from '../domain/doseOutcome';
 import { buildDayDoses, compareDayDoses, type DayDose, type DoseKey } from '../domain/doseStatus';
 import type { DoseEvent, Medication } from '../domain/records';
 import { DAY_MS, type LocalDate } from '../domain/time';
@@ -78,7 +79,7 @@ export function listAsNeededDoses(
   binderStore: BinderStore,
   date: LocalDate,
 ): { medication: Medication; event: DoseEvent }[] {
-  return listDayEvents(binderStore, date)
+  return listOutcomes(listDayEvents(binderStore, date))
     .filter(({ doseTime, status }) => doseTime === null && status === 'given')
     .sort((first, second) => first.givenAt - second.givenAt)
     .flatMap((event) => {

@@ -1,0 +1,28 @@
+import { createStep } from '../../test/support/recordFixtures';
+import {
+  addSharedRecord,
+  createSharedBinderFixture,
+  syncBothDevices,
+} from '../../test/support/sharedBinderFixtures';
+import { correctDose } from './doseWrites';
+import { getQuantityOnHand } from './inventory';
+
+test('subtracts an as-needed dose once when two members correct it offline', async () => {
+  const fixture = await createSharedBinderFixture();
+  const { ownerDevice, memberDevice } = fixture;
+  const medication = await addSharedRecord(fixture, 'medication', {
+    schedule: [createStep({ kind: 'asNeeded' })],
+  });
+  const medicationId = medication.id;
+  await addSharedRecord(fixture, 'inventoryAdjustment', {
+    medicationId,
+    quantityThousandths: 10_000,
+  });
+  const event = await addSharedRecord(fixture, 'doseEvent', { medicationId, doseTime: null });
+  correctDose(ownerDevice.binderStore, event.id, { quantityThousandths: 2000 });
+  correctDose(memberDevice.binderStore, event.id, { quantityThousandths: 2000 });
+
+  await syncBothDevices(fixture);
+
+  expect(getQuantityOnHand(ownerDevice.binderStore, medication).quantityThousandths).toBe(8000);
+});
