@@ -34,7 +34,9 @@ function resolveTombstone(
   if (row.isPending && isRestoredAfter(local, tombstone)) {
     return { kind: 'local', record: local, losingEdits: [] };
   }
-  if (binderStore.access.role !== 'viewer' && isParentRestored(binderStore, tombstone)) {
+  // A page that is sent without its file would keep a device that has the file from sending it.
+  const canUpload = binderStore.access.role !== 'viewer' && row.assetState !== 'missing';
+  if (canUpload && isParentRestored(binderStore, tombstone)) {
     const { deletedAt, fieldTimestamps } =
       getDeletionTime(tombstone) > getDeletionTime(local) ? tombstone : local;
     return { kind: 'local', record: { ...local, deletedAt, fieldTimestamps }, losingEdits: [] };

@@ -19,6 +19,13 @@ function isReported({ device, recordId, fieldName, value }) {
   );
 }
 
+function wasRestored(recordId, savedRecords) {
+  return savedRecords.some(
+    ({ id, deletedAt, fieldTimestamps }) =>
+      id === recordId && deletedAt === null && fieldTimestamps.deletedAt,
+  );
+}
+
 function isAccountedFor(world, operation, savedRecords) {
   const { kind, recordId, fieldName, value, device } = operation;
   const record = parsePayload(world.zone.records.get(recordId)?.record);
@@ -50,7 +57,8 @@ function isAccountedFor(world, operation, savedRecords) {
         conflicts.some((conflict) => conflict.fieldName === 'deletedAt')
       );
     case 'restore':
-      return record.deletedAt === null || wasDeletedLater;
+      // Concurrent restores also merge into one, which a deletion that saw it may follow.
+      return record.deletedAt === null || wasDeletedLater || wasRestored(recordId, savedRecords);
   }
 }
 

@@ -16,6 +16,7 @@ function createHandlers(state: CloudState, accountName: string) {
 
 export type CloudHandlers = ReturnType<typeof createHandlers>;
 export type CloudMethod = keyof CloudHandlers;
+type UntypedHandler = (...parameters: unknown[]) => unknown;
 
 /** Serializable as JSON, as is its result. */
 export interface CloudRequest {
@@ -37,8 +38,8 @@ export class FakeCloudServer extends CloudState implements CloudTransport {
   }
 
   handleRequest({ accountName, method, parameters }: CloudRequest): CloudResult<unknown> {
-    const handler = createHandlers(this, accountName)[method] as (...values: unknown[]) => unknown;
-    return captureCloudResult(() => handler(...parameters));
+    const handlers = createHandlers(this, accountName) as Record<CloudMethod, UntypedHandler>;
+    return captureCloudResult(() => handlers[method](...parameters));
   }
 
   onPush(listener: (accountName: string) => void): Unsubscribe {
