@@ -70,6 +70,15 @@ test('shows an as-needed dose that was already given', () => {
   expect(text).toContain('As needed Given 9:41 AM');
 });
 
+test('closes the days after an as-needed medication stops', () => {
+  const text = renderChartText([
+    { kind: 'asNeeded' },
+    { kind: 'stopped', startDate: '2027-01-17' },
+  ]);
+
+  expect(text).toContain('Last day Jan 16 No dose No dose Write');
+});
+
 test('lists a paused medication as having no dose', () => {
   const text = renderChartText([{}, { kind: 'paused', startDate: '2027-01-10' }]);
 

@@ -3,7 +3,7 @@ import type { DayDose } from '../domain/doseStatus';
 import { formatDoseQuantity } from '../domain/doseText';
 import { formatMedicationName } from '../domain/medicationName';
 import type { DoseEvent, Medication } from '../domain/records';
-import { findStepAt, isDosingStep, listStepsAfter } from '../domain/schedule';
+import { findStepAt, isDosingStep } from '../domain/schedule';
 import { describeSchedule } from '../domain/scheduleText';
 import { compareNames, joinDetails } from '../domain/text';
 import { getLocalDateTime, getStartOfDay, listDates, type LocalDate } from '../domain/time';
@@ -67,6 +67,26 @@ function createCell(dose: DayDose | undefined, display: TimeDisplay): ChartCell 
   };
 }
 
+function isAsNeededOn({ schedule }: Medication, date: LocalDate): boolean {
+  const laterSteps = schedule.filter(({ startDate }) => startDate === date);
+  return [findStepAt(schedule, { date, time: '00:00' }), ...laterSteps].some(
+    (step) => step?.kind === 'asNeeded',
+  );
+}
+
+function createAsNeededCell(
+  binderStore: BinderStore,
+  medication: Medication,
+  date: LocalDate,
+  display: TimeDisplay,
+): ChartCell {
+  if (!isAsNeededOn(medication, date)) return { kind: 'none' };
+  const givenTexts = listAsNeededDoses(binderStore, date)
+    .filter(({ event }) => event.medicationId === medication.id)
+    .map(({ event }) => formatGivenTime(event, display));
+  return { kind: 'asNeeded', givenTexts };
+}
+
 /** A medication whose strength changes during the week gets one row for each strength. */
 function createRows(timeDoses: DayDose[], dates: LocalDate[], display: TimeDisplay) {
   const getRowKey = ({ medicationId, strength }: DayDose) => `${medicationId} ${strength}`;
@@ -101,10 +121,8 @@ export function readDoseChartContent(
   const startMs = Math.max(nowMs, getStartOfDay(firstDate, display.timeZone));
   const start = getLocalDateTime(startMs, display.timeZone);
   const medications = listCurrentMedications(binderStore, startMs).map((item) => item.medication);
-  const isAsNeeded = ({ schedule }: Medication) =>
-    [findStepAt(schedule, start), ...listStepsAfter(schedule, start)].some(
-      (step) => step?.kind === 'asNeeded' && step.startDate <= range.lastDate,
-    );
+  const isAsNeeded = (medication: Medication) =>
+    dates.some((date) => isAsNeededOn(medication, date));
   const hasDose = ({ id }: Medication) => doses.some(({ medicationId }) => medicationId === id);
   const describeMedication = ({ name, route, instructions, schedule }: Medication) => {
     const { step, summary, notes } = describeSchedule(schedule, start, display);
@@ -115,12 +133,7 @@ export function readDoseChartContent(
   };
   const createAsNeededRow = (medication: Medication): ChartRow => ({
     ...describeMedication(medication),
-    cells: dates.map((date) => ({
-      kind: 'asNeeded',
-      givenTexts: listAsNeededDoses(binderStore, date)
-        .filter(({ event }) => event.medicationId === medication.id)
-        .map(({ event }) => formatGivenTime(event, display)),
-    })),
+    cells: dates.map((date) => createAsNeededCell(binderStore, medication, date, display)),
   });
 
   return {

@@ -20,11 +20,11 @@ function MedicationItem({ line }: { line: MedicationLine }): ReactElement {
   return (
     <TextItem
       title={name}
-      lines={[joinDetails([dose, frequency, times]), instructions, purpose && `For: ${purpose}`]}
+      lines={[dose, joinDetails([frequency, times]), instructions, purpose && `For: ${purpose}`]}
       notes={notes}
       footnote={
         lastDose
-          ? `Last recorded dose: ${joinDetails([lastDose.time, lastDose.amount])}`
+          ? `Last recorded dose:\n${joinDetails([lastDose.time, lastDose.amount])}`
           : 'No dose recorded'
       }
     />
