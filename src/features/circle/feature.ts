@@ -1,12 +1,31 @@
 import type { BinderParams, Feature } from '../../components/routes';
+import { CircleEffects } from './CircleEffects';
+import { CircleScreen } from './CircleScreen';
+import { DeleteBinderScreen } from './DeleteBinderScreen';
+import { InviteMemberSheet } from './InviteMemberSheet';
+import { JoinBinderSheet } from './JoinBinderSheet';
+import { LeaveBinderScreen } from './LeaveBinderScreen';
+import { ReceivedInvitationSheet } from './ReceivedInvitationSheet';
 
 declare module '../../components/routes' {
   interface Routes {
     Circle: BinderParams;
+    InviteMember: BinderParams;
     JoinBinder: undefined;
+    ReceivedInvitation: { invitationId: string };
     DeleteBinder: BinderParams;
     LeaveBinder: BinderParams;
   }
 }
 
-export const circleFeature: Feature = { screens: [] };
+export const circleFeature: Feature = {
+  screens: [
+    { name: 'Circle', component: CircleScreen },
+    { name: 'InviteMember', component: InviteMemberSheet, presentation: 'sheet' },
+    { name: 'JoinBinder', component: JoinBinderSheet, presentation: 'sheet' },
+    { name: 'ReceivedInvitation', component: ReceivedInvitationSheet, presentation: 'sheet' },
+    { name: 'DeleteBinder', component: DeleteBinderScreen },
+    { name: 'LeaveBinder', component: LeaveBinderScreen },
+  ],
+  Effects: CircleEffects,
+};

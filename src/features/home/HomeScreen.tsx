@@ -7,17 +7,25 @@ import { HomeSyncNotices } from '../../components/HomeSyncNotices';
 import { useAppNavigation } from '../../components/routes';
 import { useSession } from '../../components/ServicesContext';
 import { useTierGate } from '../../components/useTierGate';
+import type { BinderStore } from '../../store/BinderStore';
+import { SYNC_PROGRESS_KEY } from '../../store/syncProgress';
 import { IconButton, TextButton } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { VerticalStack } from '../../ui/Stack';
 import { BinderCard } from './BinderCard';
+import { HomeEmptyState } from './HomeEmptyState';
+import { IncompleteBinderCard } from './IncompleteBinderCard';
+
+function isComplete({ isReady, localValues }: BinderStore): boolean {
+  return isReady && !localValues.get(SYNC_PROGRESS_KEY).isFirstDownloadPending;
+}
 
 export const HomeScreen = observer(function HomeScreen() {
   const navigation = useAppNavigation();
   const runWithinTier = useTierGate();
-  const binderStores = useSession()
-    .store.listReadyBinders()
+  const { store, sync } = useSession();
+  const binderStores = store
+    .listBinders()
     .sort((first, second) => Number(first.isArchived) - Number(second.isArchived));
   const addBinder = () =>
     runWithinTier({ limit: 'binders' }, () => navigation.navigate('CreateBinder'));
@@ -33,20 +41,19 @@ export const HomeScreen = observer(function HomeScreen() {
         />
       }
       barRight={<AddButton label="Add binder" onPress={addBinder} />}
+      onRefresh={() => sync.syncNow()}
     >
       <HomeSyncNotices />
-      {binderStores.map((binderStore) => (
-        <BinderProvider key={binderStore.binderId} binderStore={binderStore}>
-          <BinderCard />
-        </BinderProvider>
-      ))}
-      {binderStores.length === 0 && (
-        <EmptyState
-          title="No binders yet"
-          message="A binder keeps one person’s medications, notes and papers where the whole family can find them."
-          action={{ label: 'Create a binder for someone you care for', onPress: addBinder }}
-        />
+      {binderStores.map((binderStore) =>
+        isComplete(binderStore) ? (
+          <BinderProvider key={binderStore.binderId} binderStore={binderStore}>
+            <BinderCard />
+          </BinderProvider>
+        ) : (
+          <IncompleteBinderCard key={binderStore.binderId} binderStore={binderStore} />
+        ),
       )}
+      {binderStores.length === 0 && <HomeEmptyState onCreate={addBinder} />}
       <VerticalStack gap="xs">
         <TextButton
           label="Join with an invitation link"

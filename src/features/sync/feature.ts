@@ -1,4 +1,6 @@
 import type { BinderParams, Feature } from '../../components/routes';
+import { SyncEffects } from './SyncEffects';
+import { SyncStatusScreen } from './SyncStatusScreen';
 
 declare module '../../components/routes' {
   interface Routes {
@@ -6,4 +8,7 @@ declare module '../../components/routes' {
   }
 }
 
-export const syncFeature: Feature = { screens: [] };
+export const syncFeature: Feature = {
+  screens: [{ name: 'SyncStatus', component: SyncStatusScreen }],
+  Effects: SyncEffects,
+};
