@@ -41,6 +41,7 @@ export class Store {
 
   private readonly fileName: string;
   private readonly binderStores = new Map<number, BinderStore>();
+  private readonly stagedBinderKeys = new Set<number>();
   private readonly localWriteCounter = observable.box(0);
 
   constructor({ platform, accountName, deviceId, getOwnTier }: StoreOptions) {
@@ -107,6 +108,31 @@ export class Store {
     return this.getBinderStore({ ...access, binderKey: inserted.binderKey, binderId, ownerName });
   }
 
+  /**
+   * Runs `populate` on a new binder that this account owns. Until `populate` calls `publish`, the
+   * binder is stored as a removed one: it is not listed, and the next launch would delete it.
+   */
+  async stageBinder(
+    memberId: string,
+    populate: (binderStore: BinderStore, publish: () => void) => Promise<void>,
+  ): Promise<BinderStore> {
+    const binderId = this.generateId();
+    const binderStore = this.database.runTransaction(() => {
+      const added = this.addBinder(binderId, this.accountName, { role: 'owner', memberId });
+      this.setBinderId(added.table.binderKey, null);
+      return added;
+    });
+    const { binderKey } = binderStore.table;
+    this.stagedBinderKeys.add(binderKey);
+    try {
+      await populate(binderStore, () => this.setBinderId(binderKey, binderId));
+      return binderStore;
+    } finally {
+      this.stagedBinderKeys.delete(binderKey);
+      await this.deleteRemovedBinders();
+    }
+  }
+
   setBinderAccess(binderId: string, { role, memberId }: BinderAccess): void {
     const changedRowCount = this.database.run(
       `UPDATE binders SET role = ?, member_id = ?
@@ -119,11 +145,8 @@ export class Store {
   /** Hides the binder at once, then deletes its rows and files from this device. */
   async removeBinder(binderStore: BinderStore): Promise<void> {
     this.database.runTransaction(() => {
-      this.database.run('UPDATE binders SET binder_id = NULL WHERE binder_key = ?', [
-        binderStore.table.binderKey,
-      ]);
+      this.setBinderId(binderStore.table.binderKey, null);
       binderStore.localValues.clear();
-      this.database.invalidateTopic(BINDERS_TOPIC);
     });
     await this.deleteRemovedBinders();
   }
@@ -133,12 +156,21 @@ export class Store {
     const removedRows = this.database.getAll<{ binderKey: number }>(
       'SELECT binder_key AS binderKey FROM binders WHERE binder_id IS NULL',
     );
-    for (const { binderKey } of removedRows) {
+    const unstagedRows = removedRows.filter((row) => !this.stagedBinderKeys.has(row.binderKey));
+    for (const { binderKey } of unstagedRows) {
       await this.files.delete(this.getAssetDirectoryUri(binderKey));
       while (this.deleteRecordBatch(binderKey) > 0) await this.clock.yieldToEventLoop();
       this.database.run('DELETE FROM binders WHERE binder_key = ?', [binderKey]);
       this.binderStores.delete(binderKey);
     }
+  }
+
+  private setBinderId(binderKey: number, binderId: string | null): void {
+    const sql = 'UPDATE binders SET binder_id = ? WHERE binder_key = ?';
+    if (this.database.run(sql, [binderId, binderKey]) === 0 && binderId !== null) {
+      throw new RangeError(`binderKey must be registered, received ${binderKey}`);
+    }
+    this.database.invalidateTopic(BINDERS_TOPIC);
   }
 
   private deleteRecordBatch(binderKey: number): number {

@@ -1,4 +1,7 @@
 import type { BinderParams, Feature } from '../../components/routes';
+import { BackupEffects } from './BackupEffects';
+import { BackupScreen } from './BackupScreen';
+import { RestoreBackupScreen } from './RestoreBackupScreen';
 
 declare module '../../components/routes' {
   interface Routes {
@@ -7,4 +10,10 @@ declare module '../../components/routes' {
   }
 }
 
-export const backupFeature: Feature = { screens: [] };
+export const backupFeature: Feature = {
+  screens: [
+    { name: 'Backup', component: BackupScreen },
+    { name: 'RestoreBackup', component: RestoreBackupScreen },
+  ],
+  Effects: BackupEffects,
+};

@@ -1,4 +1,5 @@
 import type { BinderParams, Feature } from '../../components/routes';
+import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
 
 declare module '../../components/routes' {
   interface Routes {
@@ -6,4 +7,6 @@ declare module '../../components/routes' {
   }
 }
 
-export const recentlyDeletedFeature: Feature = { screens: [] };
+export const recentlyDeletedFeature: Feature = {
+  screens: [{ name: 'RecentlyDeleted', component: RecentlyDeletedScreen }],
+};

@@ -1,0 +1,57 @@
+import { useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import type { BackupResult, TaskOptions } from '../../services/backup/backupResult';
+import { usePlatform } from '../../ui/PlatformContext';
+import { FAILURE_TEXTS, type TaskFailure } from './backupMessages';
+
+export interface BackupTask {
+  /** Null while no operation runs. */
+  percent: number | null;
+  failure: TaskFailure | null;
+  /** Resolves with null after a failure or a cancellation, and while another operation runs. */
+  run: <Value>(
+    operation: (options: TaskOptions) => Promise<BackupResult<Value>>,
+  ) => Promise<Value | null>;
+  cancel: () => void;
+}
+
+/** Runs one operation at a time, and cancels it when the screen closes. */
+export function useBackupTask(cancelledMessage: string): BackupTask {
+  const { haptics, toasts } = usePlatform();
+  const [percent, setPercent] = useState<number | null>(null);
+  const [failure, setFailure] = useState<TaskFailure | null>(null);
+  const controller = useRef<AbortController | null>(null);
+  useEffect(() => () => controller.current?.abort(), []);
+
+  const reportFailure = (newFailure: TaskFailure) => {
+    setFailure(newFailure);
+    haptics.play('warning');
+    AccessibilityInfo.announceForAccessibility(FAILURE_TEXTS[newFailure].title);
+  };
+
+  const run: BackupTask['run'] = async (operation) => {
+    if (controller.current) return null;
+    controller.current = new AbortController();
+    setFailure(null);
+    setPercent(0);
+    try {
+      const result = await operation({
+        signal: controller.current.signal,
+        onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
+      });
+      if (result.kind === 'completed') return result.value;
+      if (result.failure === 'cancelled') toasts.show({ message: cancelledMessage });
+      else reportFailure(result.failure);
+    } catch (error) {
+      console.error(error);
+      reportFailure('unexpected');
+    } finally {
+      controller.current = null;
+      setPercent(null);
+    }
+    return null;
+  };
+
+  return { percent, failure, run, cancel: () => controller.current?.abort() };
+}

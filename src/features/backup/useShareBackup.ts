@@ -1,0 +1,45 @@
+import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
+import { LAST_BACKUP_KEY } from '../../services/backup/backupContents';
+import { deleteBackupFile, type BackupFile } from '../../services/backup/backupFiles';
+import { createBackup } from '../../services/backup/createBackup';
+import { usePlatform } from '../../ui/PlatformContext';
+import { formatImageCount } from './backupMessages';
+import type { BackupTask } from './useBackupTask';
+
+/** Returns a function that writes a backup, offers it in the share sheet and then deletes it. */
+export function useShareBackup(task: BackupTask): () => void {
+  const binderStore = useBinderStore();
+  const display = useTimeDisplay();
+  const { dialogs, haptics, shareSheet, toasts } = usePlatform();
+
+  const confirmIncomplete = async (missingImageCount: number) => {
+    const choice = await dialogs.showAlert({
+      title: `Save without ${formatImageCount(missingImageCount)}?`,
+      message: 'Everything else is in the backup. For a complete one, try again after syncing.',
+      actions: [{ value: 'save', label: 'Save anyway' }],
+      cancelLabel: 'Not now',
+    });
+    return choice === 'save';
+  };
+
+  const shareFile = async ({ uri, manifest }: BackupFile) => {
+    const { missingImageCount, createdAt } = manifest;
+    if (missingImageCount > 0 && !(await confirmIncomplete(missingImageCount))) return;
+    if ((await shareSheet.shareFile(uri)) === 'cancelled') return;
+    binderStore.localValues.set(LAST_BACKUP_KEY, createdAt);
+    haptics.play('success');
+    toasts.show({ message: 'Backup saved.' });
+  };
+
+  return () =>
+    void task.run(async (options) => {
+      const result = await createBackup(binderStore, display, options);
+      if (result.kind === 'failed') return result;
+      try {
+        await shareFile(result.value);
+      } finally {
+        await deleteBackupFile(binderStore.store, result.value);
+      }
+      return result;
+    });
+}
