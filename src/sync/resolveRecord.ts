@@ -41,7 +41,8 @@ function resolveTombstone(
       getDeletionTime(tombstone) > getDeletionTime(local) ? tombstone : local;
     return { kind: 'local', record: { ...local, deletedAt, fieldTimestamps }, losingEdits: [] };
   }
-  const hasLostEdit = row.isPending && local.deletedAt === null;
+  const isDeletedOnBothSides = local.deletedAt !== null && tombstone.deletedAt !== null;
+  const hasLostEdit = row.isPending && !isDeletedOnBothSides;
   return hasLostEdit ? { kind: 'rejected', reason: 'purged' } : SERVER_RESOLUTION;
 }
 
