@@ -44,7 +44,8 @@ export const photoSchema = pixelSizeSchema;
 export const awayPeriodSchema = type({
   startsAt: instantSchema,
   endsAt: instantSchema.or('null'),
-  reason: "'hospital' | 'away'",
+  /** Unarchiving writes an `archived` period, which no screen lists as a stay. */
+  reason: "'hospital' | 'away' | 'archived'",
   note: noteSchema,
 });
 

@@ -1,4 +1,5 @@
 import type { BinderParams, Feature } from '../../components/routes';
+import { ActivityFeedScreen } from './ActivityFeedScreen';
 
 declare module '../../components/routes' {
   interface Routes {
@@ -6,4 +7,6 @@ declare module '../../components/routes' {
   }
 }
 
-export const activityFeature: Feature = { screens: [] };
+export const activityFeature: Feature = {
+  screens: [{ name: 'ActivityFeed', component: ActivityFeedScreen }],
+};

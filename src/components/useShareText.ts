@@ -1,0 +1,13 @@
+import { usePlatform } from '../ui/PlatformContext';
+
+/** Returns a function that opens the share sheet with `text` and shows a toast when that fails. */
+export function useShareText(): (text: string) => Promise<void> {
+  const { shareSheet, toasts } = usePlatform();
+  return async (text) => {
+    try {
+      await shareSheet.shareText(text);
+    } catch {
+      toasts.show({ message: 'That couldn’t be shared. Please try again.', isError: true });
+    }
+  };
+}

@@ -1,0 +1,197 @@
+import {
+  CHANGE_CATEGORIES,
+  summarizeGivenDoses,
+  type Activity,
+  type ActivityCategory,
+} from '../domain/activitySummary';
+import { formatAppointmentName } from '../domain/appointment';
+import { formatAwayStay } from '../domain/awayPeriod';
+import type { DayDose } from '../domain/doseStatus';
+import { listLogFlags, type LogFlag } from '../domain/labels';
+import { formatMedicationName } from '../domain/medicationName';
+import type { RecordChange } from '../domain/recordChanges';
+import type { DoseEvent, Medication, Task } from '../domain/records';
+import { getDisplayedStep, isDosingStep } from '../domain/schedule';
+import { describeStep, formatSchedule } from '../domain/scheduleText';
+import { compareNames, formatList, joinDetails } from '../domain/text';
+import { getLocalDate, getLocalDateTime, resolveInstant, type LocalDate } from '../domain/time';
+import { formatInstant, formatShortDate, type TimeDisplay } from '../domain/timeFormat';
+import { findStayByPeriodId } from '../store/awayStays';
+import type { BinderStore } from '../store/BinderStore';
+
+export type ActivityTarget =
+  | { kind: 'medication'; medicationId: string }
+  | { kind: 'appointment'; appointmentId: string }
+  | { kind: 'doseDay'; date: LocalDate }
+  | { kind: 'tasks' };
+
+/** Every date in an entry is absolute, so its text stays true after it is shared. */
+export interface ActivityEntry {
+  id: string;
+  category: ActivityCategory;
+  title: string;
+  /** Who and when. */
+  attribution: string;
+  text: string;
+  flags?: LogFlag[];
+  target?: ActivityTarget;
+}
+
+type EntryContent = Omit<ActivityEntry, 'id' | 'category'>;
+
+interface EntryContext {
+  binderStore: BinderStore;
+  display: TimeDisplay;
+  nowMs: number;
+}
+
+const CHANGE_VERBS: Record<RecordChange['kind'], string> = {
+  flaggedNote: 'Edited',
+  note: 'Edited',
+  medicationAdded: 'Added',
+  scheduleChanged: 'Changed',
+  directionsChanged: 'Details changed',
+  medicationDeleted: 'Deleted',
+  appointmentNotes: 'Written',
+  taskAdded: 'Added',
+  taskChanged: 'Changed',
+  taskDone: 'Done',
+  awayPeriod: 'Recorded',
+};
+
+/** Adds the previous step when the change is in force. `formatSchedule` lists later steps. */
+function formatScheduleChange(medication: Medication, changedAt: number, context: EntryContext) {
+  const { schedule } = medication;
+  const { display, nowMs } = context;
+  const now = getLocalDateTime(nowMs, display.timeZone);
+  const step = getDisplayedStep(schedule, now);
+  const previousStep = schedule[schedule.indexOf(step) - 1];
+  const text = formatSchedule(schedule, now, display);
+  if (!previousStep || step.startDate < getLocalDate(changedAt, display.timeZone)) return text;
+  const previousStrength = isDosingStep(previousStep) && previousStep.strength;
+  const previousText = joinDetails([previousStrength, describeStep(previousStep, display).summary]);
+  return `${text}\nBefore: ${previousText}`;
+}
+
+function formatOpenTask({ assigneeId, dueDate }: Task, { binderStore, display }: EntryContext) {
+  return joinDetails([
+    assigneeId && `For ${binderStore.getMemberName(assigneeId)}`,
+    dueDate && `Due ${formatShortDate(dueDate, display)}`,
+  ]);
+}
+
+function describeChange(change: RecordChange, context: EntryContext): EntryContent {
+  const { binderStore, display, nowMs } = context;
+  const { kind, record, changedAt } = change;
+  const action = `${CHANGE_VERBS[kind]} by ${binderStore.getMemberName(change.memberId)}`;
+  const attribution = joinDetails([action, formatInstant(changedAt, display)]);
+
+  switch (record.type) {
+    case 'logEntry': {
+      const isEdited = changedAt !== record.createdAt;
+      return {
+        title: binderStore.getMemberName(record.createdBy),
+        attribution: joinDetails([formatInstant(record.occurredAt, display), isEdited && action]),
+        text: record.text,
+        flags: listLogFlags(record),
+      };
+    }
+    case 'medication': {
+      const title = record.name;
+      if (kind === 'medicationDeleted') return { title, attribution, text: '' };
+      const target = { kind: 'medication', medicationId: record.id } as const;
+      if (kind === 'scheduleChanged') {
+        const text = formatScheduleChange(record, changedAt, context);
+        return { title, attribution, text, target };
+      }
+      const now = getLocalDateTime(nowMs, display.timeZone);
+      const directions = joinDetails([record.route, record.instructions]);
+      const text = `${formatSchedule(record.schedule, now, display)}\n${directions}`.trim();
+      return { title, attribution, text, target };
+    }
+    case 'appointment': {
+      const provider = binderStore.findRecordIncludingDeleted('contact', record.providerId);
+      const date = formatShortDate(getLocalDate(record.startsAt, display.timeZone), display);
+      return {
+        title: joinDetails([formatAppointmentName(record, provider), date]),
+        attribution,
+        text: record.notesAfter,
+        target: { kind: 'appointment', appointmentId: record.id },
+      };
+    }
+    case 'task': {
+      const text = record.completion ? '' : formatOpenTask(record, context);
+      return { title: record.title, attribution, text, target: { kind: 'tasks' } };
+    }
+    case 'awayPeriod': {
+      const stay = findStayByPeriodId(binderStore, record.id);
+      if (!stay) throw new Error(`awayPeriod ${record.id} must belong to a stay`);
+      return { title: formatAwayStay(stay, display), attribution, text: stay.note };
+    }
+  }
+}
+
+function describeSkippedDose(event: DoseEvent, context: EntryContext): ActivityEntry {
+  const { binderStore, display } = context;
+  const { id, medicationId, doseDate, doseTime } = event;
+  const name = binderStore.findRecord('medication', medicationId)?.name ?? '';
+  const doseAt = doseTime ? resolveInstant(doseDate, doseTime, display.timeZone) : event.givenAt;
+  return {
+    id,
+    category: 'skippedDose',
+    title: formatMedicationName(name, event.strength),
+    attribution: joinDetails([
+      `Skipped by ${binderStore.getMemberName(event.givenBy)}`,
+      `${formatInstant(doseAt, display)} dose`,
+    ]),
+    text: event.note,
+    target: { kind: 'medication', medicationId },
+  };
+}
+
+/** One entry for each dose time, newest first. */
+function describeMissedDoses(doses: readonly DayDose[], display: TimeDisplay): ActivityEntry[] {
+  const scheduledTimes = [...new Set(doses.map(({ scheduledAt }) => scheduledAt))].reverse();
+  return scheduledTimes.map((scheduledAt) => {
+    const names = doses
+      .filter((dose) => dose.scheduledAt === scheduledAt)
+      .map(({ medication, strength }) => formatMedicationName(medication.name, strength));
+    const date = getLocalDate(scheduledAt, display.timeZone);
+    return {
+      id: `missed/${scheduledAt}`,
+      category: 'missedDose',
+      title: formatList(names),
+      attribution: joinDetails(['Not checked off', `${formatInstant(scheduledAt, display)} dose`]),
+      text: '',
+      target: date < display.today ? { kind: 'doseDay', date } : undefined,
+    };
+  });
+}
+
+function describeGivenDoses(
+  events: readonly DoseEvent[],
+  binderStore: BinderStore,
+): ActivityEntry[] {
+  const givenEvents = events.filter(({ status }) => status === 'given');
+  if (givenEvents.length === 0) return [];
+  const memberIds = [...new Set(givenEvents.map(({ givenBy }) => givenBy))];
+  const names = memberIds.map((id) => binderStore.getMemberName(id)).sort(compareNames);
+  const title = summarizeGivenDoses(givenEvents);
+  const attribution = `By ${formatList(names)}`;
+  return [{ id: 'givenDoses', category: 'givenDoses', title, attribution, text: '' }];
+}
+
+export function listActivityEntries(activity: Activity, context: EntryContext): ActivityEntry[] {
+  return [
+    ...activity.changes.map((change) => ({
+      id: change.id,
+      category: CHANGE_CATEGORIES[change.kind],
+      ...describeChange(change, context),
+    })),
+    ...activity.doseEvents
+      .filter(({ status }) => status === 'skipped')
+      .map((event) => describeSkippedDose(event, context)),
+    ...describeMissedDoses(activity.missedDoses, context.display),
+    ...describeGivenDoses(activity.doseEvents, context.binderStore),
+  ];
+}

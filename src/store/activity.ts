@@ -1,0 +1,130 @@
+import type { Activity } from '../domain/activitySummary';
+import { isDoseMissed, type DayDose } from '../domain/doseStatus';
+import { listRecordChanges, type RecordChange } from '../domain/recordChanges';
+import type { DoseEvent } from '../domain/records';
+import { DAY_MS, getLocalDate, listDates } from '../domain/time';
+import { listAwayStays } from './awayStays';
+import type { BinderStore } from './BinderStore';
+import { getEventOutcome } from './doseEvents';
+import { listDayDoses } from './doses';
+import type { LocalKey } from './LocalValues';
+import { DONE_TASK_GROUP, OPEN_TASK_GROUP } from './recordIndex';
+import { SYNC_PROGRESS_KEY } from './syncProgress';
+import { captureWriteResult } from './writeResult';
+
+export const MAX_ACTIVITY_DAY_COUNT = 14;
+/** How long after an appointment its notes are still reported. */
+const LATE_NOTES_DURATION_MS = 90 * DAY_MS;
+
+/** What this device held when its member last caught up. */
+export interface ActivityCursor {
+  lastViewedAt: number;
+  /** Doses that were already missed at this instant have been reported. */
+  missedDosesCheckedAt: number;
+  /** Arrival times cannot replace these: a record's arrival does not say which field is new. */
+  viewedChangeIds: string[];
+}
+
+const ACTIVITY_CURSOR_KEY: LocalKey<ActivityCursor | null> = {
+  name: 'activityCursor',
+  defaultValue: null,
+};
+
+export function getEarliestActivityTime(nowMs: number): number {
+  return nowMs - MAX_ACTIVITY_DAY_COUNT * DAY_MS;
+}
+
+function listChanges(binderStore: BinderStore, fromTime: number): RecordChange[] {
+  const stayPeriods = listAwayStays(binderStore).flatMap(
+    ({ periodIds }) => binderStore.findRecord('awayPeriod', periodIds[0]) ?? [],
+  );
+  return [
+    ...binderStore.queryRecords('logEntry', { fromTime }),
+    ...binderStore.listRecords('medication'),
+    ...binderStore.queryRecords('medication', { deleted: 'only' }),
+    ...binderStore.queryRecords('appointment', { fromTime: fromTime - LATE_NOTES_DURATION_MS }),
+    ...binderStore.queryRecords('task', { groupKey: OPEN_TASK_GROUP }),
+    ...binderStore.queryRecords('task', { groupKey: DONE_TASK_GROUP, fromTime }),
+    ...stayPeriods,
+  ]
+    .flatMap(listRecordChanges)
+    .filter(({ changedAt }) => changedAt >= fromTime)
+    .sort((first, second) => second.changedAt - first.changedAt);
+}
+
+function listDoseOutcomes(
+  binderStore: BinderStore,
+  fromTime: number,
+  changedAfter?: number,
+): DoseEvent[] {
+  return binderStore
+    .queryRecords('doseEvent', { fromTime, changedAfter, order: 'descending' })
+    .filter((event) => binderStore.findRecord('medication', event.medicationId) !== null)
+    .filter((event) => getEventOutcome(binderStore, event).id === event.id);
+}
+
+/** Lists the unrecorded doses that became missed after `fromTime` and by `toTime`. */
+function listMissedDoses(binderStore: BinderStore, fromTime: number, toTime: number): DayDose[] {
+  const { timeZone } = binderStore;
+  return listDates(getLocalDate(fromTime - DAY_MS, timeZone), getLocalDate(toTime, timeZone))
+    .flatMap((date) => listDayDoses(binderStore, date, toTime))
+    .filter((dose) => dose.status === 'missed' && !isDoseMissed(dose.scheduledAt, fromTime));
+}
+
+/** After the last sync, a dose that looks missed may have been recorded on another device. */
+function getMissedDoseCheckTime(binderStore: BinderStore, nowMs: number): number {
+  return binderStore.localValues.get(SYNC_PROGRESS_KEY).lastSyncedAt ?? nowMs;
+}
+
+/** What every member did since `fromTime`, this one included. */
+export function readActivity(binderStore: BinderStore, fromTime: number, nowMs: number): Activity {
+  return {
+    changes: listChanges(binderStore, fromTime),
+    doseEvents: listDoseOutcomes(binderStore, fromTime),
+    missedDoses: listMissedDoses(binderStore, fromTime, nowMs),
+  };
+}
+
+/** What other members did that arrived after `cursor`, within `MAX_ACTIVITY_DAY_COUNT` days. */
+export function readUnviewedActivity(
+  binderStore: BinderStore,
+  cursor: ActivityCursor,
+  nowMs: number,
+): Activity {
+  const { memberId } = binderStore.access;
+  const fromTime = getEarliestActivityTime(nowMs);
+  const viewedChangeIds = new Set(cursor.viewedChangeIds);
+  // With an older cursor, `fromTime` is the narrower bound and selects the better index.
+  const changedAfter = cursor.lastViewedAt > fromTime ? cursor.lastViewedAt : undefined;
+  return {
+    changes: listChanges(binderStore, fromTime).filter(
+      (change) => change.memberId !== memberId && !viewedChangeIds.has(change.id),
+    ),
+    doseEvents: listDoseOutcomes(binderStore, fromTime, changedAfter).filter(
+      ({ createdBy }) => createdBy !== memberId,
+    ),
+    missedDoses: listMissedDoses(
+      binderStore,
+      Math.max(fromTime, cursor.missedDosesCheckedAt),
+      getMissedDoseCheckTime(binderStore, nowMs),
+    ),
+  };
+}
+
+/** Null until the downloaded or restored binder is first opened on this device. */
+export function findActivityCursor(binderStore: BinderStore): ActivityCursor | null {
+  return binderStore.localValues.get(ACTIVITY_CURSOR_KEY);
+}
+
+/** Does nothing during a first download. On a full disk, the activity stays unviewed. */
+export function markActivityViewed(binderStore: BinderStore): void {
+  const { localValues, store } = binderStore;
+  if (localValues.get(SYNC_PROGRESS_KEY).isFirstDownloadPending) return;
+  const nowMs = store.clock.getNow();
+  const cursor = {
+    lastViewedAt: nowMs,
+    missedDosesCheckedAt: getMissedDoseCheckTime(binderStore, nowMs),
+    viewedChangeIds: listChanges(binderStore, getEarliestActivityTime(nowMs)).map(({ id }) => id),
+  };
+  captureWriteResult(() => localValues.set(ACTIVITY_CURSOR_KEY, cursor));
+}
