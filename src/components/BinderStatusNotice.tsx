@@ -28,7 +28,9 @@ export const BinderStatusNotice = observer(function BinderStatusNotice() {
         icon={Archive}
         title={`Archived on ${formatDate(getLocalDate(binder.archivedAt, display.timeZone), display)}`}
         message={`Everything is kept to read and print, and reminders are off. ${ownerName} can unarchive it at any time.`}
-        actions={isOwner ? [{ label: 'Unarchive', onPress: () => void toggleArchived() }] : []}
+        actions={
+          isOwner ? [{ label: 'Unarchive binder', onPress: () => void toggleArchived() }] : []
+        }
       />
     );
   }

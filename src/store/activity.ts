@@ -13,8 +13,8 @@ import { SYNC_PROGRESS_KEY } from './syncProgress';
 import { captureWriteResult } from './writeResult';
 
 export const MAX_ACTIVITY_DAY_COUNT = 14;
-/** How long after an appointment its notes are still reported. */
-const LATE_NOTES_DURATION_MS = 90 * DAY_MS;
+/** Notes and appointments are indexed by when they occurred, and can be written up this much later. */
+const MAX_NOTE_DELAY_MS = 30 * DAY_MS;
 
 /** What this device held when its member last caught up. */
 export interface ActivityCursor {
@@ -39,10 +39,10 @@ function listChanges(binderStore: BinderStore, fromTime: number): RecordChange[]
     ({ periodIds }) => binderStore.findRecord('awayPeriod', periodIds[0]) ?? [],
   );
   return [
-    ...binderStore.queryRecords('logEntry', { fromTime }),
+    ...binderStore.queryRecords('logEntry', { fromTime: fromTime - MAX_NOTE_DELAY_MS }),
     ...binderStore.listRecords('medication'),
     ...binderStore.queryRecords('medication', { deleted: 'only' }),
-    ...binderStore.queryRecords('appointment', { fromTime: fromTime - LATE_NOTES_DURATION_MS }),
+    ...binderStore.queryRecords('appointment', { fromTime: fromTime - MAX_NOTE_DELAY_MS }),
     ...binderStore.queryRecords('task', { groupKey: OPEN_TASK_GROUP }),
     ...binderStore.queryRecords('task', { groupKey: DONE_TASK_GROUP, fromTime }),
     ...stayPeriods,
