@@ -11,7 +11,10 @@ export const BinderBackButton = observer(function BinderBackButton() {
   const navigation = useAppNavigation();
   const { name } = useBinderStore().binder;
   return (
-    <BackButton label={`${name}. Back to all binders`} onPress={() => navigation.popTo('Home')}>
+    <BackButton
+      accessibilityLabel={`${name}. Back to all binders`}
+      onPress={() => navigation.popTo('Home')}
+    >
       <BinderAvatar size={30} />
       <Text
         variant="bodyStrong"

@@ -118,7 +118,10 @@ export const DoseRow = observer(function DoseRow({
         {statusLabel !== null && (
           <Badge label={statusLabel} {...(status === 'missed' ? MISSED_BADGE : OTHER_BADGE)} />
         )}
-        <Text variant="secondary" color={status === 'given' ? 'accent' : 'textSecondary'}>
+        <Text
+          variant={status === 'given' ? 'secondaryStrong' : 'secondary'}
+          color={status === 'given' ? 'accent' : 'textSecondary'}
+        >
           {summary}
         </Text>
       </HorizontalStack>

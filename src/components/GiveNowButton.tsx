@@ -17,8 +17,10 @@ import { toRecordDoseResults, useDoseFeedback } from './useDoseFeedback';
 
 export const GiveNowButton = observer(function GiveNowButton({
   medication,
+  variant = 'secondary',
 }: {
   medication: Medication;
+  variant?: 'primary' | 'secondary';
 }) {
   const binderStore = useBinderStore();
   const display = useTimeDisplay();
@@ -60,7 +62,7 @@ export const GiveNowButton = observer(function GiveNowButton({
     <Button
       label="Give now"
       accessibilityLabel={`Give now: ${medication.name}`}
-      variant="secondary"
+      variant={variant}
       isCompact
       onPress={() => void giveNow()}
     />

@@ -8,9 +8,10 @@ import type { Medication } from '../domain/records';
 import { isStoppedAt } from '../domain/schedule';
 import { describeSchedule } from '../domain/scheduleText';
 import { getLocalDateTime } from '../domain/time';
-import { Button, TextButton } from '../ui/Button';
+import { Button } from '../ui/Button';
 import { usePlatform } from '../ui/PlatformContext';
 import { HorizontalStack, VerticalStack } from '../ui/Stack';
+import { SPACING } from '../ui/tokens';
 import { useBinderStore, useTimeDisplay } from './BinderContext';
 import { useAppNavigation } from './routes';
 import { useServices } from './ServicesContext';
@@ -44,7 +45,7 @@ export const MedicationActions = observer(function MedicationActions({
       actions: [{ value: 'delete', label: 'Delete', isDestructive: true }],
       cancelLabel: 'Cancel',
     });
-    if (choice && deleteRecord('medication', id, `${name} deleted.`)) navigation.goBack();
+    if (choice && deleteRecord('medication', id, `${name} deleted`)) navigation.goBack();
   };
 
   const getButtonProps = (label: string) =>
@@ -56,7 +57,7 @@ export const MedicationActions = observer(function MedicationActions({
     }) as const;
 
   return (
-    <VerticalStack gap="sm">
+    <VerticalStack gap="sm" style={styles.actions}>
       <HorizontalStack overflow="stack">
         {status === 'active' && (
           <Button
@@ -80,19 +81,17 @@ export const MedicationActions = observer(function MedicationActions({
           />
         )}
       </HorizontalStack>
-      <HorizontalStack style={styles.deleteRow}>
-        <TextButton
-          label="Delete medication"
-          accessibilityLabel={`Delete ${name}`}
-          color="danger"
-          onPress={() => void deleteMedication()}
-        />
-      </HorizontalStack>
+      <Button
+        label="Delete medication"
+        accessibilityLabel={`Delete ${name}`}
+        variant="danger"
+        onPress={() => void deleteMedication()}
+      />
     </VerticalStack>
   );
 });
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-  deleteRow: { justifyContent: 'center' },
+  actions: { paddingTop: SPACING.md },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

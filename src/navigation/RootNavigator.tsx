@@ -10,12 +10,14 @@ import {
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import type { BinderParams, RouteParams, ScreenDefinition } from '../components/routes';
+import { PreviousScreenNameContext } from '../ui/NavigationBar';
 import { useTheme } from '../ui/theme';
 import { BinderGuard } from './BinderGuard';
 import { BinderTabs } from './BinderTabs';
 import { FEATURES } from './features';
 import { ScreenBoundary } from './ScreenBoundary';
 import { SheetLayout } from './SheetLayout';
+import { usePreviousScreenName } from './usePreviousScreenName';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -26,15 +28,16 @@ const SCREENS: ScreenDefinition[] = [
 
 interface ScreenLayoutProps {
   screen: ScreenDefinition;
-  params: object | undefined;
+  route: { key: string; params?: object };
 }
 
 function ScreenLayout({
   screen,
-  params,
+  route,
   children,
 }: PropsWithChildren<ScreenLayoutProps>): ReactElement {
-  const { binderId } = (params ?? {}) as Partial<BinderParams>;
+  const { binderId } = (route.params ?? {}) as Partial<BinderParams>;
+  const previousScreenName = usePreviousScreenName(route.key);
   const content = (
     <ScreenBoundary binderId={binderId}>
       {binderId === undefined ? (
@@ -46,11 +49,15 @@ function ScreenLayout({
       )}
     </ScreenBoundary>
   );
-  return screen.presentation === 'sheet' ? <SheetLayout>{content}</SheetLayout> : content;
+  return (
+    <PreviousScreenNameContext value={previousScreenName}>
+      {screen.presentation === 'sheet' ? <SheetLayout>{content}</SheetLayout> : content}
+    </PreviousScreenNameContext>
+  );
 }
 
 export function RootNavigator(): ReactElement {
-  const { colors, colorScheme } = useTheme();
+  const { colors, colorScheme, isReduceMotionEnabled } = useTheme();
   const [isReady, setIsReady] = useState(false);
   const navigationTheme = useMemo(
     () => ({
@@ -63,7 +70,13 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={navigationTheme} onReady={() => setIsReady(true)}>
-      <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        initialRouteName="Home"
+        screenOptions={{
+          headerShown: false,
+          animation: isReduceMotionEnabled ? 'fade' : 'default',
+        }}
+      >
         {SCREENS.map((screen) => (
           <Stack.Screen
             key={screen.name}
@@ -71,7 +84,7 @@ export function RootNavigator(): ReactElement {
             component={screen.component as ComponentType}
             options={screen.presentation === 'sheet' ? { presentation: 'modal' } : undefined}
             layout={({ route, children }) => (
-              <ScreenLayout screen={screen} params={route.params}>
+              <ScreenLayout screen={screen} route={route}>
                 {children}
               </ScreenLayout>
             )}

@@ -3,6 +3,10 @@ import type { ImageStyle, StyleProp } from 'react-native';
 
 import type { ToastRequest } from './feedback';
 
+export interface AnnouncementProps {
+  message: string;
+}
+
 export interface DateTimePickerProps {
   label: string;
   mode: 'date' | 'time';
@@ -31,11 +35,19 @@ export interface PdfViewProps {
   onError: () => void;
 }
 
+export interface SwitchIndicatorProps {
+  value: boolean;
+  onColor: string;
+  offColor: string;
+}
+
 export interface ToastHostProps {
   renderToast: (request: ToastRequest) => ReactNode;
 }
 
 export interface NativeViews {
+  /** Speaks through VoiceOver, because iOS ignores the `alert` role and `aria-live`. */
+  Announcement: ComponentType<AnnouncementProps>;
   /** A compact control that shows the value and opens the system picker. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   FileImage: ComponentType<FileImageProps>;
@@ -44,6 +56,8 @@ export interface NativeViews {
   SafeAreaProvider: ComponentType<PropsWithChildren>;
   /** The root view of a screen that is presented as a sheet. */
   SheetContainer: ComponentType<PropsWithChildren>;
+  /** Shows a switch's position. The enclosing control handles presses. */
+  SwitchIndicator: ComponentType<SwitchIndicatorProps>;
   /** Draws the current toast above every screen and sheet. */
   ToastHost: ComponentType<ToastHostProps>;
 }

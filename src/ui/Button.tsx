@@ -13,6 +13,7 @@ export const BUTTON_VARIANTS = {
   primary: { foreground: 'onAccent', background: 'accent' },
   secondary: { foreground: 'accent', background: 'accentTint' },
   emergency: { foreground: 'onEmergency', background: 'emergency' },
+  onTint: { foreground: 'text', background: 'surface' },
   danger: { foreground: 'danger', background: 'dangerTint' },
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 
@@ -48,6 +49,7 @@ export function Button({
   return (
     <Pressable
       label={accessibilityLabel}
+      isBusy={isBusy}
       isDisabled={isDisabled || isBusy}
       onPress={onPress}
       style={[
@@ -90,7 +92,7 @@ export function TextButton({
       onPress={onPress}
       style={styles.textButton}
     >
-      {icon && <Icon icon={icon} color={color} size={20} />}
+      {icon && <Icon icon={icon} color={color} size={20} isScalable={!isInBar} />}
       <Text variant="bodyStrong" color={color} maxScale={isInBar ? BAR_MAX_SCALE : undefined}>
         {label}
       </Text>
@@ -109,7 +111,7 @@ interface IconButtonProps {
 export function IconButton({ icon, color = 'accent', ...props }: IconButtonProps): ReactElement {
   return (
     <Pressable {...props} style={styles.iconButton}>
-      <Icon icon={icon} color={color} size={24} />
+      <Icon icon={icon} color={color} size={24} isScalable />
     </Pressable>
   );
 }

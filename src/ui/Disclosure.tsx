@@ -34,7 +34,7 @@ export function Disclosure({
         <Text variant="bodyStrong" color="accent">
           {label}
         </Text>
-        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="accent" />
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="accent" isScalable />
       </Pressable>
       {isExpanded && children}
     </>

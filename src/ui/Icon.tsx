@@ -5,11 +5,15 @@ import { View } from 'react-native';
 import { useTheme } from './theme';
 import { RADII, TONES, type ColorName, type Tone } from './tokens';
 
+const LARGE_TEXT_SCALE = 1.4;
+
 interface IconProps {
   icon: LucideIcon;
   color?: ColorName;
   size?: number;
   strokeWidth?: number;
+  /** Grows at the accessibility text sizes. */
+  isScalable?: boolean;
 }
 
 /** Decorative: the enclosing control or text carries the meaning. */
@@ -18,11 +22,13 @@ export function Icon({
   color = 'text',
   size = 22,
   strokeWidth = 2,
+  isScalable,
 }: IconProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
+  const scale = isScalable && isLargeText ? LARGE_TEXT_SCALE : 1;
   return (
     <View aria-hidden>
-      <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
+      <Glyph color={colors[color]} size={size * scale} strokeWidth={strokeWidth} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
@@ -30,27 +30,37 @@ export function NavigationBar({ left, title, right }: NavigationBarProps): React
   );
 }
 
+/** The name of the screen that the back button returns to. */
+export const PreviousScreenNameContext = createContext<string | null>(null);
+
 interface BackButtonProps {
-  label?: string;
-  /** Replaces the visible label. */
+  accessibilityLabel?: string;
+  /** Replaces the previous screen's name. Null leaves the chevron alone. */
   children?: ReactNode;
   /** Defaults to going back one screen. */
   onPress?: () => void;
 }
 
-export function BackButton({ label = 'Back', children, onPress }: BackButtonProps): ReactElement {
+export function BackButton({
+  accessibilityLabel,
+  children,
+  onPress,
+}: BackButtonProps): ReactElement {
   const navigation = useNavigation();
+  const screenName = useContext(PreviousScreenNameContext);
   return (
     <Pressable
-      label={label}
+      label={accessibilityLabel ?? (screenName ? `Back to ${screenName}` : 'Back')}
       onPress={onPress ?? (() => navigation.goBack())}
       style={styles.backButton}
     >
       <Icon icon={ChevronLeft} color="accent" size={26} />
-      {children ?? (
+      {children === undefined ? (
         <Text variant="bodyStrong" color="accent" maxScale={BAR_MAX_SCALE}>
-          {label}
+          {screenName ?? 'Back'}
         </Text>
+      ) : (
+        children
       )}
     </Pressable>
   );

@@ -4,7 +4,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, TextButton } from './Button';
+import { Announcement } from './Announcement';
+import { Button, IconButton, TextButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -16,6 +17,8 @@ interface NoticeProps {
   tone?: Tone;
   icon?: LucideIcon;
   actions?: { label: string; accessibilityLabel?: string; onPress: () => void }[];
+  /** Set it when the notice appears as the result of an action. */
+  isAnnounced?: boolean;
   onDismiss?: () => void;
   children?: ReactNode;
 }
@@ -26,6 +29,7 @@ export function Notice({
   tone = 'warning',
   icon = Info,
   actions = [],
+  isAnnounced,
   onDismiss,
   children,
 }: NoticeProps): ReactElement {
@@ -39,6 +43,7 @@ export function Notice({
         { backgroundColor: colors[background] },
       ]}
     >
+      {isAnnounced && <Announcement message={title} />}
       {!isLargeText && <Icon icon={icon} color={foreground} />}
       <View style={[styles.body, !isLargeText && styles.inlineBody]}>
         <Text variant="bodyStrong" color={foreground}>
@@ -47,10 +52,14 @@ export function Notice({
         {Boolean(message) && <Text variant="secondary">{message}</Text>}
         {children}
         {actions.length > 0 && (
-          <View style={styles.actions}>
-            {actions.map((action) => (
-              <TextButton key={action.label} color={foreground} {...action} />
-            ))}
+          <View style={isLargeText ? styles.stackedActions : styles.actions}>
+            {actions.map((action) =>
+              isLargeText ? (
+                <Button key={action.label} variant="onTint" {...action} />
+              ) : (
+                <TextButton key={action.label} color={foreground} {...action} />
+              ),
+            )}
           </View>
         )}
       </View>
@@ -69,5 +78,6 @@ const styles = StyleSheet.create({
   body: { gap: 2 },
   inlineBody: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl, marginBottom: -10 },
+  stackedActions: { gap: SPACING.sm, paddingTop: SPACING.sm },
   dismiss: { margin: -11, alignItems: 'flex-end' },
 });

@@ -6,10 +6,13 @@ import { MIN_TARGET_SIZE } from './tokens';
 export interface PressableProps {
   /** Read by VoiceOver instead of the children, so it must stand alone. */
   label: string;
+  /** Read by VoiceOver after a pause. */
+  hint?: string;
   role?: 'button' | 'checkbox' | 'link' | 'radio' | 'switch';
   isChecked?: boolean;
   isSelected?: boolean;
   isExpanded?: boolean;
+  isBusy?: boolean;
   isDisabled?: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
@@ -19,10 +22,12 @@ export interface PressableProps {
 /** The base of every control: a required label, a role, a 44 pt target and a pressed state. */
 export function Pressable({
   label,
+  hint,
   role = 'button',
   isChecked,
   isSelected,
   isExpanded,
+  isBusy,
   isDisabled,
   onPress,
   style,
@@ -31,10 +36,12 @@ export function Pressable({
   return (
     <NativePressable
       aria-label={label}
+      accessibilityHint={hint}
       role={role}
       aria-checked={isChecked}
       aria-selected={isSelected}
       aria-expanded={isExpanded}
+      aria-busy={isBusy}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={({ pressed }) => [

@@ -65,7 +65,9 @@ export function Row({
           {content}
         </Pressable>
       ) : (
-        <View style={contentStyle}>{content}</View>
+        <View accessible style={contentStyle}>
+          {content}
+        </View>
       )}
       {Boolean(trailing) && <View style={isLargeText && styles.stackedTrailing}>{trailing}</View>}
     </View>

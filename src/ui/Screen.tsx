@@ -81,8 +81,9 @@ export function ScreenTitle({ title, subtitle }: TitleProps): ReactElement | nul
 
 /** The bar, safe areas and footer around content that scrolls by itself. */
 export function ScreenFrame({
-  barLeft = <BackButton />,
   barTitle,
+  // A centered title leaves no room for the previous screen's name.
+  barLeft = <BackButton>{barTitle ? null : undefined}</BackButton>,
   barRight,
   footer,
   children,
@@ -97,7 +98,12 @@ export function ScreenFrame({
       )}
       <View style={styles.fill}>{children}</View>
       {Boolean(footer) && (
-        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, SPACING.md) }]}>
+        <View
+          style={[
+            styles.footer,
+            { borderColor: colors.separator, paddingBottom: Math.max(bottomInset, SPACING.md) },
+          ]}
+        >
           {footer}
         </View>
       )}
@@ -160,6 +166,11 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: SPACING.md },
   title: { paddingHorizontal: SPACING.xs },
-  listHeader: { gap: SPACING.md, paddingBottom: SPACING.sm },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  listHeader: { gap: SPACING.md, paddingBottom: SPACING.md },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+  },
 });

@@ -73,6 +73,10 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   track: { padding: 2, borderRadius: RADII.tile },
   inlineTrack: { flexDirection: 'row' },
-  segment: { paddingHorizontal: SPACING.xs, borderRadius: RADII.field },
+  segment: {
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.field,
+  },
   inlineSegment: { flex: 1 },
 });

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { usePlatform } from './PlatformContext';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { useTheme } from './theme';
-import { COLORS, SPACING } from './tokens';
+import { SPACING } from './tokens';
 
 interface SwitchRowProps {
   label: string;
@@ -23,9 +24,11 @@ export function SwitchRow({
   onChange,
 }: SwitchRowProps): ReactElement {
   const { colors, isLargeText } = useTheme();
+  const { SwitchIndicator } = usePlatform().views;
   return (
     <Pressable
       label={accessibilityLabel ?? label}
+      hint={description}
       role="switch"
       isChecked={value}
       onPress={() => onChange(!value)}
@@ -40,11 +43,7 @@ export function SwitchRow({
         )}
       </View>
       <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={value}
-          trackColor={{ true: colors.accent, false: colors.controlBorder }}
-          thumbColor={COLORS.light.surface}
-        />
+        <SwitchIndicator value={value} onColor={colors.accent} offColor={colors.controlBorder} />
       </View>
     </Pressable>
   );

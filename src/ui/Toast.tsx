@@ -18,9 +18,11 @@ export function Toast({ message, isError, action }: ToastRequest): ReactElement 
   return (
     <View role="alert" style={[styles.toast, { backgroundColor: colors.text }]}>
       {isError && <Icon icon={CircleAlert} color="background" />}
-      <Text color="background" maxScale={TOAST_MAX_SCALE} style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.message}>
+        <Text color="background" maxScale={TOAST_MAX_SCALE}>
+          {message}
+        </Text>
+      </View>
       {action && (
         <TextButton
           label={action.label}
@@ -43,8 +45,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     marginHorizontal: SPACING.lg,
+    minHeight: 54,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.button,
   },
-  message: { flex: 1, paddingVertical: SPACING.lg },
+  message: { flex: 1, paddingVertical: SPACING.md },
 });

@@ -75,8 +75,8 @@ export const FONTS = {
 /** `maxScale` follows Dynamic Type, which enlarges large styles less than body text. */
 export const TEXT_VARIANTS = {
   title: { fontFamily: FONTS.serif, fontSize: 34, lineHeight: 41, maxScale: 1.4 },
-  heading: { fontFamily: FONTS.serif, fontSize: 24, lineHeight: 30, maxScale: 2 },
-  section: { fontFamily: FONTS.bold, fontSize: 19, lineHeight: 24, maxScale: 2.3 },
+  heading: { fontFamily: FONTS.serif, fontSize: 24, lineHeight: 30, maxScale: 1.75 },
+  section: { fontFamily: FONTS.bold, fontSize: 19, lineHeight: 24, maxScale: 2.2 },
   body: { fontFamily: FONTS.regular, fontSize: 17, lineHeight: 22, maxScale: 2.4 },
   bodyStrong: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 22, maxScale: 2.4 },
   button: { fontFamily: FONTS.bold, fontSize: 17, lineHeight: 22, maxScale: 2.4 },

@@ -1,15 +1,24 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { Image, TextInput, useWindowDimensions, View } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { AccessibilityInfo, Image, TextInput, useWindowDimensions, View } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import type {
+  AnnouncementProps,
   DateTimePickerProps,
   FileImageProps,
   NativeViews,
   PdfViewProps,
+  SwitchIndicatorProps,
 } from '../../src/platform/views';
 
 export const FAKE_INSETS = { top: 50, right: 0, bottom: 28, left: 0 };
+
+function Announcement({ message }: AnnouncementProps): null {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return null;
+}
 
 function SafeAreaProvider({ children }: PropsWithChildren): ReactElement {
   const { width, height } = useWindowDimensions();
@@ -45,10 +54,28 @@ function PdfView({ label }: PdfViewProps): ReactElement {
   return <View accessible role="img" aria-label={label} />;
 }
 
+function SwitchIndicator({ value, onColor, offColor }: SwitchIndicatorProps): ReactElement {
+  return (
+    <View
+      style={{
+        width: 51,
+        padding: 2,
+        borderRadius: 16,
+        alignItems: value ? 'flex-end' : 'flex-start',
+        backgroundColor: value ? onColor : offColor,
+      }}
+    >
+      <View style={{ width: 27, height: 27, borderRadius: 14, backgroundColor: 'white' }} />
+    </View>
+  );
+}
+
 export const fakeViews: Omit<NativeViews, 'ToastHost'> = {
+  Announcement,
   DateTimePicker,
   FileImage,
   PdfView,
   SafeAreaProvider,
   SheetContainer,
+  SwitchIndicator,
 };

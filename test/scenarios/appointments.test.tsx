@@ -85,7 +85,7 @@ describe('detail', () => {
     await openDetail();
     await enterText('New question', 'Can she travel?');
 
-    await pressButton('Back');
+    await pressButton(/^Back to /);
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -95,7 +95,7 @@ describe('detail', () => {
     await enterText('New question', 'Can she travel?');
     await pressButton('Add question');
 
-    await pressButton('Back');
+    await pressButton(/^Back to /);
 
     expect(screen.queryByLabelText('New question')).toBeNull();
     expect(screen.queryByText('Discard your changes?')).toBeNull();

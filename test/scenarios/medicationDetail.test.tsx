@@ -135,7 +135,7 @@ test('a viewer has no edit controls', async () => {
   });
 
   expect(screen.getAllByRole('button').map((button) => button.props.accessibilityLabel)).toEqual([
-    'Back',
+    'Back to Meds',
   ]);
 });
 

@@ -122,7 +122,7 @@ describe('packet screen', () => {
     const device = await createDeviceWithBinder();
     await openPacket(device);
 
-    await pressButton('Back');
+    await pressButton(/^Back to /);
 
     expect(listCacheFiles(device.platform)).toEqual([]);
   });

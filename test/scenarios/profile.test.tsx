@@ -160,5 +160,7 @@ test('shows a viewer the facts and no edit control', async () => {
   });
 
   expect(screen.getByText('No known allergies')).toBeOnTheScreen();
-  expect(screen.getAllByRole('button')).toEqual([screen.getByRole('button', { name: 'Back' })]);
+  expect(screen.getAllByRole('button')).toEqual([
+    screen.getByRole('button', { name: 'Back to More' }),
+  ]);
 });

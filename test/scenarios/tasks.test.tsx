@@ -62,7 +62,7 @@ describe('checking a task', () => {
   test('moves its row to the Done section on the next visit', async () => {
     await checkTask();
 
-    await pressButton('Back');
+    await pressButton(/^Back to /);
     await pressButton(/^Tasks/);
 
     expect(screen.getByRole('heading', { name: 'Done' })).toBeOnTheScreen();

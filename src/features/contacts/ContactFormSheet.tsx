@@ -145,7 +145,7 @@ export const ContactFormSheet = observer(function ContactFormSheet({
         <Button
           label="Delete contact"
           variant="danger"
-          onPress={() => deleteRecord('contact', contact.id, `Deleted ${name}`) && form.close()}
+          onPress={() => deleteRecord('contact', contact.id, `${name} deleted`) && form.close()}
         />
       )}
     </FormSheet>

@@ -44,7 +44,7 @@ export const EditDocumentSheet = observer(function EditDocumentSheet({
   const deleteDocument = () => {
     const result = binderStore.write((writer) => writer.deleteRecord('document', documentId));
     if (!reportWrite(result)) return;
-    toasts.show({ message: `Deleted ${title}`, action: { label: 'Undo', onPress: undoDeletion } });
+    toasts.show({ message: `${title} deleted`, action: { label: 'Undo', onPress: undoDeletion } });
     form.close();
   };
 

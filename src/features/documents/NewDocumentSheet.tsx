@@ -1,7 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useState } from 'react';
 
 import { useBinderStore } from '../../components/BinderContext';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
@@ -39,10 +38,6 @@ export const NewDocumentSheet = observer(function NewDocumentSheet() {
     save: async (values) => reportWrite(await draft.save(binderStore, values), pages.length),
   });
 
-  useEffect(() => {
-    if (failure) AccessibilityInfo.announceForAccessibility(describeImportFailure(failure).title);
-  }, [failure]);
-
   const addFromSource = async (source: PageSource) => {
     const fileName = await addPages(source);
     if (fileName === null) return;
@@ -60,7 +55,14 @@ export const NewDocumentSheet = observer(function NewDocumentSheet() {
       title="New document"
       barRight={<TextButton label="Save" isInBar isDisabled={!canSave} onPress={form.submit} />}
     >
-      {failure && <Notice tone="danger" icon={TriangleAlert} {...describeImportFailure(failure)} />}
+      {failure && (
+        <Notice
+          isAnnounced
+          tone="danger"
+          icon={TriangleAlert}
+          {...describeImportFailure(failure)}
+        />
+      )}
       {progress && <ImportProgressCard progress={progress} onCancel={() => draft.cancelImport()} />}
       {!hasPages && !progress && (
         <>

@@ -1,10 +1,8 @@
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import Store from 'lucide-react-native/icons/store';
 import { observer } from 'mobx-react-lite';
 
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
-import { CallButton } from '../../components/CallButton';
 import { ConflictNotice } from '../../components/ConflictNotice';
+import { ContactRow } from '../../components/ContactRow';
 import { GiveNowButton } from '../../components/GiveNowButton';
 import { MedicationActions } from '../../components/MedicationActions';
 import { useAppNavigation, type RouteProps } from '../../components/routes';
@@ -12,12 +10,9 @@ import { useServices } from '../../components/ServicesContext';
 import type { Medication } from '../../domain/records';
 import { describeSchedule } from '../../domain/scheduleText';
 import { getLocalDateTime } from '../../domain/time';
-import { TextButton } from '../../ui/Button';
-import { RowGroup } from '../../ui/Card';
-import { IconTile } from '../../ui/Icon';
-import { Row } from '../../ui/Row';
+import { Button, TextButton } from '../../ui/Button';
+import { Card, RowGroup } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
-import { HorizontalStack } from '../../ui/Stack';
 import { HistorySection } from './HistorySection';
 import { InventoryCard } from './InventoryCard';
 import { MedicationHeader } from './MedicationHeader';
@@ -25,8 +20,8 @@ import { MissingMedication } from './MissingMedication';
 import { RecentDaysSection } from './RecentDaysSection';
 
 const CONTACT_ROLES = [
-  { label: 'Pharmacy', fieldName: 'pharmacyId', icon: Store, tone: 'accent' },
-  { label: 'Prescriber', fieldName: 'prescriberId', icon: Stethoscope, tone: 'blue' },
+  { label: 'Pharmacy', fieldName: 'pharmacyId' },
+  { label: 'Prescriber', fieldName: 'prescriberId' },
 ] as const;
 
 const MedicationContacts = observer(function MedicationContacts({
@@ -35,18 +30,9 @@ const MedicationContacts = observer(function MedicationContacts({
   medication: Medication;
 }) {
   const binderStore = useBinderStore();
-  const rows = CONTACT_ROLES.flatMap(({ label, fieldName, icon, tone }) => {
+  const rows = CONTACT_ROLES.flatMap(({ label, fieldName }) => {
     const contact = binderStore.findRecord('contact', medication[fieldName]);
-    if (!contact) return [];
-    return (
-      <Row
-        key={fieldName}
-        title={contact.name}
-        subtitle={label}
-        leading={<IconTile icon={icon} tone={tone} />}
-        trailing={contact.phone !== '' && <CallButton contact={contact} />}
-      />
-    );
+    return contact ? <ContactRow key={fieldName} contact={contact} role={label} /> : [];
   });
   return rows.length > 0 ? <RowGroup>{rows}</RowGroup> : null;
 });
@@ -83,13 +69,15 @@ export const MedicationDetailScreen = observer(function MedicationDetailScreen({
       <MedicationHeader medication={medication} scheduleText={scheduleText} />
       <ConflictNotice targetId={medicationId} />
       {canEdit && isAsNeeded && (
-        <HorizontalStack overflow="stack" gap="lg">
-          <GiveNowButton medication={medication} />
-          <TextButton
+        <Card>
+          <GiveNowButton medication={medication} variant="primary" />
+          <Button
+            variant="secondary"
+            isCompact
             label="Record an earlier dose"
             onPress={() => navigation.navigate('AsNeededDoseForm', { binderId, medicationId })}
           />
-        </HorizontalStack>
+        </Card>
       )}
       {scheduleText.status !== 'stopped' && <InventoryCard medication={medication} />}
       <MedicationContacts medication={medication} />

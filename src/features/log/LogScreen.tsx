@@ -16,6 +16,7 @@ import { EMPTY_LOG_FILTER } from '../../domain/logFilter';
 import { formatCount } from '../../domain/text';
 import { formatDayHeading } from '../../domain/timeFormat';
 import { listLogEntries } from '../../store/logEntries';
+import { Announcement } from '../../ui/Announcement';
 import { Button, TextButton } from '../../ui/Button';
 import { Footnote } from '../../ui/Section';
 import { SectionListScreen } from '../../ui/SectionListScreen';
@@ -42,6 +43,8 @@ export const LogScreen = observer(function LogScreen() {
   );
   const { binderId, canEdit } = binderStore;
   const isLogEmpty = status === 'inactive' && entries.length === 0;
+
+  const resultText = `${formatCount(matches?.length ?? 0, 'note')} found`;
 
   const closeSearch = () => {
     setFilter(EMPTY_LOG_FILTER);
@@ -85,7 +88,10 @@ export const LogScreen = observer(function LogScreen() {
             {isSearchOpen && <LogFilterBar filter={filter} onChange={setFilter} />}
             {status === 'searching' && <Footnote>Searching…</Footnote>}
             {status === 'finished' && (
-              <Footnote>{formatCount(matches?.length ?? 0, 'note')} found</Footnote>
+              <>
+                <Announcement message={resultText} />
+                <Footnote>{resultText}</Footnote>
+              </>
             )}
             <TimeZoneNote />
           </>

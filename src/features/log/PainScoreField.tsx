@@ -51,7 +51,7 @@ export function PainScoreField({ value, error, onChange }: PainScoreFieldProps):
           </Pressable>
         ))}
       </HorizontalStack>
-      <FieldMessage error={error} />
+      <FieldMessage label="Pain score" error={error} />
     </Card>
   );
 }

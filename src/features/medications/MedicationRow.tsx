@@ -46,7 +46,7 @@ export const MedicationRow = observer(function MedicationRow({
   }[status];
   const badgeLabel = status === 'stopped' ? null : statusNote;
   const notes = [
-    lastDose && `Last ${formatRelativeInstant(lastDose.givenAt, display)}`,
+    lastDose && `Last given ${formatRelativeInstant(lastDose.givenAt, display)}`,
     nextDoseNote,
     comingChanges[0],
   ].filter(Boolean);

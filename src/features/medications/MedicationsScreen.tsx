@@ -71,19 +71,21 @@ const ReviewLink = observer(function ReviewLink() {
   const reviewedDate =
     profile.reviewedAt === null ? null : getLocalDate(profile.reviewedAt, display.timeZone);
   return (
-    <RowGroup>
-      <LinkRow
-        title="Review medications"
-        subtitle={
-          reviewedDate === null
-            ? 'Keep, change or stop each one'
-            : `Last reviewed ${formatDate(reviewedDate, display)}`
-        }
-        icon={ClipboardCheck}
-        tone="accent"
-        onPress={() => navigation.navigate('MedicationReview', { binderId })}
-      />
-    </RowGroup>
+    <Section title="After a visit">
+      <RowGroup>
+        <LinkRow
+          title="Review medications"
+          subtitle={
+            reviewedDate === null
+              ? 'Keep, change or stop each one'
+              : `Last reviewed ${formatDate(reviewedDate, display)}`
+          }
+          icon={ClipboardCheck}
+          tone="accent"
+          onPress={() => navigation.navigate('MedicationReview', { binderId })}
+        />
+      </RowGroup>
+    </Section>
   );
 });
 

@@ -70,7 +70,7 @@ export const ProfileItemSheet = observer(function ProfileItemSheet({
 
   const deleteItem = (id: string) => {
     if (itemType === 'allergy' && !reportWrite(clearNoKnownAllergies(binderStore))) return;
-    if (deleteRecord(itemType, id, `Deleted ${defaultValues[titleFieldName]}`)) form.close();
+    if (deleteRecord(itemType, id, `${defaultValues[titleFieldName]} deleted`)) form.close();
   };
 
   const hasSavedItems = savedTitles.length > 0;

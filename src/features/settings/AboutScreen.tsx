@@ -25,7 +25,7 @@ export function AboutScreen(): ReactElement {
     <Screen barTitle="About">
       <VerticalStack gap="xs">
         <Illustration size={104} />
-        <Text variant="heading" isCentered>
+        <Text variant="heading" role="heading" isCentered>
           Caregiver Family Binder
         </Text>
         <Text variant="secondary" color="textSecondary" isCentered>

@@ -1,5 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Notice } from '../../ui/Notice';
 import type { Tone } from '../../ui/tokens';
@@ -43,7 +42,5 @@ const RESULT_NOTICES: Record<NoticeKind, { tone: Tone; title: string; message: s
 };
 
 export function StoreResultNotice({ result }: { result: NoticeKind }): ReactElement {
-  const notice = RESULT_NOTICES[result];
-  useEffect(() => AccessibilityInfo.announceForAccessibility(notice.title), [notice]);
-  return <Notice {...notice} />;
+  return <Notice isAnnounced {...RESULT_NOTICES[result]} />;
 }

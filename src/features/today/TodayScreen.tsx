@@ -49,12 +49,12 @@ export const TodayScreen = observer(function TodayScreen() {
       <SyncNotices />
       <BinderStatusNotice />
       <TodayPromptCard />
+      <ReminderPrompt />
       <ScheduledDoses />
       <AsNeededSection />
       <NextAppointmentSection />
       <MyTasksSection />
       <PacketChecklist />
-      <ReminderPrompt />
     </Screen>
   );
 });

@@ -1,6 +1,7 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { AccessibilityInfo } from 'react-native';
 import Pdf from 'react-native-pdf';
 
 import { createViews } from './views';
@@ -10,12 +11,23 @@ jest.mock('expo-image', () => ({ Image: jest.fn(() => null) }));
 jest.mock('react-native-pdf', () => jest.fn(() => null));
 
 const transitions = { recordStart: jest.fn() };
-const { DateTimePicker, FileImage, PdfView, SheetContainer } = createViews(transitions);
+const { Announcement, DateTimePicker, FileImage, PdfView, SheetContainer } =
+  createViews(transitions);
 
 async function renderPicker(props) {
   await render(<DateTimePicker label="When" {...props} />);
   return NativeDateTimePicker.mock.lastCall[0];
 }
+
+test('queues an announcement once for each message', async () => {
+  const { rerender } = await render(<Announcement message="Enter a name." />);
+
+  await rerender(<Announcement message="Enter a name." />);
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual([
+    ['Enter a name.', { queue: true }],
+  ]);
+});
 
 test.each([
   ['date', '1947-10-14'],

@@ -1,15 +1,29 @@
 import { Image } from 'expo-image';
-import { useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { AccessibilityInfo, ActivityIndicator, StyleSheet, Switch, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 import {
   initialWindowMetrics,
   SafeAreaProvider as NativeSafeAreaProvider,
 } from 'react-native-safe-area-context';
 
-import type { FileImageProps, NativeViews, PdfViewProps } from '../views';
+import type {
+  AnnouncementProps,
+  FileImageProps,
+  NativeViews,
+  PdfViewProps,
+  SwitchIndicatorProps,
+} from '../views';
 import { DateTimePicker } from './DateTimePicker';
 import type { ModalTransitions } from './ModalTransitions';
+
+/** Queued, so that the errors of several fields do not interrupt one another. */
+function Announcement({ message }: AnnouncementProps): null {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  }, [message]);
+  return null;
+}
 
 function FileImage({ uri, label, contentFit, isZoomable, style }: FileImageProps): ReactElement {
   return (
@@ -55,6 +69,10 @@ function SafeAreaProvider({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+function SwitchIndicator({ value, onColor, offColor }: SwitchIndicatorProps): ReactElement {
+  return <Switch value={value} trackColor={{ true: onColor }} ios_backgroundColor={offColor} />;
+}
+
 export function createViews(transitions: ModalTransitions): Omit<NativeViews, 'ToastHost'> {
   function SheetContainer({ children }: PropsWithChildren): ReactElement {
     useLayoutEffect(() => {
@@ -64,7 +82,15 @@ export function createViews(transitions: ModalTransitions): Omit<NativeViews, 'T
     return <View style={styles.fill}>{children}</View>;
   }
 
-  return { DateTimePicker, FileImage, PdfView, SafeAreaProvider, SheetContainer };
+  return {
+    Announcement,
+    DateTimePicker,
+    FileImage,
+    PdfView,
+    SafeAreaProvider,
+    SheetContainer,
+    SwitchIndicator,
+  };
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Announcement } from '../Announcement';
 import { Text } from '../Text';
 
 export interface FieldProps {
@@ -9,15 +10,22 @@ export interface FieldProps {
   error?: string;
 }
 
-export function FieldMessage({ hint, error }: Omit<FieldProps, 'label'>): ReactElement | null {
-  if (!error && !hint) return null;
+/** Shows `error` in place of `hint`, and announces it after the field's `label`. */
+export function FieldMessage({ label, hint, error }: Partial<FieldProps>): ReactElement | null {
+  if (error) {
+    return (
+      <>
+        <Announcement message={label ? `${label}: ${error}` : error} />
+        <Text variant="secondaryStrong" color="danger" role="alert">
+          {error}
+        </Text>
+      </>
+    );
+  }
+  if (!hint) return null;
   return (
-    <Text
-      variant={error ? 'secondaryStrong' : 'secondary'}
-      color={error ? 'danger' : 'textSecondary'}
-      role={error ? 'alert' : undefined}
-    >
-      {error || hint}
+    <Text variant="secondary" color="textSecondary">
+      {hint}
     </Text>
   );
 }
@@ -34,7 +42,7 @@ export function Field({
         {label}
       </Text>
       {children}
-      <FieldMessage {...message} />
+      <FieldMessage label={label} {...message} />
     </View>
   );
 }

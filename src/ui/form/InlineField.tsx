@@ -17,7 +17,7 @@ export function InlineField({
         <Text>{label}</Text>
         <View style={styles.controls}>{children}</View>
       </View>
-      <FieldMessage {...message} />
+      <FieldMessage label={label} {...message} />
     </View>
   );
 }

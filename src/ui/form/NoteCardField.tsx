@@ -44,6 +44,7 @@ export function NoteCardField<Values extends FieldValues, Output>({
           ref={ref}
           multiline
           aria-label={label}
+          accessibilityHint={error?.message}
           value={value}
           onChangeText={onChange}
           keyboardAppearance={colorScheme}
@@ -56,7 +57,7 @@ export function NoteCardField<Values extends FieldValues, Output>({
           ]}
         />
       </View>
-      <FieldMessage error={error?.message} />
+      <FieldMessage label={label} error={error?.message} />
     </VerticalStack>
   );
 }

@@ -27,7 +27,7 @@ export function PickerField({ valueLabel, onPress, ...field }: PickerFieldProps)
         <Text variant="bodyStrong" color="accent">
           {valueLabel}
         </Text>
-        <Icon icon={ChevronsUpDown} color="accent" size={16} />
+        <Icon icon={ChevronsUpDown} color="accent" size={16} isScalable />
       </Pressable>
     </InlineField>
   );

@@ -34,6 +34,7 @@ interface ValueProps extends Pick<ComponentProps<typeof TextInput>, 'ref'> {
 
 interface TextBoxProps extends InputProps, ValueProps {
   label: string;
+  accessibilityHint?: string;
   hasError?: boolean;
 }
 
@@ -70,7 +71,7 @@ export function TextField({
 }: FieldProps & InputProps & ValueProps): ReactElement {
   return (
     <Field label={props.label} hint={hint} error={error}>
-      <TextBox {...props} hasError={Boolean(error)} />
+      <TextBox {...props} accessibilityHint={error ?? hint} hasError={Boolean(error)} />
     </Field>
   );
 }

@@ -45,6 +45,7 @@ export function useSheetForm<Schema extends Type<object>>({
   const navigation = useNavigation();
   const { dialogs, haptics, toasts } = usePlatform();
   const phase = useRef<'editing' | 'saving' | 'finished'>('editing');
+  const hasReportedInvalid = useRef(false);
   const form = useForm<Input, unknown, Schema['infer']>({
     resolver: arktypeResolver<FieldValues, unknown, unknown>(
       schema as Type<FieldValues>,
@@ -75,6 +76,8 @@ export function useSheetForm<Schema extends Type<object>>({
   const saveValues = async (values: Schema['infer']) => {
     if (phase.current !== 'editing') return;
     phase.current = 'saving';
+    // The toast about an earlier attempt would contradict this save.
+    if (hasReportedInvalid.current) toasts.hide();
     let isSaved = false;
     try {
       isSaved = await save(values);
@@ -87,6 +90,7 @@ export function useSheetForm<Schema extends Type<object>>({
   };
 
   const reportInvalid = () => {
+    hasReportedInvalid.current = true;
     haptics.play('warning');
     toasts.show({ message: 'Not saved yet. Check the note in red.', isError: true });
   };

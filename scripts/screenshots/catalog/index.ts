@@ -1,0 +1,9 @@
+import type { Tour } from '../tour';
+import { doseTour } from './doses';
+import { newBinderTour } from './newBinder';
+import { recordTour } from './records';
+import { settingsTour } from './settings';
+import { viewerTour } from './viewer';
+
+/** Every screen, sheet and state of the app. */
+export const TOURS: Tour[] = [doseTour, recordTour, settingsTour, newBinderTour, viewerTour];

@@ -1,0 +1,80 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { Browser, Page } from 'playwright-core';
+
+import { launchChromium } from '../../dev/server/chromium';
+import { startPreview } from '../../dev/server/startPreview';
+import { captureViewport, runAtFullHeight } from './captureState';
+import { TOURS } from './catalog';
+import { listLayoutProblems } from './layoutProblems';
+import { changeSettings } from './steps';
+import { DEFAULT_DISPLAY, LARGEST_TEXT_DISPLAY, runTour, type Tour } from './tour';
+
+const USAGE = 'Usage: npm run screenshots -- OUTPUT_DIRECTORY [NAME_FILTER]';
+
+interface CaptureOptions {
+  browser: Browser;
+  previewUrl: string;
+  outputDirectory: string;
+  nameFilter: string;
+}
+
+/** Writes `TOUR.STATE.VARIANT.png` for each state whose `TOUR.STATE` contains `nameFilter`. */
+async function captureTour(tour: Tour, options: CaptureOptions): Promise<void> {
+  const isSelected = (stateName: string) =>
+    `${tour.name}.${stateName}`.includes(options.nameFilter);
+  const stateCount = Object.keys(tour.states).filter(isSelected).length;
+  if (stateCount === 0) return;
+
+  const captureVariant = async (page: Page, stateName: string, variant: string) => {
+    const fileName = `${tour.name}.${stateName}.${variant}.png`;
+    await captureViewport(page, join(options.outputDirectory, fileName));
+    for (const problem of await listLayoutProblems(page)) console.warn(`${fileName}: ${problem}`);
+  };
+  const captureColorSchemes = async (page: Page, stateName: string) => {
+    await captureVariant(page, stateName, 'light');
+    await changeSettings({ appearance: 'dark' })(page);
+    await captureVariant(page, stateName, 'dark');
+    await changeSettings({ appearance: 'light' })(page);
+  };
+  const captureLargeText = (page: Page, stateName: string) =>
+    captureVariant(page, stateName, 'large');
+
+  const passes = [
+    { display: DEFAULT_DISPLAY, capture: captureColorSchemes },
+    { display: LARGEST_TEXT_DISPLAY, capture: captureLargeText },
+  ];
+  await Promise.all(
+    passes.map(({ display, capture }) =>
+      runTour(tour, {
+        ...options,
+        display,
+        async visitState(page, stateName) {
+          if (isSelected(stateName)) await runAtFullHeight(page, () => capture(page, stateName));
+        },
+      }),
+    ),
+  );
+  console.log(`${tour.name}: ${stateCount} of ${Object.keys(tour.states).length} states captured`);
+}
+
+async function main([outputDirectory, nameFilter = '']: string[]): Promise<void> {
+  if (!outputDirectory) throw new Error(USAGE);
+  await mkdir(outputDirectory, { recursive: true });
+  const { PREVIEW_URL } = process.env;
+  const preview = PREVIEW_URL ? { url: PREVIEW_URL, stop: null } : await startPreview();
+  const browser = await launchChromium();
+  try {
+    const options = { browser, previewUrl: preview.url, outputDirectory, nameFilter };
+    for (const tour of TOURS) await captureTour(tour, options);
+  } finally {
+    await browser.close();
+    await preview.stop?.();
+  }
+}
+
+main(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(error);
+  process.exitCode = 1;
+});
