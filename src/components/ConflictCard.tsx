@@ -27,12 +27,25 @@ export const ConflictCard = observer(function ConflictCard({
   const container = useContext(NavigationContainerRefContext);
   const binderStore = useBinderStore();
   const { colors, isLargeText } = useTheme();
-  const { haptics, toasts } = usePlatform();
+  const { dialogs, haptics, toasts } = usePlatform();
   const reportWrite = useWriteFeedback();
   const { title, versions } = describeConflict(binderStore, conflict, useTimeDisplay());
   const { canEdit } = binderStore;
 
-  const chooseVersion = (choice: VersionText['choice']) => {
+  const confirmChoice = async ({ value, actionLabel }: VersionText) => {
+    const answer = await dialogs.showAlert({
+      title: 'Settle this for everyone?',
+      message: value,
+      actions: [{ value: 'confirm', label: actionLabel }],
+      cancelLabel: 'Not now',
+    });
+    return answer === 'confirm';
+  };
+
+  const chooseVersion = async (version: VersionText) => {
+    // An urgent conflict shows beside Today's check-offs, where a stray tap could change a dose.
+    if (conflict.isUrgent && !(await confirmChoice(version))) return;
+    const { choice } = version;
     if (!reportWrite(settleConflict(binderStore, conflict.id, choice))) return;
     haptics.play('success');
     toasts.show({ message: 'Settled for everyone' });
@@ -55,22 +68,22 @@ export const ConflictCard = observer(function ConflictCard({
           {canEdit ? 'Which is right?' : 'Someone who can make changes needs to choose.'}
         </Text>
       </View>
-      {versions.map(({ choice, value, attribution, actionLabel }) => (
-        <View key={choice} style={[styles.version, { backgroundColor: colors.surface }]}>
-          {choice === 'current' && <Badge label="Showing now" tone="accent" />}
+      {versions.map((version) => (
+        <View key={version.choice} style={[styles.version, { backgroundColor: colors.surface }]}>
+          {version.choice === 'current' && <Badge label="Showing now" tone="accent" />}
           <View>
-            <Text variant="bodyStrong">{value}</Text>
+            <Text variant="bodyStrong">{version.value}</Text>
             <Text variant="secondary" color="textSecondary">
-              {attribution}
+              {version.attribution}
             </Text>
           </View>
           {canEdit && (
             <Button
-              label={actionLabel}
-              accessibilityLabel={`${actionLabel}: ${value}. ${title}`}
+              label={version.actionLabel}
+              accessibilityLabel={`${version.actionLabel}: ${version.value}. ${title}`}
               variant="secondary"
               isCompact
-              onPress={() => chooseVersion(choice)}
+              onPress={() => void chooseVersion(version)}
             />
           )}
         </View>

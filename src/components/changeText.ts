@@ -5,7 +5,12 @@ import type { BinderRecord } from '../domain/records';
 import { formatRecordTitle, RECORD_KIND_LABELS } from '../domain/recordTitle';
 import { joinDetails } from '../domain/text';
 import { getLocalDateTime } from '../domain/time';
-import { formatRelativeInstant, type TimeDisplay } from '../domain/timeFormat';
+import {
+  formatRelativeInstant,
+  formatShortDate,
+  formatTime,
+  type TimeDisplay,
+} from '../domain/timeFormat';
 import type { BinderStore } from '../store/BinderStore';
 import type { OpenConflict } from '../store/conflicts';
 import type { RejectedChange } from '../store/rejectedChanges';
@@ -93,12 +98,20 @@ export function describeConflict(
   };
 }
 
-function formatMedicationLine(binderStore: BinderStore, record: BinderRecord): string | null {
+function formatMedicationLine(
+  binderStore: BinderStore,
+  record: BinderRecord,
+  display: TimeDisplay,
+): string | null {
   if (record.type !== 'doseEvent' && record.type !== 'inventoryAdjustment') return null;
   const medication = binderStore.findRecordIncludingDeleted('medication', record.medicationId);
   const strength = record.type === 'doseEvent' ? record.strength : '';
   const name = formatMedicationName(medication?.name ?? 'A new medication', strength);
-  return joinDetails([name, formatDoseQuantity(record)]);
+  const dueText =
+    record.type === 'doseEvent' &&
+    record.doseTime !== null &&
+    `due ${formatShortDate(record.doseDate, display)}, ${formatTime(record.doseTime, display)}`;
+  return joinDetails([name, formatDoseQuantity(record), dueText]);
 }
 
 /** Uses absolute dates, so that the text stays true after it is shared. */
@@ -108,7 +121,7 @@ export function describeRejectedChange(
   display: TimeDisplay,
 ): RejectedChangeText {
   const kindLabel = RECORD_KIND_LABELS[record.type];
-  const medicationLine = formatMedicationLine(binderStore, record);
+  const medicationLine = formatMedicationLine(binderStore, record, display);
   const title = formatRecordTitle(record);
   const fields = describeFields(
     record,

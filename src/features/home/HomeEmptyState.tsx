@@ -10,8 +10,8 @@ const TEXTS = {
     message: 'Any that you own or have joined will appear here in a moment.',
   },
   unreachable: {
-    title: 'Can’t check iCloud right now',
-    message: 'Any binders that you own or have joined will appear once this iPhone can reach it.',
+    title: 'Can’t reach iCloud',
+    message: 'Any binders that you own or have joined will appear once this iPhone can sync.',
   },
   empty: {
     title: 'No binders yet',
