@@ -1,6 +1,4 @@
 import Archive from 'lucide-react-native/icons/archive';
-import Hospital from 'lucide-react-native/icons/hospital';
-import Luggage from 'lucide-react-native/icons/luggage';
 import { observer } from 'mobx-react-lite';
 
 import { formatAwayStay } from '../domain/awayPeriod';
@@ -8,6 +6,7 @@ import { getLocalDate } from '../domain/time';
 import { formatDate } from '../domain/timeFormat';
 import { findOpenStay } from '../store/awayStays';
 import { Notice } from '../ui/Notice';
+import { AWAY_REASON_ICONS } from './awayReasonIcons';
 import { useBinderStore, useTimeDisplay } from './BinderContext';
 import { useAppNavigation } from './routes';
 import { useArchiveToggle } from './useArchiveToggle';
@@ -48,7 +47,7 @@ export const BinderStatusNotice = observer(function BinderStatusNotice() {
   return (
     <Notice
       tone="blue"
-      icon={stay.reason === 'hospital' ? Hospital : Luggage}
+      icon={AWAY_REASON_ICONS[stay.reason]}
       title={formatAwayStay(stay, display)}
       message={`${stay.note}\nReminders are paused, and no dose is marked missed.`.trim()}
       actions={canEdit ? editActions : []}

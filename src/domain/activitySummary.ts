@@ -63,13 +63,3 @@ export function summarizeActivity({ changes, doseEvents, missedDoses }: Activity
       : phrases,
   );
 }
-
-/** `12 doses given, 2 of them as needed`. */
-export function summarizeGivenDoses(givenEvents: readonly DoseEvent[]): string {
-  const asNeededCount = givenEvents.filter(({ doseTime }) => doseTime === null).length;
-  const total = `${formatCount(givenEvents.length, 'dose')} given`;
-  if (asNeededCount === 0) return total;
-  return asNeededCount === givenEvents.length
-    ? `${total} as needed`
-    : `${total}, ${asNeededCount} of them as needed`;
-}

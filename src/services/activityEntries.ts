@@ -1,9 +1,4 @@
-import {
-  CHANGE_CATEGORIES,
-  summarizeGivenDoses,
-  type Activity,
-  type ActivityCategory,
-} from '../domain/activitySummary';
+import { CHANGE_CATEGORIES, type Activity, type ActivityCategory } from '../domain/activitySummary';
 import { formatAppointmentName } from '../domain/appointment';
 import { formatAwayStay } from '../domain/awayPeriod';
 import type { DayDose } from '../domain/doseStatus';
@@ -13,7 +8,7 @@ import type { RecordChange } from '../domain/recordChanges';
 import type { DoseEvent, Medication, Task } from '../domain/records';
 import { getDisplayedStep, isDosingStep } from '../domain/schedule';
 import { describeStep, formatSchedule } from '../domain/scheduleText';
-import { compareNames, formatList, joinDetails } from '../domain/text';
+import { compareNames, formatCount, formatList, joinDetails } from '../domain/text';
 import { getLocalDate, getLocalDateTime, resolveInstant, type LocalDate } from '../domain/time';
 import { formatInstant, formatShortDate, type TimeDisplay } from '../domain/timeFormat';
 import { findStayByPeriodId } from '../store/awayStays';
@@ -161,7 +156,7 @@ function describeMissedDoses(doses: readonly DayDose[], display: TimeDisplay): A
       id: `missed/${scheduledAt}`,
       category: 'missedDose',
       title: formatList(names),
-      attribution: joinDetails(['Not checked off', `${formatInstant(scheduledAt, display)} dose`]),
+      attribution: joinDetails(['Not checked off', formatInstant(scheduledAt, display)]),
       text: '',
       target: date < display.today ? { kind: 'doseDay', date } : undefined,
     };
@@ -176,8 +171,12 @@ function describeGivenDoses(
   if (givenEvents.length === 0) return [];
   const memberIds = [...new Set(givenEvents.map(({ givenBy }) => givenBy))];
   const names = memberIds.map((id) => binderStore.getMemberName(id)).sort(compareNames);
-  const title = summarizeGivenDoses(givenEvents);
-  const attribution = `By ${formatList(names)}`;
+  const asNeededCount = givenEvents.filter(({ doseTime }) => doseTime === null).length;
+  const title = `${formatCount(givenEvents.length, 'dose')} given`;
+  const attribution = joinDetails([
+    `By ${formatList(names)}`,
+    asNeededCount > 0 && `Includes ${asNeededCount} as needed`,
+  ]);
   return [{ id: 'givenDoses', category: 'givenDoses', title, attribution, text: '' }];
 }
 

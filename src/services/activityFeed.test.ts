@@ -169,7 +169,7 @@ describe('doses', () => {
     markActivityViewed(fixture.memberDevice.binderStore);
 
     expect(await listSyncedEntries(fixture)).toMatchObject([
-      { title: 'Apixaban 5 mg', attribution: 'Not checked off · Jan 12, 8:00 AM dose' },
+      { title: 'Apixaban 5 mg', attribution: 'Not checked off · Jan 12, 8:00 AM' },
     ]);
   });
 

@@ -69,7 +69,7 @@ describe('starting and correcting', () => {
     addRecord(device.binderStore, 'awayPeriod', ENDED_STAY);
     await renderMoreEntry(device, 'In hospital or away');
     await pressButton(/^In hospital, Jan 10/);
-    await enterText('Back home, time', '19:00');
+    await enterText('Until, time', '19:00');
 
     await pressButton('Save');
 
@@ -149,7 +149,7 @@ describe('coming back', () => {
   test('marks a dose after the entered return time as missed', async () => {
     await openTodayDuringStay();
     await pressButton('Back home');
-    await enterText('Came home, time', '07:00');
+    await enterText('Ended, time', '07:00');
 
     await pressButton('Save');
     await pressButton('Later');

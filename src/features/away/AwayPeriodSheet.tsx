@@ -74,7 +74,7 @@ export const AwayPeriodSheet = observer(function AwayPeriodSheet({
       />
       <Card>
         <AwayTimeField form={form} name="start" label={hasEnded ? 'From' : 'Since'} />
-        <AwayTimeField form={form} name="end" label="Back home" />
+        <AwayTimeField form={form} name="end" label="Until" />
       </Card>
       <TimeZoneNote />
       <FormTextField

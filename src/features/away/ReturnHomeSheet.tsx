@@ -2,6 +2,7 @@ import House from 'lucide-react-native/icons/house';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 
+import { AWAY_REASON_ICONS } from '../../components/awayReasonIcons';
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
 import { useAppNavigation } from '../../components/routes';
 import { TimeZoneNote } from '../../components/TimeZoneNote';
@@ -10,10 +11,10 @@ import { findOpenStay } from '../../store/awayStays';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { FormSheet } from '../../ui/form/FormSheet';
+import { Notice } from '../../ui/Notice';
 import { usePlatform } from '../../ui/PlatformContext';
-import { Footnote } from '../../ui/Section';
+import { Footnote, Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
 import { AwayTimeField } from './AwayTimeField';
 import { useAwayForm } from './useAwayForm';
 
@@ -23,10 +24,17 @@ function ReturnTimeForm({ stay, onSaved }: { stay: AwayStay; onSaved: () => void
   const form = useAwayForm({ stay, initialFields: { ...stay, endsAt: clock.getNow() }, onSaved });
   return (
     <FormSheet title="Back home" form={form}>
-      <Card>
-        <Text variant="bodyStrong">{formatAwayStay(stay, display)}</Text>
-        <AwayTimeField form={form} name="end" label="Came home" />
-      </Card>
+      <Notice
+        tone="blue"
+        icon={AWAY_REASON_ICONS[stay.reason]}
+        title={formatAwayStay(stay, display)}
+        message={stay.note}
+      />
+      <Section title="When did the stay end?">
+        <Card>
+          <AwayTimeField form={form} name="end" label="Ended" />
+        </Card>
+      </Section>
       <TimeZoneNote />
       <Footnote>
         Doses after this time are due as usual, and reminders start again on each iPhone when it
