@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 
+import { MAX_NAME_LENGTH } from './limits';
 import { idSchema, instantSchema, nameSchema, shortTextSchema } from './records/primitives';
 
 export const BACKUP_FORMAT_NAME = 'caregiver-family-binder-backup';
@@ -11,7 +12,7 @@ export const MAX_BACKUP_BYTE_COUNT = 4_000_000_000;
 export const MAX_ENTRY_BYTE_COUNT = 8_000_000;
 /** Finder adds a metadata entry for each file, and twice this count is still below 2^16. */
 export const MAX_ENTRY_COUNT = 30_000;
-export const MAX_CHUNK_ROW_COUNT = 200;
+export const MAX_CHUNK_ROW_COUNT = 100;
 
 /** The fields that every format version has. */
 export const manifestHeaderSchema = type({
@@ -74,4 +75,11 @@ export function exceedsBackupLimits(entries: readonly EntryChecksum[]): boolean 
     entries.some(({ byteCount }) => byteCount > MAX_ENTRY_BYTE_COUNT) ||
     entries.reduce((total, { byteCount }) => total + byteCount, 0) > MAX_BACKUP_BYTE_COUNT
   );
+}
+
+/** Two binders with one name could be mistaken for each other when a dose is checked off. */
+export function chooseRestoredName(binderName: string, existingNames: readonly string[]): string {
+  const suffix = ' (restored)';
+  if (!existingNames.includes(binderName)) return binderName;
+  return binderName.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
 }

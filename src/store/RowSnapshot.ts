@@ -42,6 +42,7 @@ const RANGE_QUERY = `
  * connection cannot hold a read transaction open, so temporary triggers copy a row on first write.
  */
 export class RowSnapshot {
+  /** The bounds of the whole table, because finding those of one binder would scan its rows. */
   readonly firstRowId: number;
   readonly lastRowId: number;
 
@@ -51,8 +52,7 @@ export class RowSnapshot {
   ) {
     const { database, binderKey } = table;
     const [bounds] = database.getAll<{ first: number | null; last: number | null }>(
-      'SELECT min(rowid) AS first, max(rowid) AS last FROM records WHERE binder_key = ?',
-      [binderKey],
+      'SELECT (SELECT min(rowid) FROM records) AS first, (SELECT max(rowid) FROM records) AS last',
     );
     this.firstRowId = bounds?.first ?? 1;
     this.lastRowId = bounds?.last ?? 0;

@@ -12,6 +12,7 @@ export interface NewOwner {
 }
 
 export interface ImportContext {
+  binderName: string;
   ownerMemberId: string;
   /** The records whose asset is in the backup. */
   assetRecordIds: ReadonlySet<string>;
@@ -22,11 +23,11 @@ export interface ImportContext {
 function getRestoredFields(
   record: BinderRecord,
   row: BackupRow,
-  { ownerMemberId, lastServerCreatedAt }: ImportContext,
+  { binderName, ownerMemberId, lastServerCreatedAt }: ImportContext,
 ): object | null {
   switch (record.type) {
     case 'binder':
-      return { ownerMemberId, entitlement: null };
+      return { name: binderName, ownerMemberId, entitlement: null };
     case 'member': {
       const role = record.role === 'owner' ? 'editor' : record.role;
       return { role, status: 'removed', participantId: null, userRecordName: null };

@@ -1,5 +1,6 @@
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import { observer } from 'mobx-react-lite';
+import type { PropsWithChildren } from 'react';
 
 import { useServices, useSession } from '../../components/ServicesContext';
 import type { BackupManifest } from '../../domain/backupFormat';
@@ -12,11 +13,11 @@ import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { formatImageCount } from './backupMessages';
 
+/** Describes the backup above `children`, and what to know before restoring it below them. */
 export const BackupSummary = observer(function BackupSummary({
   manifest,
-}: {
-  manifest: BackupManifest;
-}) {
+  children,
+}: PropsWithChildren<{ manifest: BackupManifest }>) {
   const { store } = useSession();
   const { nowMs, state } = useServices().device;
   const { timeZone, uses24HourClock } = state;
@@ -35,6 +36,7 @@ export const BackupSummary = observer(function BackupSummary({
           </Text>
         </Row>
       </RowGroup>
+      {children}
       <Notice
         tone="blue"
         title="Later changes aren’t in it"

@@ -70,32 +70,33 @@ export function RestoreForm({ file, task, onChooseFile }: RestoreFormProps): Rea
       }
     >
       <TaskFailureNotice task={task} />
-      <BackupSummary manifest={file.manifest} />
-      <Card>
-        <ChoiceField<string | null | undefined>
-          label="Who are you?"
-          hint="You’ll be the owner. Everyone’s name stays on what they recorded."
-          error={hasSubmitted && memberId === undefined ? MEMBER_REQUIRED_MESSAGE : undefined}
-          options={[
-            ...members.map((member) => ({ value: member.id, label: member.displayName })),
-            { value: null, label: 'Someone else' },
-          ]}
-          value={memberId}
-          onChange={setMemberId}
-        />
-        {memberId === null && (
-          <TextField
-            label="What the family calls you"
-            value={typedName}
-            error={hasSubmitted ? nameError : undefined}
-            autoCapitalize="words"
-            autoFocus
-            returnKeyType="done"
-            textContentType="givenName"
-            onChange={setTypedName}
+      <BackupSummary manifest={file.manifest}>
+        <Card>
+          <ChoiceField<string | null | undefined>
+            label="Who are you?"
+            hint="You’ll be the new binder’s owner."
+            error={hasSubmitted && memberId === undefined ? MEMBER_REQUIRED_MESSAGE : undefined}
+            options={[
+              ...members.map((member) => ({ value: member.id, label: member.displayName })),
+              { value: null, label: 'Someone else' },
+            ]}
+            value={memberId}
+            onChange={setMemberId}
           />
-        )}
-      </Card>
+          {memberId === null && (
+            <TextField
+              label="What the family calls you"
+              value={typedName}
+              error={hasSubmitted ? nameError : undefined}
+              autoCapitalize="words"
+              autoFocus
+              returnKeyType="done"
+              textContentType="givenName"
+              onChange={setTypedName}
+            />
+          )}
+        </Card>
+      </BackupSummary>
       <TextButton
         label="Choose another file"
         isDisabled={task.percent !== null}

@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import type { BackupResult, TaskOptions } from '../../services/backup/backupResult';
 import { usePlatform } from '../../ui/PlatformContext';
@@ -27,7 +26,8 @@ export function useBackupTask(cancelledMessage: string): BackupTask {
   const reportFailure = (newFailure: TaskFailure) => {
     setFailure(newFailure);
     haptics.play('warning');
-    AccessibilityInfo.announceForAccessibility(FAILURE_TEXTS[newFailure].title);
+    // The notice may be scrolled out of view, and only the toast is announced.
+    toasts.show({ message: `${FAILURE_TEXTS[newFailure].title}.`, isError: true });
   };
 
   const run: BackupTask['run'] = async (operation) => {

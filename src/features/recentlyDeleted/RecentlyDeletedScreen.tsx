@@ -35,7 +35,6 @@ export const RecentlyDeletedScreen = observer(function RecentlyDeletedScreen() {
       emptyState={
         <EmptyState
           icon={RotateCcw}
-          tone="warning"
           title="Nothing deleted lately"
           message={`Anything deleted from this binder waits here for ${RESTORE_DAY_COUNT} days, in case you need it back.`}
         />

@@ -1,10 +1,9 @@
-import { deflateSync, Zip, type ZipInputFile } from 'fflate';
+import { Zip, ZipPassThrough } from 'fflate';
 
 import { MAX_BACKUP_BYTE_COUNT, type EntryChecksum } from '../../domain/backupFormat';
 import type { FileWriter } from '../../platform/files';
 import { BackupRejection, type YieldControl } from './backupResult';
-import { calculateCrc32 } from './checksum';
-import { DEFLATE_METHOD } from './zipDirectory';
+import { pushEntryBytes } from './checksum';
 
 /** Streams a zip archive to a file, holding one entry's bytes at a time. */
 export class ZipWriter {
@@ -20,17 +19,13 @@ export class ZipWriter {
     private readonly yieldControl: YieldControl,
   ) {}
 
-  /**
-   * Deflate level 0 only frames the bytes: compressing is slow in an interpreter, and a streaming
-   * extractor cannot find the end of a stored entry. `ZipDeflate` would retain buffers per entry.
-   */
-  async addEntry(filename: string, bytes: Uint8Array): Promise<EntryChecksum> {
-    const crc = await calculateCrc32(bytes, this.yieldControl);
-    const entry: ZipInputFile = { filename, crc, size: bytes.length, compression: DEFLATE_METHOD };
-    this.zip.add(entry);
-    entry.ondata?.(null, deflateSync(bytes, { level: 0, mem: 0 }), true);
+  /** Stores `bytes` uncompressed: JPEG does not shrink, and deflate is slow in an interpreter. */
+  async addEntry(name: string, bytes: Uint8Array): Promise<EntryChecksum> {
+    const stream = new ZipPassThrough(name);
+    this.zip.add(stream);
+    const crc32 = await pushEntryBytes(stream, bytes, this.yieldControl);
     this.flushOutput();
-    return { byteCount: bytes.length, crc32: crc };
+    return { byteCount: bytes.length, crc32 };
   }
 
   writeDirectory(): void {
@@ -42,7 +37,7 @@ export class ZipWriter {
     for (const bytes of this.outputChunks.splice(0)) {
       this.outputByteCount += bytes.length;
       if (this.outputByteCount > MAX_BACKUP_BYTE_COUNT) throw new BackupRejection('tooLarge');
-      this.fileWriter.append(bytes);
+      if (bytes.length > 0) this.fileWriter.append(bytes);
     }
   }
 }

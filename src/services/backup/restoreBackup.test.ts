@@ -63,6 +63,14 @@ test('clears the participants and the entitlement of the old owner', async () =>
   });
 });
 
+test('marks the name of a binder that would have the name of an existing one', async () => {
+  const source = createSourceFixture();
+
+  const { binderStore } = await copyBinder(source, { store: source.store });
+
+  expect(binderStore.binder.name).toBe('Mom (restored)');
+});
+
 test('keeps an archived binder archived', async () => {
   const source = createSourceFixture();
   updateRecord(source.binderStore, 'binder', 'binder', { archivedAt: 1 });

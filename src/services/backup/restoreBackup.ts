@@ -1,4 +1,9 @@
-import { chunkSchema, getAssetEntryName, getChunkEntryName } from '../../domain/backupFormat';
+import {
+  chooseRestoredName,
+  chunkSchema,
+  getAssetEntryName,
+  getChunkEntryName,
+} from '../../domain/backupFormat';
 import type { BinderStore } from '../../store/BinderStore';
 import { activateOwner, importRows, type NewOwner } from '../../store/importRows';
 import type { Store } from '../../store/Store';
@@ -38,12 +43,15 @@ async function importEntries(
 ): Promise<void> {
   const { chunks, assets, lastServerCreatedAt } = manifest;
   const assetRecordIds = new Set(assets.map(({ recordId }) => recordId));
+  const existingNames = binderStore.store.listReadyBinders().map(({ binder }) => binder.name);
+  const binderName = chooseRestoredName(manifest.binderName, existingNames);
+  const context = { binderName, ownerMemberId, assetRecordIds, lastServerCreatedAt };
   const entryCount = chunks.length + assets.length;
 
   for (let index = 0; index < chunks.length; index += 1) {
     const rows = parseJsonEntry(await readEntry(getChunkEntryName(index)));
     if (!chunkSchema.allows(rows)) throw new BackupRejection('damaged');
-    importRows(binderStore, rows, { ownerMemberId, assetRecordIds, lastServerCreatedAt });
+    importRows(binderStore, rows, context);
     onProgress?.((index + 1) / entryCount);
   }
   for (const [index, { recordId }] of assets.entries()) {

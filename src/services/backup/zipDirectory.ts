@@ -8,7 +8,7 @@ import type { FileReader } from '../../platform/files';
 import { BackupRejection, type YieldControl } from './backupResult';
 
 export const STORED_METHOD = 0;
-export const DEFLATE_METHOD = 8;
+const DEFLATE_METHOD = 8;
 
 const LOCAL_HEADER = { signature: 0x04034b50, byteCount: 30 };
 const DIRECTORY_HEADER = { signature: 0x02014b50, byteCount: 46 };
@@ -42,12 +42,16 @@ function readRange(reader: FileReader, offset: number, byteCount: number): Uint8
 
 function readEndRecord(reader: FileReader): DataView {
   const tailByteCount = Math.min(reader.byteCount, END_RECORD.byteCount + MAX_COMMENT_BYTE_COUNT);
-  const tail = readRange(reader, reader.byteCount - tailByteCount, tailByteCount);
+  const tailOffset = reader.byteCount - tailByteCount;
+  const tail = readRange(reader, tailOffset, tailByteCount);
   const view = createView(tail);
   for (let offset = tail.length - END_RECORD.byteCount; offset >= 0; offset -= 1) {
     if (!hasHeaderAt(view, offset, END_RECORD)) continue;
-    const endOffset = offset + END_RECORD.byteCount + view.getUint16(offset + 20, true);
-    if (endOffset <= tail.length) return createView(tail.subarray(offset));
+    const directoryOffset = view.getUint32(offset + 16, true);
+    if (directoryOffset === ZIP64_MARKER) throw new BackupRejection('unsupportedZip');
+    // A signature that occurs by chance does not describe a directory that lies before it.
+    const directoryEndOffset = directoryOffset + view.getUint32(offset + 12, true);
+    if (directoryEndOffset <= tailOffset + offset) return createView(tail.subarray(offset));
   }
   const isZip = 'PK\x03\x04'.startsWith(strFromU8(reader.read(0, 4), true));
   throw new BackupRejection(isZip ? 'truncated' : 'notBackup');
@@ -79,7 +83,6 @@ export async function readZipDirectory(
   const entryCount = endRecord.getUint16(10, true);
   const directoryByteCount = endRecord.getUint32(12, true);
   const directoryOffset = endRecord.getUint32(16, true);
-  if (directoryOffset === ZIP64_MARKER) throw new BackupRejection('unsupportedZip');
   if (directoryByteCount > MAX_DIRECTORY_BYTE_COUNT) throw new BackupRejection('damaged');
 
   const bytes = readRange(reader, directoryOffset, directoryByteCount);
