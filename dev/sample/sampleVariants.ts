@@ -1,5 +1,5 @@
 import type { RecordFields, RecordType } from '../../src/domain/records';
-import { PROFILE_RECORD_ID } from '../../src/domain/records/profile';
+import { PROFILE_RECORD_ID } from '../../src/domain/records/binder';
 import type { BinderStore } from '../../src/store/BinderStore';
 import { addRejectedChange } from '../../src/store/rejectedChanges';
 import { requireSaved } from '../../src/store/writeResult';

@@ -1,12 +1,17 @@
 import type { Page } from 'playwright-core';
 
 import { MIN_TARGET_SIZE } from '../../src/ui/tokens';
+import { CONTROL_SELECTOR } from './steps';
 
 // The two functions below run in the page, so they can reference nothing outside themselves.
 
-function listSmallTargets(minimumSize: number): string[] {
-  const selector =
-    '[role=button], [role=checkbox], [role=link], [role=radio], [role=switch], input, textarea';
+function listSmallTargets({
+  selector,
+  minimumSize,
+}: {
+  selector: string;
+  minimumSize: number;
+}): string[] {
   return [...document.querySelectorAll(selector)].flatMap((control) => {
     if (!control.checkVisibility() || control.closest('[aria-hidden=true]')) return [];
     const { width, height } = control.getBoundingClientRect();
@@ -68,7 +73,10 @@ function listTextProblems(): string[] {
 /** Describes each small target, and each text that overflows, is clipped or breaks inside a word. */
 export async function listLayoutProblems(page: Page): Promise<string[]> {
   const problems = await Promise.all([
-    page.evaluate(listSmallTargets, MIN_TARGET_SIZE),
+    page.evaluate(listSmallTargets, {
+      selector: `${CONTROL_SELECTOR}, input, textarea`,
+      minimumSize: MIN_TARGET_SIZE,
+    }),
     page.evaluate(listTextProblems),
   ]);
   return [...new Set(problems.flat())];

@@ -7,8 +7,8 @@ import { launchChromium } from '../../dev/server/chromium';
 import { startPreview } from '../../dev/server/startPreview';
 import { captureViewport, runAtFullHeight } from './captureState';
 import { TOURS } from './catalog';
+import { changeSettings } from './deviceSteps';
 import { listLayoutProblems } from './layoutProblems';
-import { changeSettings } from './steps';
 import { DEFAULT_DISPLAY, LARGEST_TEXT_DISPLAY, runTour, type Tour } from './tour';
 
 const USAGE = 'Usage: npm run screenshots -- OUTPUT_DIRECTORY [NAME_FILTER]';

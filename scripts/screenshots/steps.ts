@@ -1,24 +1,22 @@
-import type { Locator, Page } from 'playwright-core';
+import type { FileChooser, Locator, Page } from 'playwright-core';
 
-import { parseSettings, type Settings } from '../../dev/preview/settings';
-
-/** One user action, or one change to the device's surroundings. */
+/** One user action, wait or change to the device. */
 export type Step = (page: Page) => Promise<unknown>;
 
 type Name = string | RegExp;
-type ControlRole = 'button' | 'checkbox' | 'link' | 'radio' | 'switch';
 
-const pageSettings = new WeakMap<Page, Settings>();
+export const CONTROL_SELECTOR =
+  ':is([role=button], [role=checkbox], [role=link], [role=radio], [role=switch])';
 
 /** A dialog follows the screen in the document, so the last match is the topmost control. */
-function locateControl(page: Page, name: Name, role: ControlRole): Locator {
-  const controls = page.locator(`[role=${role}]:visible:not([aria-hidden=true] *)`);
+function locateControl(page: Page, name: Name): Locator {
+  const controls = page.locator(`${CONTROL_SELECTOR}:visible:not([aria-hidden=true] *)`);
   return page.getByLabel(name, { exact: true }).and(controls).last();
 }
 
-/** Dispatches the click directly, because waiting for stable frames would triple a tour's time. */
-export function press(name: Name, role: ControlRole = 'button'): Step {
-  return (page) => locateControl(page, name, role).dispatchEvent('click');
+/** Dispatches the click directly, which saves scrolling and waiting for stable frames. */
+export function press(name: Name): Step {
+  return (page) => locateControl(page, name).dispatchEvent('click');
 }
 
 export function enterText(label: Name, text: string): Step {
@@ -30,39 +28,26 @@ export function waitForText(text: Name): Step {
 }
 
 export function waitForControl(name: Name): Step {
-  return (page) => locateControl(page, name, 'button').waitFor();
+  return (page) => locateControl(page, name).waitFor();
 }
 
-export function chooseFile(buttonName: Name, fileName: string, content: string): Step {
-  return async (page) => {
-    const [chooser] = await Promise.all([
-      page.waitForEvent('filechooser'),
-      locateControl(page, buttonName, 'button').click(),
-    ]);
-    const buffer = Buffer.from(content);
-    await chooser.setFiles({ name: fileName, mimeType: 'application/octet-stream', buffer });
-  };
+/** Picks a file named `fileName` whose content is not of that format. */
+export function chooseInvalidFile(buttonName: Name, fileName: string): Step {
+  const file = { name: fileName, mimeType: 'text/plain', buffer: Buffer.from('Plain text') };
+  return (page) => chooseFile(page, buttonName, file);
 }
 
-/** Changes settings without a reload. The others keep their values. */
-export function changeSettings(changes: Partial<Settings>): Step {
-  return (page) => {
-    const current = pageSettings.get(page) ?? parseSettings(new URL(page.url()).searchParams);
-    const settings = { ...current, ...changes };
-    pageSettings.set(page, settings);
-    return page.evaluate(
-      (data) => dispatchEvent(new MessageEvent('message', { data, origin: location.origin })),
-      { settings },
-    );
-  };
-}
-
-export function setPdfRendering(behavior: 'succeed' | 'stall' | 'fail'): Step {
-  return async (page) => {
-    await page.unrouteAll();
-    if (behavior === 'succeed') return;
-    await page.route('**/pdf/render', (route) => (behavior === 'fail' ? route.abort() : null));
-  };
+export async function chooseFile(
+  page: Page,
+  buttonName: Name,
+  file: Parameters<FileChooser['setFiles']>[0],
+): Promise<void> {
+  // A file input opens only after a real click.
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    locateControl(page, buttonName).click(),
+  ]);
+  await chooser.setFiles(file);
 }
 
 export const goBack = press(/^Back( to .+)?$/);

@@ -9,6 +9,7 @@ import { isStoppedAt } from '../domain/schedule';
 import { describeSchedule } from '../domain/scheduleText';
 import { getLocalDateTime } from '../domain/time';
 import { Button } from '../ui/Button';
+import { DeleteButton } from '../ui/DeleteButton';
 import { usePlatform } from '../ui/PlatformContext';
 import { HorizontalStack, VerticalStack } from '../ui/Stack';
 import { SPACING } from '../ui/tokens';
@@ -57,7 +58,7 @@ export const MedicationActions = observer(function MedicationActions({
     }) as const;
 
   return (
-    <VerticalStack gap="sm" style={styles.actions}>
+    <VerticalStack gap="xs" style={styles.actions}>
       <HorizontalStack overflow="stack">
         {status === 'active' && (
           <Button
@@ -81,10 +82,9 @@ export const MedicationActions = observer(function MedicationActions({
           />
         )}
       </HorizontalStack>
-      <Button
+      <DeleteButton
         label="Delete medication"
         accessibilityLabel={`Delete ${name}`}
-        variant="danger"
         onPress={() => void deleteMedication()}
       />
     </VerticalStack>

@@ -18,7 +18,7 @@ export interface Benefit {
 export function BenefitList({ benefits }: { benefits: readonly Benefit[] }): ReactElement {
   const { isLargeText } = useTheme();
   return (
-    <VerticalStack gap="lg" style={{ paddingHorizontal: SPACING.md }}>
+    <VerticalStack gap="lg" style={{ paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm }}>
       {benefits.map(({ icon, tone, title, description }) => (
         <HorizontalStack key={title} gap="lg">
           {!isLargeText && <IconTile icon={icon} tone={tone} />}

@@ -74,6 +74,8 @@ interface TextButtonProps extends CommonButtonProps {
   color?: ColorName;
   /** Limits text scaling, for a navigation bar. */
   isInBar?: boolean;
+  /** Uses the regular weight, as Cancel does beside Save. */
+  isSubdued?: boolean;
 }
 
 export function TextButton({
@@ -82,6 +84,7 @@ export function TextButton({
   icon,
   color = 'accent',
   isInBar,
+  isSubdued,
   isDisabled,
   onPress,
 }: TextButtonProps): ReactElement {
@@ -93,7 +96,11 @@ export function TextButton({
       style={styles.textButton}
     >
       {icon && <Icon icon={icon} color={color} size={20} isScalable={!isInBar} />}
-      <Text variant="bodyStrong" color={color} maxScale={isInBar ? BAR_MAX_SCALE : undefined}>
+      <Text
+        variant={isSubdued ? 'body' : 'bodyStrong'}
+        color={color}
+        maxScale={isInBar ? BAR_MAX_SCALE : undefined}
+      >
         {label}
       </Text>
     </Pressable>

@@ -6,8 +6,9 @@ import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { useTheme } from './theme';
 
-/** A dose's check is round; a task's or a question's is square. */
+/** A dose's check is round; a task's or a question's is square. `radio` marks one choice of several. */
 const SHAPES = {
+  radio: { width: 26, height: 26, borderRadius: 13 },
   round: { width: 42, height: 42, borderRadius: 21 },
   square: { width: 30, height: 30, borderRadius: 9 },
 };

@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
   right: { justifyContent: 'flex-end' },
   backButton: {
     flexShrink: 1,
+    justifyContent: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

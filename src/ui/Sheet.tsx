@@ -6,7 +6,14 @@ import { Screen, type ScreenProps } from './Screen';
 
 export function CloseButton({ label = 'Cancel' }: { label?: string }): ReactElement {
   const navigation = useNavigation();
-  return <TextButton label={label} isInBar onPress={() => navigation.goBack()} />;
+  return (
+    <TextButton
+      label={label}
+      isInBar
+      isSubdued={label === 'Cancel'}
+      onPress={() => navigation.goBack()}
+    />
+  );
 }
 
 interface SheetProps extends Pick<ScreenProps, 'barRight' | 'footer'> {

@@ -1,3 +1,4 @@
+import { setPdfRendering } from '../deviceSteps';
 import {
   cancel,
   discardChanges,
@@ -6,7 +7,6 @@ import {
   openBinder,
   openTab,
   press,
-  setPdfRendering,
   waitForPdf,
   waitForText,
 } from '../steps';
@@ -20,7 +20,7 @@ export const doseTour: Tour = {
     today: [openBinder],
     'earlier-day': [press(/^(Yesterday|Earlier days)/)],
     'record-dose': [goBack, press(/^Timolol 0.5%/)],
-    'skip-dose': [press('Skipped', 'radio'), press('Asleep', 'radio')],
+    'skip-dose': [press('Skipped'), press('Asleep')],
     'today-skipped': [press('Save'), waitForText(/skipped/i)],
     'edit-dose': [press(/^Apixaban 5\smg, 8\sAM/)],
     'give-again-alert': [cancel, press('Give now: Acetaminophen')],
@@ -50,25 +50,16 @@ export const doseTour: Tour = {
       press(/^The amount/),
       press('Differs by weekday'),
     ],
-    'new-medication-errors': [
-      press('Every few days', 'radio'),
-      press('Save'),
-      waitForText('Not saved yet'),
-    ],
+    'new-medication-errors': [press('Every few days'), press('Save'), waitForText('Not saved yet')],
     packet: [
       discardChanges,
       openTab('Today'),
       press('Emergency packet'),
-      press('Pages', 'radio'),
+      press('Pages'),
       waitForPdf,
     ],
-    'packet-text': [press('Large text', 'radio')],
-    'packet-loading': [
-      goBack,
-      setPdfRendering('stall'),
-      press('Emergency packet'),
-      press('Pages', 'radio'),
-    ],
+    'packet-text': [press('Large text')],
+    'packet-loading': [goBack, setPdfRendering('stall'), press('Emergency packet'), press('Pages')],
     'packet-error': [
       goBack,
       setPdfRendering('fail'),

@@ -1,6 +1,6 @@
+import { changeSettings, relaunchWithoutDatabases } from '../deviceSteps';
 import {
   cancel,
-  changeSettings,
   enterText,
   goBack,
   leaveBinder,
@@ -31,7 +31,7 @@ export const newBinderTour: Tour = {
       press('Save'),
       openBinder,
     ],
-    packet: [press('Emergency packet'), press('Large text', 'radio')],
+    packet: [press('Emergency packet'), press('Large text')],
     medications: [goBack, openTab('Meds')],
     log: [openTab('Log')],
     more: [openTab('More')],
@@ -49,12 +49,13 @@ export const newBinderTour: Tour = {
     ],
     'notifications-denied': [cancel, goBack, press('Binder settings')],
     paywall: [goBack, leaveBinder, press('Add binder'), waitForText('Annual')],
-    privacy: [press('Privacy', 'link')],
+    privacy: [press('Privacy')],
     'free-subscription': [press('Done'), press('Close'), press('Settings'), press(/^Subscription/)],
     'paywall-offline': [
       changeSettings({ network: 'offline' }),
       press('See the Family plan'),
       waitForText('Can’t reach the App Store'),
     ],
+    'launch-failure': [relaunchWithoutDatabases, waitForText('Your binders didn’t open')],
   },
 };

@@ -1,6 +1,6 @@
 import {
   cancel,
-  chooseFile,
+  chooseInvalidFile,
   discardChanges,
   enterText,
   goBack,
@@ -26,9 +26,9 @@ export const recordTour: Tour = {
     'edit-note': [
       cancel,
       press(/^Note by Anna, 8:30/),
-      press('Fall', 'checkbox'),
-      press('Pain', 'checkbox'),
-      press('Pain 4 of 10', 'radio'),
+      press('Fall'),
+      press('Pain'),
+      press('Pain 4 of 10'),
     ],
     'log-export': [discardChanges, press('Export PDF')],
     'log-export-preview': [press('Make PDF'), waitForPdf],
@@ -50,8 +50,8 @@ export const recordTour: Tour = {
     'edit-document': [press('Edit document')],
     'new-document': [cancel, goBack, press('Add document')],
     'new-document-error': [
-      chooseFile(/^Choose a file/, 'notes.txt', 'Not a document'),
-      waitForText(/PDF, JPEG/),
+      chooseInvalidFile(/^Choose a file/, 'notes.txt'),
+      waitForText('can’t be added'),
     ],
     'new-document-scanned': [press(/^Scan with the camera/), waitForText('Scan next page')],
     contacts: [discardChanges, goBack, press(/^Contacts/)],

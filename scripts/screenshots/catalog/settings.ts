@@ -1,7 +1,8 @@
+import { changeSettings, deliverInvitation } from '../deviceSteps';
 import {
   cancel,
-  changeSettings,
   chooseFile,
+  chooseInvalidFile,
   discardChanges,
   enterText,
   goBack,
@@ -11,8 +12,19 @@ import {
   press,
   waitForControl,
   waitForText,
+  type Step,
 } from '../steps';
 import type { Tour } from '../tour';
+
+const saveAndChooseBackup: Step = async (page) => {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    press('Save a backup')(page),
+  ]);
+  await waitForText('Backup saved')(page);
+  for (const step of [goBack, press('Settings'), press('Restore from a backup')]) await step(page);
+  await chooseFile(page, 'Choose a file', await download.path());
+};
 
 export const settingsTour: Tour = {
   name: 'settings',
@@ -22,21 +34,27 @@ export const settingsTour: Tour = {
     'join-binder-error': [
       enterText('Invitation link', 'Hello'),
       press('Join'),
-      waitForText(/isn’t|doesn’t/),
+      waitForText('isn’t an invitation link'),
     ],
-    settings: [discardChanges, press('Settings')],
+    'invalid-invitation': [
+      discardChanges,
+      deliverInvitation('https://www.icloud.com/share/expired'),
+      waitForText('no longer works'),
+    ],
+    settings: [press('Close'), press('Settings')],
     notifications: [press(/^Notifications/)],
     subscription: [goBack, press(/^Subscription/)],
     about: [goBack, press('About and privacy')],
     restore: [goBack, press('Restore from a backup')],
     'restore-error': [
-      chooseFile('Choose a file', 'photos.zip', 'Not a backup'),
-      waitForText(/isn’t|damaged/),
+      chooseInvalidFile('Choose a file', 'photos.zip'),
+      waitForText('isn’t a binder backup'),
     ],
     circle: [goBack, goBack, openBinder, openTab('More'), press(/^Circle/)],
     invite: [press('Invite someone')],
     backup: [cancel, goBack, press('Back up')],
-    sync: [goBack, press('iCloud sync')],
+    'restore-form': [saveAndChooseBackup, waitForText('Who are you?')],
+    sync: [goBack, goBack, press('iCloud sync')],
     'binder-settings': [goBack, press('Binder settings')],
     'binder-names': [press(/^Binder name/)],
     'time-zone': [cancel, press(/^Time zone/)],

@@ -10,8 +10,9 @@ import { TimeZoneNote } from '../../components/TimeZoneNote';
 import { useDeleteRecord } from '../../components/useDeleteRecord';
 import { formatAppointmentName, getUpcomingStartTime } from '../../domain/appointment';
 import { findProvider } from '../../store/appointments';
-import { Button, TextButton } from '../../ui/Button';
+import { TextButton } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
+import { DeleteButton } from '../../ui/DeleteButton';
 import { EmptyState } from '../../ui/EmptyState';
 import { LinkRow } from '../../ui/LinkRow';
 import { Notice } from '../../ui/Notice';
@@ -71,8 +72,6 @@ export const AppointmentDetailScreen = observer(function AppointmentDetailScreen
       <AppointmentFacts appointment={appointment} isUpcoming={isUpcoming} />
       <TimeZoneNote />
       {isUpcoming && !isDeleted && <AddToCalendarControl appointment={appointment} />}
-      <QuestionsSection appointmentId={appointmentId} />
-      <VisitNotesSection appointment={appointment} />
       {!isDeleted && (
         <RowGroup>
           <LinkRow
@@ -84,10 +83,11 @@ export const AppointmentDetailScreen = observer(function AppointmentDetailScreen
           />
         </RowGroup>
       )}
+      <QuestionsSection appointmentId={appointmentId} />
+      <VisitNotesSection appointment={appointment} />
       {canEdit && (
-        <Button
+        <DeleteButton
           label="Delete appointment"
-          variant="danger"
           onPress={() =>
             deleteRecord('appointment', appointmentId, 'Appointment deleted') && navigation.goBack()
           }

@@ -36,13 +36,13 @@ export const AppointmentFacts = observer(function AppointmentFacts({
       <Row
         title={formatWeekdayDate(date, display)}
         subtitle={formatTime(time, display)}
-        leading={<IconTile icon={Clock} tone="blue" size={36} />}
+        leading={<IconTile icon={Clock} tone="accent" size={36} />}
       />
       {provider && (
         <Row
           title={provider.name}
           subtitle={preventLineBreaks(provider.phone) || capitalizeFirst(provider.relationship)}
-          leading={<IconTile icon={Stethoscope} tone="accent" size={36} />}
+          leading={<IconTile icon={Stethoscope} tone="blue" size={36} />}
           trailing={provider.phone !== '' && <CallButton contact={provider} />}
         />
       )}

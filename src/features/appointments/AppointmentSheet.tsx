@@ -69,7 +69,7 @@ export const AppointmentSheet = observer(function AppointmentSheet({
           control={control}
           name="location"
           label="Place"
-          placeholder="Clinic name or address"
+          hint="Clinic name or address."
           autoCapitalize="words"
           returnKeyType="done"
         />

@@ -1,4 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
 
@@ -56,7 +57,9 @@ export const AppointmentsScreen = observer(function AppointmentsScreen() {
               ? 'Keep each visit’s questions, driver and notes in one place.'
               : 'Appointments that the family adds will show here.'
           }
-          action={canEdit ? { label: 'Add an appointment', onPress: openForm } : undefined}
+          action={
+            canEdit ? { label: 'Add an appointment', icon: Plus, onPress: openForm } : undefined
+          }
         />
       }
     />

@@ -17,6 +17,7 @@ import { contactSchema } from '../../domain/records/profile';
 import { CONTACT_KINDS } from '../../store/contacts';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { DeleteButton } from '../../ui/DeleteButton';
 import { ChoiceField } from '../../ui/form/ChoiceField';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { FormTextField } from '../../ui/form/TextField';
@@ -122,7 +123,7 @@ export const ContactFormSheet = observer(function ContactFormSheet({
           control={control}
           name="relationship"
           label={isDoctor ? 'Specialty' : 'Relationship or role'}
-          placeholder={isDoctor ? 'Like cardiology' : 'Like daughter or home aide'}
+          hint={isDoctor ? 'Like cardiology.' : 'Like daughter or home aide.'}
           autoCapitalize="none"
         />
       </Card>
@@ -142,9 +143,8 @@ export const ContactFormSheet = observer(function ContactFormSheet({
         <FormTextField control={control} name="notes" label="Notes" multiline />
       </Card>
       {contact && (
-        <Button
+        <DeleteButton
           label="Delete contact"
-          variant="danger"
           onPress={() => deleteRecord('contact', contact.id, `${name} deleted`) && form.close()}
         />
       )}

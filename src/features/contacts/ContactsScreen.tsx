@@ -1,4 +1,5 @@
 import Phone from 'lucide-react-native/icons/phone';
+import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
@@ -68,7 +69,7 @@ export const ContactsScreen = observer(function ContactsScreen() {
               ? 'Keep doctors, the pharmacy and family one tap from a call.'
               : 'Contacts that your family adds will show here.'
           }
-          action={canEdit ? { label: 'Add a contact', onPress: addContact } : undefined}
+          action={canEdit ? { label: 'Add a contact', icon: Plus, onPress: addContact } : undefined}
         />
       )}
     </Screen>

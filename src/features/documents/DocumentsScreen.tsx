@@ -1,5 +1,6 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Files from 'lucide-react-native/icons/files';
+import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 
@@ -89,7 +90,9 @@ export const DocumentsScreen = observer(function DocumentsScreen() {
               ? 'Keep the advance directive, power of attorney and insurance cards here, ready to print.'
               : 'Documents that your family adds will show here.'
           }
-          action={canEdit ? { label: 'Add a document', onPress: addDocument } : undefined}
+          action={
+            canEdit ? { label: 'Add a document', icon: Plus, onPress: addDocument } : undefined
+          }
         />
       }
     />

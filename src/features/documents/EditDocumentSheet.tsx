@@ -6,7 +6,7 @@ import type { RouteProps } from '../../components/routes';
 import { useWriteFeedback } from '../../components/useWriteFeedback';
 import { getChangedFields } from '../../domain/records/editRecord';
 import { restoreDocument, updateDocument } from '../../store/documentWrites';
-import { Button } from '../../ui/Button';
+import { DeleteButton } from '../../ui/DeleteButton';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { useSheetForm } from '../../ui/form/useSheetForm';
 import { usePlatform } from '../../ui/PlatformContext';
@@ -51,7 +51,7 @@ export const EditDocumentSheet = observer(function EditDocumentSheet({
   return (
     <FormSheet title="Edit document" form={form}>
       <DocumentFields control={form.control} />
-      <Button label="Delete document" variant="danger" onPress={deleteDocument} />
+      <DeleteButton label="Delete document" onPress={deleteDocument} />
     </FormSheet>
   );
 });

@@ -9,8 +9,8 @@ import { getChangedFields } from '../../domain/records/editRecord';
 import { capitalizeFirst } from '../../domain/text';
 import { formatRelativeInstant } from '../../domain/timeFormat';
 import { correctDose, undoDose } from '../../store/doseWrites';
-import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
+import { DeleteButton } from '../../ui/DeleteButton';
 import { usePlatform } from '../../ui/PlatformContext';
 import { Footnote } from '../../ui/Section';
 import { DoseEntrySheet } from './DoseEntrySheet';
@@ -68,11 +68,7 @@ export const DoseCorrectionSheet = observer(function DoseCorrectionSheet({
       renderFooter={(close) => (
         <>
           <Footnote>The history shows who made a correction.</Footnote>
-          <Button
-            label="Remove this record"
-            variant="danger"
-            onPress={() => void removeEvent(close)}
-          />
+          <DeleteButton label="Remove this record" onPress={() => void removeEvent(close)} />
         </>
       )}
     />

@@ -18,7 +18,7 @@ import {
 } from '../../domain/logEntry';
 import { getRemoteZoneLabel } from '../../services/timeDisplay';
 import { saveLogEntry } from '../../store/logEntries';
-import { Button } from '../../ui/Button';
+import { DeleteButton } from '../../ui/DeleteButton';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { NoteCardField } from '../../ui/form/NoteCardField';
 import { useSheetForm } from '../../ui/form/useSheetForm';
@@ -123,9 +123,8 @@ export const LogEntrySheet = observer(function LogEntrySheet({
       )}
       <Footnote>Flagged notes appear on the emergency page for 7&nbsp;days.</Footnote>
       {entry && (
-        <Button
+        <DeleteButton
           label="Delete note"
-          variant="danger"
           onPress={() => deleteRecord('logEntry', entry.id, 'Note deleted') && form.close()}
         />
       )}

@@ -1,10 +1,7 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CheckMark } from '../../ui/CheckControl';
-import { Icon } from '../../ui/Icon';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
@@ -30,16 +27,7 @@ export function CheckRow({
       style={styles.row}
       {...props}
     >
-      {role === 'checkbox' ? (
-        <CheckMark shape="square" isChecked={props.isChecked} />
-      ) : (
-        <Icon
-          icon={props.isChecked ? CircleCheck : Circle}
-          color={props.isChecked ? 'accent' : 'controlBorder'}
-          size={26}
-          strokeWidth={props.isChecked ? 2.5 : 1.75}
-        />
-      )}
+      <CheckMark shape={role === 'radio' ? 'radio' : 'square'} isChecked={props.isChecked} />
       <View style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
         {Boolean(subtitle) && (

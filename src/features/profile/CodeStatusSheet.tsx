@@ -57,7 +57,7 @@ export const CodeStatusSheet = observer(function CodeStatusSheet() {
           control={control}
           name="codeStatus.orderLocation"
           label="Where the signed order is"
-          placeholder="Like on the refrigerator"
+          hint="Like on the refrigerator."
         />
         <FormTextField control={control} name="codeStatus.note" label="Note" multiline />
       </Card>

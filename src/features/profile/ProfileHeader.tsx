@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
 import { BinderPhotoField } from '../../components/BinderPhotoField';
@@ -20,10 +20,22 @@ export const ProfileHeader = observer(function ProfileHeader() {
   const { fullName, birthDate } = profile;
   return (
     <Card>
-      <HorizontalStack gap="lg" overflow="stack">
+      <HorizontalStack
+        gap="lg"
+        overflow="stack"
+        style={!isLargeText && canEdit && styles.editableRow}
+      >
         <BinderPhotoField />
-        <View style={[{ alignItems: 'flex-start' }, !isLargeText && { flex: 1 }]}>
-          <Text variant="heading">{fullName || binder.name}</Text>
+        <View
+          style={[
+            styles.details,
+            !isLargeText && styles.inlineDetails,
+            canEdit && styles.editableDetails,
+          ]}
+        >
+          <Text variant="heading" role="heading">
+            {fullName || binder.name}
+          </Text>
           <Text variant="secondary" color="textSecondary">
             {birthDate === null
               ? 'Date of birth not recorded'
@@ -40,4 +52,12 @@ export const ProfileHeader = observer(function ProfileHeader() {
       </HorizontalStack>
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  editableRow: { alignItems: 'flex-end' },
+  details: { alignItems: 'flex-start' },
+  inlineDetails: { flex: 1 },
+  // Puts the text of the 44 pt button on the line of the photo's caption.
+  editableDetails: { marginBottom: -11 },
 });

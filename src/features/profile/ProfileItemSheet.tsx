@@ -15,6 +15,7 @@ import { formatList } from '../../domain/text';
 import { addProfileItem, clearNoKnownAllergies, type ProfileItemType } from '../../store/profile';
 import { Button, TextButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { DeleteButton } from '../../ui/DeleteButton';
 import { FormTextField } from '../../ui/form/TextField';
 import { useSheetForm } from '../../ui/form/useSheetForm';
 import { Notice } from '../../ui/Notice';
@@ -104,7 +105,7 @@ export const ProfileItemSheet = observer(function ProfileItemSheet({
         ))}
       </Card>
       {itemId ? (
-        <Button label={`Delete ${noun}`} variant="danger" onPress={() => deleteItem(itemId)} />
+        <DeleteButton label={`Delete ${noun}`} onPress={() => deleteItem(itemId)} />
       ) : (
         <Button
           label="Save and add another"

@@ -9,7 +9,7 @@ export type ItemValues = Record<string, string>;
 
 type ItemField = { name: string } & Pick<
   ComponentProps<typeof TextField>,
-  'label' | 'placeholder' | 'autoCapitalize'
+  'label' | 'hint' | 'placeholder' | 'autoCapitalize'
 >;
 
 interface ItemForm {
@@ -27,14 +27,14 @@ export const ITEM_FORMS: Record<ProfileItemType, ItemForm> = {
       reaction: createNameRule(),
     }).as<ItemValues>(),
     fields: [
-      { name: 'substance', label: 'Allergic to', placeholder: 'A medication, food or material' },
+      { name: 'substance', label: 'Allergic to', hint: 'A medication, food or material.' },
       { name: 'reaction', label: 'Reaction', placeholder: 'What happens', autoCapitalize: 'none' },
     ],
   },
   condition: {
     noun: 'condition',
     schema: type({ name: createNameRule('Enter the condition’s name.') }).as<ItemValues>(),
-    fields: [{ name: 'name', label: 'Condition', placeholder: 'As the doctor names it' }],
+    fields: [{ name: 'name', label: 'Condition', hint: 'As the doctor names it.' }],
   },
   insurance: {
     noun: 'insurance',

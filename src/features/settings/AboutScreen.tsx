@@ -22,7 +22,7 @@ export function AboutScreen(): ReactElement {
   const { appVersion } = usePlatform().device;
   const openLink = useOpenLink();
   return (
-    <Screen barTitle="About">
+    <Screen>
       <VerticalStack gap="xs">
         <Illustration size={104} />
         <Text variant="heading" role="heading" isCentered>

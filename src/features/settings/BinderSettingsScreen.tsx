@@ -28,7 +28,7 @@ export const BinderSettingsScreen = observer(function BinderSettingsScreen() {
   const editNames = canEdit ? () => navigate('BinderNames', params) : undefined;
 
   return (
-    <Screen barTitle="Binder settings">
+    <Screen title="Binder settings">
       <BinderPhotoField />
       <ConflictNotice targetId={BINDER_RECORD_ID} />
       {isArchived && (
@@ -58,26 +58,28 @@ export const BinderSettingsScreen = observer(function BinderSettingsScreen() {
           <ReminderSwitches binderStore={binderStore} />
         </Section>
       )}
-      <RowGroup>
-        {isOwner && <ArchiveRow />}
-        {isOwner ? (
-          <LinkRow
-            title="Delete binder"
-            subtitle="For everyone in the circle"
-            icon={Trash}
-            tone="danger"
-            onPress={() => navigate('DeleteBinder', params)}
-          />
-        ) : (
-          <LinkRow
-            title="Leave binder"
-            subtitle={`Shared by ${ownerName}`}
-            icon={LogOut}
-            tone="danger"
-            onPress={() => navigate('LeaveBinder', params)}
-          />
-        )}
-      </RowGroup>
+      <Section title={isOwner ? 'Archive or delete' : 'Membership'}>
+        <RowGroup>
+          {isOwner && <ArchiveRow />}
+          {isOwner ? (
+            <LinkRow
+              title="Delete binder"
+              subtitle="For everyone in the circle"
+              icon={Trash}
+              tone="danger"
+              onPress={() => navigate('DeleteBinder', params)}
+            />
+          ) : (
+            <LinkRow
+              title="Leave binder"
+              subtitle={`Shared by ${ownerName}`}
+              icon={LogOut}
+              tone="danger"
+              onPress={() => navigate('LeaveBinder', params)}
+            />
+          )}
+        </RowGroup>
+      </Section>
     </Screen>
   );
 });

@@ -121,7 +121,7 @@ export function PlanOffer({ limit }: { limit: TierLimit | undefined }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
-  plans: { paddingTop: SPACING.md },
+  heading: { paddingHorizontal: SPACING.xl },
+  plans: { paddingTop: SPACING.xs },
   loading: { paddingTop: SPACING.xxl },
 });

@@ -1,16 +1,15 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '../../domain/text';
 import type { SubscriptionPlan } from '../../platform/purchases';
 import { useCardStyle } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
+import { CheckMark } from '../../ui/CheckControl';
 import { Pressable } from '../../ui/Pressable';
 import { HorizontalStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { RADII, SPACING } from '../../ui/tokens';
+import { SPACING } from '../../ui/tokens';
 import { formatPlanPrice, PERIOD_LABELS } from './paywallText';
 
 interface PlanOptionProps {
@@ -40,16 +39,7 @@ export function PlanOption({ plan, isSelected, onSelect }: PlanOptionProps): Rea
       ]}
     >
       <HorizontalStack gap="md" overflow="stack">
-        <View
-          style={[
-            styles.indicator,
-            isSelected
-              ? { backgroundColor: colors.accent }
-              : { borderWidth: 2, borderColor: colors.controlBorder },
-          ]}
-        >
-          {isSelected && <Icon icon={Check} color="onAccent" size={16} strokeWidth={3} />}
-        </View>
+        <CheckMark shape="radio" isChecked={isSelected} />
         <View style={!isLargeText && styles.name}>
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="secondary" color="textSecondary">
@@ -64,12 +54,5 @@ export function PlanOption({ plan, isSelected, onSelect }: PlanOptionProps): Rea
 
 const styles = StyleSheet.create({
   option: { borderWidth: 2, paddingHorizontal: SPACING.md, paddingVertical: 10 },
-  indicator: {
-    width: 26,
-    height: 26,
-    borderRadius: RADII.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   name: { flex: 1 },
 });

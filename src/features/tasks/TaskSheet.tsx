@@ -11,8 +11,8 @@ import { useDeleteRecord } from '../../components/useDeleteRecord';
 import { useWriteFeedback } from '../../components/useWriteFeedback';
 import { createNameRule } from '../../domain/formRules';
 import { saveTask } from '../../store/tasks';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { DeleteButton } from '../../ui/DeleteButton';
 import { OptionalDateField } from '../../ui/form/DateTimeFields';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { FormTextField } from '../../ui/form/TextField';
@@ -73,9 +73,8 @@ export const TaskSheet = observer(function TaskSheet({ route }: RouteProps<'Task
         />
       </Card>
       {task && (
-        <Button
+        <DeleteButton
           label="Delete task"
-          variant="danger"
           onPress={() => deleteRecord('task', task.id, 'Task deleted') && form.close()}
         />
       )}

@@ -1,4 +1,5 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
 
@@ -52,7 +53,7 @@ export const TasksScreen = observer(function TasksScreen() {
               ? 'List what needs doing, so everyone can take a share.'
               : 'Tasks that the family adds will show here.'
           }
-          action={canEdit ? { label: 'Add a task', onPress: openForm } : undefined}
+          action={canEdit ? { label: 'Add a task', icon: Plus, onPress: openForm } : undefined}
         />
       }
     />
