@@ -4,9 +4,9 @@ import { AppRoot } from '../../src/AppRoot';
 import { FakeDialogHost } from '../fakes/FakeDialogs';
 
 const TAB_CHANGE_LABEL = /^Open binder| tab$/;
-const TAB_TRANSITION_MS = 40;
+const TAB_TRANSITION_MS = 80;
 
-/** The tab navigator updates its state from a real 32 ms timer, which must fire inside `act`. */
+/** The tab navigator updates its state from real timers of 16 and 32 ms, which must fire inside `act`. */
 export async function waitForTabTransition() {
   await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
 }
