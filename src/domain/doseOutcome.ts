@@ -11,7 +11,8 @@ export interface SyncedDoseEvent {
 
 /** Sorts into the order in which the server created the events, with unsynced ones last. */
 export function sortBySyncOrder(events: readonly SyncedDoseEvent[]): DoseEvent[] {
-  const getRank = (event: SyncedDoseEvent) => event.serverCreatedAt ?? Number.MAX_SAFE_INTEGER;
+  const getRank = ({ doseEvent, serverCreatedAt }: SyncedDoseEvent) =>
+    doseEvent.firstSyncedAt ?? serverCreatedAt ?? Number.MAX_SAFE_INTEGER;
   return [...events]
     .sort(
       (first, second) =>

@@ -150,6 +150,8 @@ export const doseEventSchema = type({
   note: noteSchema,
   /** The event that this one corrects. */
   replacesEventId: idSchema.or('null'),
+  /** Set by a restore: when the server of the original binder created the event. */
+  'firstSyncedAt?': 'number',
   /** On a corrected as-needed dose, the first event of the dose. It identifies the dose. */
   'originalEventId?': idSchema,
 });

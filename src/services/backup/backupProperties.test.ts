@@ -9,8 +9,9 @@ import {
 } from '../../../test/support/backupFixtures';
 import { addMedication, countMedication, receiveRecord } from '../../../test/support/doseFixtures';
 import { addRecord } from '../../../test/support/recordFixtures';
-import { addDocumentWithPage } from '../../../test/support/sharedBinderFixtures';
+import { addDocumentWithPage, createCloudServer } from '../../../test/support/sharedBinderFixtures';
 import { createBinderFixture, createStoreFixture } from '../../../test/support/storeFixtures';
+import { createSignedInDevice } from '../../../test/support/testDevice';
 import { MINUTE_MS } from '../../domain/time';
 
 const PARAMETERS = { seed: 20270112, numRuns: 60 };
@@ -91,6 +92,21 @@ test('restoring a backup of any binder gives the same packet, history and quanti
 
       const { binderStore } = await restoreBytes(await createBackupBytes(source));
 
+      expect(readBinderContent(binderStore)).toEqual(readBinderContent(source));
+    }),
+    PARAMETERS,
+  ));
+
+test('uploading a restored binder changes no dose outcome or quantity', () =>
+  fc.assert(
+    fc.asyncProperty(operationsArbitrary, async (operations) => {
+      const source = buildBinder(operations);
+      const { store, sync } = await createSignedInDevice({ cloudServer: createCloudServer() });
+      const { binderStore } = await restoreBytes(await createBackupBytes(source), { store });
+
+      await sync.syncNow();
+
+      expect(binderStore.table.countPendingRows()).toBe(0);
       expect(readBinderContent(binderStore)).toEqual(readBinderContent(source));
     }),
     PARAMETERS,
