@@ -25,7 +25,6 @@ export interface DayDose extends ScheduledDose {
 }
 
 export interface DoseContext {
-  nowMs: number;
   timeZone: string;
   archivedAt: number | null;
   awayPeriods: readonly AwayPeriod[];
@@ -57,12 +56,19 @@ export function compareDayDoses(first: DayDose, second: DayDose): number {
 
 function getOpenStatus(scheduledAt: number, addedAt: number, context: DoseContext): DoseStatus {
   if (scheduledAt < addedAt) return 'beforeAdded';
-  if (findAwayPeriodAt(context.awayPeriods, scheduledAt)) return 'away';
-  if (scheduledAt > context.nowMs) return 'upcoming';
-  return isDoseMissed(scheduledAt, context.nowMs) ? 'missed' : 'due';
+  return findAwayPeriodAt(context.awayPeriods, scheduledAt) ? 'away' : 'upcoming';
 }
 
-/** `dayEvents` are the live events whose `doseDate` is `date`, in sync order. */
+/** Makes an upcoming dose due or missed once its time has come. */
+export function applyCurrentTime(dose: DayDose, nowMs: number): DayDose {
+  if (dose.status !== 'upcoming' || dose.scheduledAt > nowMs) return dose;
+  return { ...dose, status: isDoseMissed(dose.scheduledAt, nowMs) ? 'missed' : 'due' };
+}
+
+/**
+ * `dayEvents` are the live events whose `doseDate` is `date`, in sync order. The result does not
+ * depend on the time, so it can be cached; pass each dose to `applyCurrentTime`.
+ */
 export function buildDayDoses(
   medication: Medication,
   date: LocalDate,

@@ -18,13 +18,15 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 // tzOffset formats a date through Intl, which dominates schedule expansion unless it is memoized.
-const utcMidnightOffsets = new Map<string, number>();
+const utcMidnightOffsets = new Map<string, Map<number, number>>();
 
 function getUtcMidnightOffsetMinutes(timeZone: string, epochDay: number): number {
-  const key = `${epochDay} ${timeZone}`;
-  const offsetMinutes =
-    utcMidnightOffsets.get(key) ?? tzOffset(timeZone, new Date(epochDay * DAY_MS));
-  utcMidnightOffsets.set(key, offsetMinutes);
+  const zoneOffsets = utcMidnightOffsets.get(timeZone) ?? new Map<number, number>();
+  let offsetMinutes = zoneOffsets.get(epochDay);
+  if (offsetMinutes === undefined) {
+    offsetMinutes = tzOffset(timeZone, new Date(epochDay * DAY_MS));
+    utcMidnightOffsets.set(timeZone, zoneOffsets.set(epochDay, offsetMinutes));
+  }
   return offsetMinutes;
 }
 

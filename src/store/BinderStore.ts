@@ -110,18 +110,16 @@ export class BinderStore {
     id: string | null | undefined,
   ): RecordOf<Type> | null {
     if (!id) return null;
-    return this.store.database.getCached(this.table.getTopicName(type), `id:${id}`, () => {
-      const row = this.table.findRow(id);
-      return row?.type === type && row.validity === 'valid'
-        ? (JSON.parse(row.json) as RecordOf<Type>)
-        : null;
-    });
+    return this.store.database.getCached(this.table.getTopicName(type), `id:${id}`, () =>
+      this.table.findRecord(type, id),
+    );
   }
 
-  /** Lists and caches every live record of `type`. For a type with a history, use `queryRecords`. */
-  listRecords<Type extends RecordType>(type: Type): readonly RecordOf<Type>[] {
-    return this.store.database.getCached(this.table.getTopicName(type), 'all', () =>
-      this.table.selectRecords(type, {}),
+  /** Caches the result until a record of `type` changes. A type with a history needs a `query`. */
+  listRecords<Type extends RecordType>(type: Type, query?: RecordQuery): readonly RecordOf<Type>[] {
+    const cacheKey = query ? JSON.stringify(query) : 'all';
+    return this.store.database.getCached(this.table.getTopicName(type), cacheKey, () =>
+      this.table.selectRecords(type, query ?? {}),
     );
   }
 

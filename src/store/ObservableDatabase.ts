@@ -37,6 +37,17 @@ export class ObservableDatabase {
     return cachedValues.get(cacheKey) as Value;
   }
 
+  /** Observes every topic, and reuses the result of `load` until any of them is invalidated. */
+  getCachedForTopics<Value>(topicNames: string[], cacheKey: string, load: () => Value): Value {
+    const topics = topicNames.map((topicName) => this.getTopic(topicName));
+    topics.forEach(({ atom }) => atom.reportObserved());
+    if (!topics.every(({ cachedValues }) => cachedValues.has(cacheKey))) {
+      const value = load();
+      topics.forEach(({ cachedValues }) => cachedValues.set(cacheKey, value));
+    }
+    return topics[0]?.cachedValues.get(cacheKey) as Value;
+  }
+
   invalidateTopic(topicName: string): void {
     this.transactionTopics?.add(topicName);
     const topic = this.topics.get(topicName);

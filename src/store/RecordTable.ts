@@ -73,6 +73,15 @@ export class RecordTable {
     );
   }
 
+  /** Not observable. Includes a deleted record. */
+  findRecord<Type extends RecordType>(type: Type, id: string): RecordOf<Type> | null {
+    const [row] = this.database.getAll<{ json: string }>(
+      "SELECT json FROM records WHERE binder_key = ? AND id = ? AND type = ? AND validity = 'valid'",
+      [this.binderKey, id, type],
+    );
+    return row ? (JSON.parse(row.json) as RecordOf<Type>) : null;
+  }
+
   /** Not observable. */
   findRow(id: string): StoredRow | null {
     const sql = `SELECT ${ROW_COLUMNS} FROM records WHERE binder_key = ? AND id = ?`;

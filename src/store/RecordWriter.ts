@@ -12,6 +12,7 @@ import {
 } from '../domain/records';
 import { classifyRecord } from '../domain/records/classifyRecord';
 import { editRecord, getChangedFields } from '../domain/records/editRecord';
+import { createRecordId } from '../domain/records/recordId';
 import type { BinderStore } from './BinderStore';
 import type { StoredRow } from './RecordTable';
 import { WriteRejection } from './writeResult';
@@ -43,7 +44,7 @@ export class RecordWriter {
   createRecord<Type extends RecordType>(
     type: Type,
     fields: RecordFields<Type>,
-    id: string = this.binderStore.store.generateId(),
+    id: string = createRecordId(this.nowMs, this.binderStore.store.generateId()),
   ): RecordOf<Type> {
     this.checkPermission(type, Object.keys(fields));
     this.checkTierLimit(type);

@@ -7,6 +7,7 @@ import { compareNames } from '../domain/text';
 import { addDays, getLocalDate, getLocalDateTime, listDates, type LocalDate } from '../domain/time';
 import type { BinderStore } from './BinderStore';
 import { findDayDose, listDayDoses } from './doses';
+import { listMedicationsSince } from './medications';
 
 const WEEK_DAY_COUNT = 7;
 
@@ -19,8 +20,7 @@ function listCarriedOverDoses(binderStore: BinderStore, nowMs: number): DayDose[
     outcome
       ? getLocalDate(outcome.givenAt, timeZone) === today
       : ['due', 'missed'].includes(status);
-  return binderStore
-    .listRecords('medication')
+  return listMedicationsSince(binderStore, addDays(today, -1))
     .flatMap(({ id, schedule }) => {
       const dose = findCarriedOverDose(schedule, nowMs, timeZone);
       return (dose && findDayDose(binderStore, { ...dose, medicationId: id }, nowMs)) ?? [];
@@ -50,8 +50,7 @@ export function listWeekTallies(binderStore: BinderStore, nowMs: number): DayTal
 
 export function listAsNeededMedications(binderStore: BinderStore, nowMs: number): Medication[] {
   const now = getLocalDateTime(nowMs, binderStore.timeZone);
-  return binderStore
-    .listRecords('medication')
+  return listMedicationsSince(binderStore, now.date)
     .filter(({ schedule }) => findStepAt(schedule, now)?.kind === 'asNeeded')
     .sort((first, second) => compareNames(first.name, second.name));
 }
@@ -62,8 +61,7 @@ function isPending({ status }: DayDose): boolean {
 
 function listNextDayDoses(binderStore: BinderStore, nowMs: number): DayDose[] {
   const tomorrow = addDays(getLocalDate(nowMs, binderStore.timeZone), 1);
-  const [nextDate] = binderStore
-    .listRecords('medication')
+  const [nextDate] = listMedicationsSince(binderStore, tomorrow)
     .flatMap(({ schedule }) => findNextDoseDate(schedule, tomorrow) ?? [])
     .sort();
   return nextDate ? listDayDoses(binderStore, nextDate, nowMs) : [];

@@ -6,7 +6,7 @@ import { getLocalDate, getLocalDateTime } from '../domain/time';
 import type { BinderStore } from './BinderStore';
 import { listDoseEvents } from './doseEvents';
 import type { RecordWriter } from './RecordWriter';
-import { requireSaved, WriteRejection, type WriteResult } from './writeResult';
+import { WriteRejection, type WriteResult } from './writeResult';
 
 type DoseEventFields = RecordFields<'doseEvent'>;
 
@@ -35,6 +35,40 @@ function createDoseEvent(writer: RecordWriter, fields: DoseEventFields): DoseEve
   return writer.createRecord('doseEvent', fields);
 }
 
+function writeDose(
+  writer: RecordWriter,
+  binderStore: BinderStore,
+  dose: ScheduledDose,
+  details: DoseDetails,
+): RecordDoseResult {
+  const events = listDoseEvents(binderStore, dose);
+  const outcome = findOutcome(events);
+  const hasOwnCheckOff = events.some(
+    ({ status, createdBy }) => status === 'given' && createdBy === writer.memberId,
+  );
+  if (outcome && (hasOwnCheckOff || details.status === 'skipped')) {
+    const kind = outcome.status === 'given' ? 'alreadyGiven' : 'alreadySkipped';
+    return { kind, doseEvent: outcome };
+  }
+
+  const replacesEventId = outcome?.status === 'skipped' ? outcome.id : null;
+  if (replacesEventId !== null) writer.deleteRecord('doseEvent', replacesEventId);
+  const doseEvent = createDoseEvent(writer, {
+    ...getDefaultDetails(writer),
+    medicationId: dose.medicationId,
+    doseDate: dose.date,
+    doseTime: dose.time,
+    strength: dose.strength,
+    unit: dose.unit,
+    quantityThousandths: dose.quantityThousandths,
+    replacesEventId,
+    ...details,
+  });
+  return outcome?.status === 'given'
+    ? { kind: 'alreadyGiven', doseEvent: outcome }
+    : { kind: 'recorded', doseEvent };
+}
+
 /**
  * Repeating a call writes nothing. A check-off that follows another member's is stored as a
  * duplicate, because both may have given the dose. A check-off after a skip corrects the skip.
@@ -44,34 +78,7 @@ export function recordDose(
   dose: ScheduledDose,
   details: DoseDetails = {},
 ): WriteResult<RecordDoseResult> {
-  return binderStore.write((writer): RecordDoseResult => {
-    const events = listDoseEvents(binderStore, dose);
-    const outcome = findOutcome(events);
-    const hasOwnCheckOff = events.some(
-      ({ status, createdBy }) => status === 'given' && createdBy === writer.memberId,
-    );
-    if (outcome && (hasOwnCheckOff || details.status === 'skipped')) {
-      const kind = outcome.status === 'given' ? 'alreadyGiven' : 'alreadySkipped';
-      return { kind, doseEvent: outcome };
-    }
-
-    const replacesEventId = outcome?.status === 'skipped' ? outcome.id : null;
-    if (replacesEventId !== null) writer.deleteRecord('doseEvent', replacesEventId);
-    const doseEvent = createDoseEvent(writer, {
-      ...getDefaultDetails(writer),
-      medicationId: dose.medicationId,
-      doseDate: dose.date,
-      doseTime: dose.time,
-      strength: dose.strength,
-      unit: dose.unit,
-      quantityThousandths: dose.quantityThousandths,
-      replacesEventId,
-      ...details,
-    });
-    return outcome?.status === 'given'
-      ? { kind: 'alreadyGiven', doseEvent: outcome }
-      : { kind: 'recorded', doseEvent };
-  });
+  return binderStore.write((writer) => writeDose(writer, binderStore, dose, details));
 }
 
 /** Records every dose or none. */
@@ -80,8 +87,8 @@ export function recordDoses(
   doses: readonly ScheduledDose[],
   details: DoseDetails = {},
 ): WriteResult<RecordDoseResult[]> {
-  return binderStore.write(() =>
-    doses.map((dose) => requireSaved(recordDose(binderStore, dose, details))),
+  return binderStore.write((writer) =>
+    doses.map((dose) => writeDose(writer, binderStore, dose, details)),
   );
 }
 

@@ -67,6 +67,39 @@ test('an archived binder lists no dose that would become due or missed afterward
   expect(listStatuses(fixture)).toEqual(['06:00 missed']);
 });
 
+describe('a day that was already read', () => {
+  test('follows a schedule change', () => {
+    const fixture = createMedicationFixture();
+    listStatuses(fixture);
+
+    const schedule = createDailySchedule('23:00');
+    updateRecord(fixture.binderStore, 'medication', fixture.medication.id, { schedule });
+
+    expect(listStatuses(fixture)).toEqual(['23:00 upcoming']);
+  });
+
+  test('follows a new away period', () => {
+    const fixture = createMedicationFixture();
+    listStatuses(fixture);
+
+    const period = { startsAt: parseInstant(`${TODAY} 00:00`), endsAt: null };
+    addRecord(fixture.binderStore, 'awayPeriod', period);
+
+    expect(listStatuses(fixture)).toEqual(['08:00 away']);
+  });
+});
+
+test('a recorded dose is listed although its medication stopped on an earlier date', () => {
+  const fixture = createMedicationFixture();
+  recordDoseAt(fixture);
+
+  const stop = createStep({ kind: 'stopped', startDate: '2027-01-02' });
+  const schedule = [...fixture.medication.schedule, stop];
+  updateRecord(fixture.binderStore, 'medication', fixture.medication.id, { schedule });
+
+  expect(listStatuses(fixture)).toEqual(['08:00 given']);
+});
+
 test('a late check-off belongs to its own dose, not the nearest one', () => {
   const schedule = createDailySchedule('08:30', '12:30');
   const fixture = createMedicationFixture({ now: `${TODAY} 11:19`, schedule });

@@ -1,13 +1,30 @@
 import { listOutcomes } from '../domain/doseOutcome';
-import { buildDayDoses, compareDayDoses, type DayDose, type DoseKey } from '../domain/doseStatus';
+import {
+  applyCurrentTime,
+  buildDayDoses,
+  compareDayDoses,
+  type DayDose,
+  type DoseKey,
+} from '../domain/doseStatus';
 import type { DoseEvent, Medication } from '../domain/records';
 import { DAY_MS, type LocalDate } from '../domain/time';
 import type { BinderStore } from './BinderStore';
 import { listDayEvents } from './doseEvents';
+import { listMedicationsSince } from './medications';
 import { getRecordCursor } from './recordPages';
 import type { RecordQuery } from './recordQuery';
 
 const SEARCH_PAGE_SIZE = 5;
+
+function buildMedicationDoses(
+  binderStore: BinderStore,
+  medication: Medication,
+  date: LocalDate,
+): DayDose[] {
+  const { timeZone, archivedAt } = binderStore.binder;
+  const context = { timeZone, archivedAt, awayPeriods: binderStore.listRecords('awayPeriod') };
+  return buildDayDoses(medication, date, listDayEvents(binderStore, date), context);
+}
 
 export function listMedicationDoses(
   binderStore: BinderStore,
@@ -15,29 +32,47 @@ export function listMedicationDoses(
   date: LocalDate,
   nowMs: number,
 ): DayDose[] {
-  const { timeZone, archivedAt } = binderStore.binder;
-  const context = {
-    nowMs,
-    timeZone,
-    archivedAt,
-    awayPeriods: binderStore.listRecords('awayPeriod'),
-  };
-  return buildDayDoses(medication, date, listDayEvents(binderStore, date), context);
+  const doses = buildMedicationDoses(binderStore, medication, date);
+  return doses.map((dose) => applyCurrentTime(dose, nowMs));
+}
+
+/** Includes a medication that was stopped before `date` but has a dose recorded on it. */
+function listDayMedications(binderStore: BinderStore, date: LocalDate): Medication[] {
+  const medications = listMedicationsSince(binderStore, date);
+  const otherIds = new Set(listDayEvents(binderStore, date).map((event) => event.medicationId));
+  medications.forEach(({ id }) => otherIds.delete(id));
+  return [
+    ...medications,
+    ...[...otherIds].flatMap((id) => binderStore.findRecord('medication', id) ?? []),
+  ];
+}
+
+/** Every row and total of a day shares one result, so a check-off rebuilds that day once. */
+function listCachedDayDoses(binderStore: BinderStore, date: LocalDate): readonly DayDose[] {
+  const { table } = binderStore;
+  const topicNames = [
+    table.getGroupTopicName('doseEvent', date),
+    table.getTopicName('medication'),
+    table.getTopicName('awayPeriod'),
+    table.getTopicName('binder'),
+  ];
+  return table.database.getCachedForTopics(topicNames, `dayDoses:${date}`, () =>
+    listDayMedications(binderStore, date)
+      .flatMap((medication) => buildMedicationDoses(binderStore, medication, date))
+      .sort(compareDayDoses),
+  );
 }
 
 /** Lists the scheduled doses of `date`, recorded or not, by time and then by medication name. */
 export function listDayDoses(binderStore: BinderStore, date: LocalDate, nowMs: number): DayDose[] {
-  return binderStore
-    .listRecords('medication')
-    .flatMap((medication) => listMedicationDoses(binderStore, medication, date, nowMs))
-    .sort(compareDayDoses);
+  return listCachedDayDoses(binderStore, date).map((dose) => applyCurrentTime(dose, nowMs));
 }
 
 export function findDayDose(binderStore: BinderStore, key: DoseKey, nowMs: number): DayDose | null {
-  const medication = binderStore.findRecord('medication', key.medicationId);
-  if (!medication) return null;
-  const doses = listMedicationDoses(binderStore, medication, key.date, nowMs);
-  return doses.find(({ time }) => time === key.time) ?? null;
+  const dose = listCachedDayDoses(binderStore, key.date).find(
+    ({ medicationId, time }) => medicationId === key.medicationId && time === key.time,
+  );
+  return dose ? applyCurrentTime(dose, nowMs) : null;
 }
 
 /** Considers duplicate check-offs too, because both members may have given the dose. */

@@ -10,6 +10,7 @@ import {
 import { parseInstant } from '../../test/support/storeFixtures';
 import { calculateBaseline, sumGivenQuantity } from '../domain/inventory';
 import { queryDoseEvents } from './doseEvents';
+import { refreshInventoryCache } from './inventoryCache';
 
 const PARAMETERS = { seed: 20270401, numRuns: 150 };
 const DATES = ['2027-01-31', '2027-02-01', '2027-03-15', '2027-04-01'];
@@ -138,6 +139,12 @@ function createFixtureWithJanuaryDose() {
   return fixture;
 }
 
+function fillDisk({ store }) {
+  jest.spyOn(store.database, 'runTransaction').mockImplementation(() => {
+    throw new Error('database or disk is full');
+  });
+}
+
 test('a check-off does not read the events of a cached month again', () => {
   const fixture = createFixtureWithJanuaryDose();
   getQuantity(fixture);
@@ -150,11 +157,26 @@ test('a check-off does not read the events of a cached month again', () => {
   expect(doseEventQueries.map(([, , query]) => query.fromTime)).toEqual([parseInstant(NOW)]);
 });
 
+test('after a refresh, the first read sums no past month', async () => {
+  const fixture = createFixtureWithJanuaryDose();
+  await refreshInventoryCache(fixture.binderStore);
+  const selectRows = jest.spyOn(fixture.binderStore.table, 'selectRows');
+
+  expect(getQuantity(fixture)).toBe(9);
+
+  expect(selectRows.mock.calls.filter(([, type]) => type === 'doseEvent')).toEqual([]);
+});
+
+test('a refresh ends when the disk is too full to store the cache', async () => {
+  const fixture = createFixtureWithJanuaryDose();
+  fillDisk(fixture);
+
+  await expect(refreshInventoryCache(fixture.binderStore)).resolves.toBeUndefined();
+});
+
 test('the quantity is readable when the disk is too full to store the cache', () => {
   const fixture = createFixtureWithJanuaryDose();
-  jest.spyOn(fixture.store.database, 'runTransaction').mockImplementation(() => {
-    throw new Error('database or disk is full');
-  });
+  fillDisk(fixture);
 
   expect(getQuantity(fixture)).toBe(9);
 });

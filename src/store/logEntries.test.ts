@@ -2,6 +2,7 @@ import { addRecord, updateRecord } from '../../test/support/recordFixtures';
 import { createBinderFixture, parseInstant } from '../../test/support/storeFixtures';
 import { createLogDraft, groupLogEntriesByDay } from '../domain/logEntry';
 import { listLogEntries, saveLogEntry, searchLogEntries } from './logEntries';
+import { PAGE_SIZE } from './recordPages';
 
 async function searchTexts(binderStore, filter) {
   const matches = await searchLogEntries(binderStore, { searchText: '', flagKinds: [], ...filter });
@@ -26,10 +27,10 @@ describe('listing', () => {
   test('queries only the next page when the limit grows', () => {
     const { binderStore } = createBinderFixture();
     addEntries(binderStore, 130);
-    listLogEntries(binderStore, 80);
+    listLogEntries(binderStore, 2 * PAGE_SIZE);
     const querySpy = jest.spyOn(binderStore, 'queryRecords');
 
-    listLogEntries(binderStore, 120);
+    listLogEntries(binderStore, 3 * PAGE_SIZE);
 
     expect(querySpy).toHaveBeenCalledTimes(1);
   });

@@ -2,13 +2,24 @@ import type { Medication } from '../domain/records';
 import type { ScheduleStep } from '../domain/records/medication';
 import { findDosingStep, getDisplayedStep, isStoppedAt } from '../domain/schedule';
 import { compareNames } from '../domain/text';
-import { getLocalDateTime } from '../domain/time';
+import { getLocalDateTime, type LocalDate } from '../domain/time';
 import type { BinderStore } from './BinderStore';
+import { ONGOING_MEDICATION_GROUP } from './recordIndex';
+
+const LAST_DATE: LocalDate = '9999-12-31';
 
 export interface MedicationWithStep {
   medication: Medication;
   /** The step in force, or the first step when none has started. */
   step: ScheduleStep;
+}
+
+/** Omits the medications that were finally stopped before `date`, which accumulate for years. */
+export function listMedicationsSince(binderStore: BinderStore, date: LocalDate): Medication[] {
+  return [
+    ...binderStore.listRecords('medication', { groupKey: ONGOING_MEDICATION_GROUP }),
+    ...binderStore.listRecords('medication', { groupKeyRange: [date, LAST_DATE] }),
+  ];
 }
 
 function listMedications(

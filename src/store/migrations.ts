@@ -46,6 +46,8 @@ const RECORD_TABLES = `
   CREATE INDEX records_by_change ON records (binder_key, type, changed_at);
   CREATE INDEX deleted_records ON records (binder_key, type, deleted_at)
     WHERE deleted_at IS NOT NULL;
+  CREATE INDEX done_tasks ON records (binder_key, parent_id)
+    WHERE type = 'task' AND parent_id IS NOT NULL AND deleted_at IS NULL;
   CREATE INDEX pending_records ON records (binder_key) WHERE is_pending = 1;
   CREATE INDEX unreadable_records ON records (binder_key)
     WHERE validity IN ('invalidFields', 'malformed');

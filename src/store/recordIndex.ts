@@ -11,6 +11,8 @@ export interface RecordIndex {
 export const FLAGGED_LOG_GROUP = 'flagged';
 export const OPEN_TASK_GROUP = 'open';
 export const DONE_TASK_GROUP = 'done';
+/** The group of any other medication is the date on which it finally stops. */
+export const ONGOING_MEDICATION_GROUP = 'ongoing';
 
 function getSpecificIndex(record: BinderRecord): Partial<RecordIndex> {
   switch (record.type) {
@@ -31,6 +33,12 @@ function getSpecificIndex(record: BinderRecord): Partial<RecordIndex> {
         groupKey: isLogEntryFlagged(record) ? FLAGGED_LOG_GROUP : null,
         sortTime: record.occurredAt,
       };
+    case 'medication': {
+      const lastStep = record.schedule.at(-1);
+      return {
+        groupKey: lastStep?.kind === 'stopped' ? lastStep.startDate : ONGOING_MEDICATION_GROUP,
+      };
+    }
     case 'question':
       return { parentId: record.appointmentId };
     case 'task':

@@ -3,7 +3,7 @@ import type { BinderStore } from './BinderStore';
 import { getRecordIndex } from './recordIndex';
 import type { RecordQuery } from './recordQuery';
 
-export const PAGE_SIZE = 40;
+export const PAGE_SIZE = 20;
 
 /** The cursor that continues a query after `record`. */
 export function getRecordCursor(record: BinderRecord): RecordQuery['cursor'] {

@@ -35,10 +35,14 @@ export interface TaskTally {
 }
 
 /** Cached per member, so completing a task recounts only that member's tasks. */
-function countDoneTasks(binderStore: BinderStore, memberId: string): number {
-  const topicName = binderStore.table.getTopicName('task', memberId);
-  return binderStore.store.database.getCached(topicName, 'doneCount', () =>
-    binderStore.countRecords('task', { parentId: memberId }),
+function countDoneTasks({ table }: BinderStore, memberId: string): number {
+  const { binderKey, database } = table;
+  const sql = `SELECT count(*) AS count FROM records INDEXED BY done_tasks
+    WHERE binder_key = ? AND parent_id = ? AND type = 'task' AND deleted_at IS NULL`;
+  return database.getCached(
+    table.getTopicName('task', memberId),
+    'doneCount',
+    () => database.getAll<{ count: number }>(sql, [binderKey, memberId])[0]?.count ?? 0,
   );
 }
 
