@@ -1,3 +1,5 @@
+import './src/configureArktype';
+
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 

@@ -1,3 +1,5 @@
+import '../../src/configureArktype';
+
 import { registerRootComponent } from 'expo';
 import { registerDevMenuItems } from 'expo-dev-client';
 

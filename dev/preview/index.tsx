@@ -1,3 +1,5 @@
+import '../../src/configureArktype';
+
 import { createRoot } from 'react-dom/client';
 
 import { launchDevice } from './launchDevice';

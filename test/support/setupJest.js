@@ -1,1 +1,2 @@
+require('../../src/configureArktype');
 require('@shopify/flash-list/jestSetup');
