@@ -7,18 +7,56 @@ import { createPickers } from './pickers';
 jest.mock('expo-contacts/legacy', () => ({ presentContactPickerAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('react-native-image-crop-picker', () => ({
+  cleanSingle: jest.fn(),
   openCamera: jest.fn(),
+  openCropper: jest.fn(),
   openPicker: jest.fn(),
 }));
 
 const pickers = createPickers({ recordStart: jest.fn(), waitUntilIdle: jest.fn() });
 
 test('converts a photo path to a percent-encoded file URI', async () => {
-  ImageCropPicker.openCamera.mockResolvedValue({ path: '/My Files/a.jpg', size: 5 });
+  ImageCropPicker.openPicker.mockResolvedValue({ path: '/My Files/a.jpg', size: 5 });
 
-  const { value } = await pickers.takePhoto('page');
+  const { value } = await pickers.pickPhoto('page');
 
   expect(value).toMatchObject({ uri: 'file:///My%20Files/a.jpg', byteCount: 5 });
+});
+
+describe('takePhoto', () => {
+  beforeEach(() => {
+    ImageCropPicker.cleanSingle.mockReset();
+    ImageCropPicker.openCamera.mockResolvedValue({ path: '/original.jpg', size: 9 });
+    ImageCropPicker.openCropper.mockResolvedValue({ path: '/cropped.jpg', size: 5 });
+  });
+
+  test('crops in a separate call', async () => {
+    const { value } = await pickers.takePhoto('page');
+
+    expect(ImageCropPicker.openCamera.mock.lastCall[0].cropping).toBeUndefined();
+    expect(ImageCropPicker.openCropper.mock.lastCall[0].path).toBe('/original.jpg');
+    expect(value.uri).toBe('file:///cropped.jpg');
+  });
+
+  test('reports a cancelled crop', async () => {
+    ImageCropPicker.openCropper.mockRejectedValue({ code: 'E_PICKER_CANCELLED' });
+
+    expect(await pickers.takePhoto('page')).toEqual({ kind: 'cancelled' });
+  });
+
+  test('deletes the uncropped photo after a cancelled crop', async () => {
+    ImageCropPicker.openCropper.mockRejectedValue({ code: 'E_PICKER_CANCELLED' });
+
+    await pickers.takePhoto('page');
+
+    expect(ImageCropPicker.cleanSingle).toHaveBeenCalledWith('/original.jpg');
+  });
+
+  test('returns the crop when deleting the uncropped photo fails', async () => {
+    ImageCropPicker.cleanSingle.mockRejectedValue({ code: 'E_ERROR_WHILE_CLEANING_FILES' });
+
+    expect((await pickers.takePhoto('page')).kind).toBe('picked');
+  });
 });
 
 test('crops a page freely at page resolution', async () => {

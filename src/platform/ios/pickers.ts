@@ -6,17 +6,13 @@ import type { PickedContact, PickedFile, Pickers, PickResult } from '../media';
 import { getErrorCode } from './errorCode';
 import type { ModalTransitions } from './ModalTransitions';
 
-const PHOTO_OPTIONS = {
-  mediaType: 'photo',
-  cropping: true,
-  compressImageQuality: 0.92,
-  cropperChooseText: 'Done',
-} as const;
+const PHOTO_OPTIONS = { mediaType: 'photo', compressImageQuality: 0.92 } as const;
+const CROPPER_OPTIONS = { ...PHOTO_OPTIONS, cropping: true, cropperChooseText: 'Done' } as const;
 
 /** `width` and `height` bound the output and set the initial crop; 3:4 is the camera's frame. */
 const CROP_OPTIONS = {
-  page: { ...PHOTO_OPTIONS, width: 2100, height: 2800, freeStyleCropEnabled: true },
-  portrait: { ...PHOTO_OPTIONS, width: 1024, height: 1024, freeStyleCropEnabled: false },
+  page: { ...CROPPER_OPTIONS, width: 2100, height: 2800, freeStyleCropEnabled: true },
+  portrait: { ...CROPPER_OPTIONS, width: 1024, height: 1024, freeStyleCropEnabled: false },
 };
 
 const MIME_TYPES = {
@@ -39,6 +35,16 @@ function classifyError(error: unknown): PickResult<never> {
 /** The crop picker returns a file system path, not a URI. */
 function convertPhoto({ path, size }: Image): PickedFile {
   return { uri: `file://${encodeURI(path)}`, name: 'Photo.jpg', byteCount: size };
+}
+
+/** With `cropping`, `openCamera` never settles when the user cancels the crop. `openCropper` does. */
+async function presentCamera(cropMode: keyof typeof CROP_OPTIONS): Promise<PickedFile> {
+  const { path } = await ImageCropPicker.openCamera(PHOTO_OPTIONS);
+  try {
+    return convertPhoto(await ImageCropPicker.openCropper({ ...CROP_OPTIONS[cropMode], path }));
+  } finally {
+    await Promise.allSettled([ImageCropPicker.cleanSingle(path)]);
+  }
 }
 
 async function presentFilePicker(mimeTypes: string[]): Promise<PickedFile | null> {
@@ -77,8 +83,7 @@ export function createPickers(transitions: ModalTransitions): Pickers {
   }
 
   return {
-    takePhoto: (cropMode) =>
-      runPicker(() => ImageCropPicker.openCamera(CROP_OPTIONS[cropMode]).then(convertPhoto)),
+    takePhoto: (cropMode) => runPicker(() => presentCamera(cropMode)),
     pickPhoto: (cropMode) =>
       runPicker(() => ImageCropPicker.openPicker(CROP_OPTIONS[cropMode]).then(convertPhoto)),
     pickFile: (purpose) => runPicker(() => presentFilePicker(MIME_TYPES[purpose])),

@@ -17,3 +17,11 @@ test('reports a dismissed sheet as cancelled', async () => {
 
   expect(await shareSheet.shareText('Join the binder')).toBe('cancelled');
 });
+
+test('excludes the print activity', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+
+  await shareSheet.shareFile('file:///a.pdf');
+
+  expect(share.mock.lastCall[1].excludedActivityTypes).toContain('com.apple.UIKit.activity.Print');
+});

@@ -3,8 +3,12 @@ import { Share, type ShareContent } from 'react-native';
 import type { OutputResult, ShareSheet } from '../output';
 import type { ModalTransitions } from './ModalTransitions';
 
-/** Saving to Photos needs a permission that the app does not declare. */
-const EXCLUDED_ACTIVITY_TYPES = ['com.apple.UIKit.activity.SaveToCameraRoll'];
+const EXCLUDED_ACTIVITY_TYPES = [
+  // Saving to Photos needs a permission that the app does not declare.
+  'com.apple.UIKit.activity.SaveToCameraRoll',
+  // `Share.share` never settles after a cancelled print. Each printout has its own Print button.
+  'com.apple.UIKit.activity.Print',
+];
 
 export function createShareSheet(transitions: ModalTransitions): ShareSheet {
   async function shareContent(content: ShareContent): Promise<OutputResult> {
