@@ -20,6 +20,7 @@ export interface RecordRow {
   serverCreatedAt: number | null;
   serverModifiedAt: number | null;
   changeTag: string | null;
+  /** Null before the first upload, and for the history types while no change is being saved. */
   systemFields: string | null;
 }
 

@@ -13,8 +13,9 @@ import { markAssetObsolete } from './assetFiles';
 import { storeConflict } from './conflictRecords';
 import { recordRejection } from './recordRejection';
 import { resolveRecord } from './resolveRecord';
+import { lacksSystemFields, shouldKeepSystemFields } from './systemFields';
 
-const COMMIT_RECORD_COUNT = 50;
+export const COMMIT_RECORD_COUNT = 50;
 
 /** A payload that carries another record's ID is malformed. */
 export function classifyCloudRecord({ recordName, payload }: CloudRecord): ClassifiedRecord {
@@ -51,6 +52,7 @@ export function applyRecord(
   const json = localRecord ? JSON.stringify(localRecord) : serverJson;
   const stored = localRecord ? classifyRecord(localRecord) : server;
   const assetState = getAssetState(row, stored, server);
+  const keepsSystemFields = localRecord !== null || shouldKeepSystemFields(stored.record?.type);
 
   if (resolution.kind === 'rejected') {
     if (row?.isPending) recordRejection(binderStore, row, server.record, resolution.reason);
@@ -69,7 +71,7 @@ export function applyRecord(
       serverCreatedAt: cloudRecord.createdAt,
       serverModifiedAt: cloudRecord.modifiedAt,
       changeTag: cloudRecord.changeTag,
-      systemFields: cloudRecord.systemFields,
+      systemFields: keepsSystemFields ? cloudRecord.systemFields : null,
     },
     stored,
     row,
@@ -87,6 +89,10 @@ function prepareRow(binderStore: BinderStore, record: CloudRecord, row: StoredRo
   return row.isPending ? row : { ...row, isPending: 1, serverJson: row.json };
 }
 
+function isAlreadyApplied(record: CloudRecord, row: StoredRow): boolean {
+  return row.changeTag === record.changeTag && !(row.isPending && lacksSystemFields(row));
+}
+
 /** Commits `records` in small transactions, and yields between them. */
 export async function applyRecords(
   binderStore: BinderStore,
@@ -101,7 +107,7 @@ export async function applyRecords(
       const rows = findRows(table, recordNames);
       for (const record of batch) {
         const row = rows.get(record.recordName);
-        if (row?.changeTag === record.changeTag) continue;
+        if (row && isAlreadyApplied(record, row)) continue;
         applyRecord(binderStore, record, row ? prepareRow(binderStore, record, row) : null);
       }
     });

@@ -1,4 +1,5 @@
 import type { CloudRecordResult, ZoneChanges } from '../platform/cloud';
+import { refreshInventoryCache } from '../store/inventoryCache';
 import { matchMember, reconcileMembers, refreshRole } from './access';
 import { applyRecords } from './applyRecords';
 import type { BinderSync } from './BinderSync';
@@ -66,6 +67,7 @@ export async function pullChanges(sync: BinderSync): Promise<boolean> {
     sync.updateState({ needsShare: false });
   }
   if (sync.state.failedRecordNames.length > 0) throw new RequestFailure({ code: 'zoneBusy' });
+  await refreshInventoryCache(sync.binderStore);
   sync.updateState({ needsPull: false });
   return false;
 }

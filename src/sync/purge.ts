@@ -9,6 +9,7 @@ import { applyRecords } from './applyRecords';
 import type { BinderSync } from './BinderSync';
 import { SAVE_BATCH_SIZE } from './push';
 import { listSuccessfulRecords, saveRecords } from './saveRows';
+import { lacksSystemFields } from './systemFields';
 import { createTombstone } from './tombstone';
 
 export const PURGE_DELAY_MS = 30 * DAY_MS;
@@ -38,15 +39,34 @@ function createTombstoneInput(row: StoredRow, parentRow: StoredRow | null): Clou
   };
 }
 
+/** Completes each row whose archive is not stored, unless the record has changed on the server. */
+async function fetchSystemFields(sync: BinderSync, rows: StoredRow[]): Promise<StoredRow[]> {
+  const recordNames = rows.filter(lacksSystemFields).map(({ id }) => id);
+  if (recordNames.length === 0) return rows;
+  const records = listSuccessfulRecords(
+    await sync.connection.request((cloud) => cloud.fetchRecords(sync.zone, recordNames)),
+  );
+  return rows.map((row) => {
+    const record = records.find(({ recordName }) => recordName === row.id);
+    return record?.changeTag === row.changeTag
+      ? { ...row, systemFields: record.systemFields }
+      : row;
+  });
+}
+
 /**
  * Tombstones bypass the queue and are never merged: a record that changed on the server since the
  * last pull fails its tag check and stays as it is. Returns false after such a failure.
  */
 async function saveTombstones(
   sync: BinderSync,
-  listInputs: () => CloudRecordInput[],
+  listRows: () => StoredRow[],
+  findParentRow: (row: StoredRow) => StoredRow | null = () => null,
 ): Promise<boolean> {
-  for (let inputs = listInputs(); inputs.length > 0; inputs = listInputs()) {
+  for (let rows = listRows(); rows.length > 0; rows = listRows()) {
+    const inputs = (await fetchSystemFields(sync, rows)).map((row) =>
+      createTombstoneInput(row, findParentRow(row)),
+    );
     const results = await saveRecords(sync, inputs);
     const records = listSuccessfulRecords(results);
     await applyRecords(sync.binderStore, records);
@@ -65,9 +85,7 @@ async function purgeExpiredRecords(sync: BinderSync): Promise<boolean> {
   const serverTime = await fetchServerTime(sync);
   if (serverTime === null) return false;
   return saveTombstones(sync, () =>
-    listExpiredRows(table, serverTime - PURGE_DELAY_MS, SAVE_BATCH_SIZE).map((row) =>
-      createTombstoneInput(row, null),
-    ),
+    listExpiredRows(table, serverTime - PURGE_DELAY_MS, SAVE_BATCH_SIZE),
   );
 }
 
@@ -78,10 +96,10 @@ export async function purgeDeletedRecords(sync: BinderSync): Promise<void> {
   if (Math.abs(nowMs - localValues.get(LAST_PURGE_KEY)) < DAY_MS) return;
 
   const hasPurgedParents = await purgeExpiredRecords(sync);
-  const hasPurgedChildren = await saveTombstones(sync, () =>
-    listOrphanedRows(table, SAVE_BATCH_SIZE).map((row) =>
-      createTombstoneInput(row, table.findRow(row.parentId ?? '')),
-    ),
+  const hasPurgedChildren = await saveTombstones(
+    sync,
+    () => listOrphanedRows(table, SAVE_BATCH_SIZE),
+    (row) => table.findRow(row.parentId ?? ''),
   );
   if (hasPurgedParents && hasPurgedChildren) localValues.set(LAST_PURGE_KEY, nowMs);
 }
