@@ -1,10 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import { useCallback, type ReactElement } from 'react';
 
-import { canCheckOffInGroup, isDoseEarly, type DoseGroup } from '../domain/doseStatus';
+import { isDoseEarly, type DoseGroup } from '../domain/doseStatus';
 import { formatDoseTime } from '../domain/doseText';
 import { capitalizeFirst } from '../domain/text';
 import type { LocalDate } from '../domain/time';
+import { canCheckOffInGroup } from '../store/doseCautions';
 import { findDayDose } from '../store/doses';
 import { TextButton } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
@@ -37,7 +38,10 @@ const CheckOffAllButton = observer(function CheckOffAllButton({
           (medicationId) =>
             findDayDose(binderStore, { medicationId, date, time }, device.nowMs) ?? [],
         )
-        .filter((dose) => canCheckOffInGroup(dose) && !isDoseEarly(dose.scheduledAt, device.nowMs));
+        .filter(
+          (dose) =>
+            canCheckOffInGroup(binderStore, dose) && !isDoseEarly(dose.scheduledAt, device.nowMs),
+        );
     }, [binderStore, device, group]),
   );
   if (!binderStore.canEdit || openDoses.length === 0) return null;

@@ -1,15 +1,25 @@
 import type { DayDose, DoseStatus } from '../domain/doseStatus';
-import { formatDoseDirections, formatDoseQuantity, formatEventTime } from '../domain/doseText';
+import {
+  formatDoseDirections,
+  formatDoseQuantity,
+  formatEventTime,
+  getReplacementLabel,
+} from '../domain/doseText';
 import type { DoseEvent } from '../domain/records';
+import type { ScheduleStep } from '../domain/records/medication';
+import { isDosingStep } from '../domain/schedule';
+import { describeStep } from '../domain/scheduleText';
 import { joinDetails } from '../domain/text';
 import { formatTime, type TimeDisplay } from '../domain/timeFormat';
 import type { BinderStore } from '../store/BinderStore';
+import { findRecentGivenDose, isListedTwice } from '../store/doseCautions';
 import { listDoseEvents } from '../store/doseEvents';
 
 const OPEN_STATUS_LABELS: Partial<Record<DoseStatus, string>> = {
   missed: 'Missed',
   beforeAdded: 'Before it was added',
   away: 'While away',
+  replaced: 'No longer due',
 };
 
 export interface DoseRowText {
@@ -17,8 +27,14 @@ export interface DoseRowText {
   summary: string;
   statusLabel: string | null;
   note: string;
-  /** Other doses that may also have been given. */
+  /** Schedule changes, and other doses that may also have been given. */
   warnings: string[];
+}
+
+function formatReplacement(step: ScheduleStep, display: TimeDisplay): string {
+  const change = `${getReplacementLabel(step)} at ${formatTime(step.startTime, display)}`;
+  if (!isDosingStep(step)) return `${change}.`;
+  return `${change} to ${joinDetails([step.strength, describeStep(step, display).summary])}.`;
 }
 
 export function describeDoseRow(
@@ -31,16 +47,27 @@ export function describeDoseRow(
   const { outcome } = dose;
 
   if (!outcome) {
+    const { replacingStep, medication } = dose;
+    const directions = formatDoseDirections(dose, medication);
     const formatUnlisted = (event: DoseEvent) =>
       event.doseTime === null
         ? `An as-needed dose was given ${formatGiven(event)}.`
         : `The ${formatTime(event.doseTime, display)} dose of an earlier schedule was given ${formatGiven(event)}.`;
+    const recentEvent = findRecentGivenDose(binderStore, dose);
+    const warnings = [
+      replacingStep && formatReplacement(replacingStep, display),
+      ...dose.unlistedGivenEvents.map(formatUnlisted),
+      recentEvent && `Last given ${formatGiven(recentEvent)}.`,
+      isListedTwice(binderStore, dose) && 'Listed twice at this time.',
+    ];
     return {
-      summary: formatDoseDirections(dose, dose.medication),
+      summary: replacingStep
+        ? `Was ${formatDoseQuantity(dose) ?? 'an amount that varies'}`
+        : directions,
       statusLabel:
         OPEN_STATUS_LABELS[dose.status] ?? (binderStore.canEdit ? null : 'Not recorded yet'),
       note: '',
-      warnings: dose.unlistedGivenEvents.map(formatUnlisted),
+      warnings: warnings.filter((warning) => typeof warning === 'string'),
     };
   }
 

@@ -1,6 +1,7 @@
 import { getDoseKey, isDoseEarly, isDoseMissed, type DayDose } from '../domain/doseStatus';
 import { formatDoseTime } from '../domain/doseText';
 import { formatList } from '../domain/text';
+import { needsDoseForm } from '../store/doseCautions';
 import { recordDoses, type DoseDetails } from '../store/doseWrites';
 import { isCountedAfterDose } from '../store/inventory';
 import { usePlatform } from '../ui/PlatformContext';
@@ -73,10 +74,10 @@ export function useCheckOff(isEarlierDay: boolean): CheckOff {
     const nowMs = clock.getNow();
     const needsTime =
       isEarlierDay ||
-      (doses.length > 1 && isDoseMissed(firstDose.scheduledAt, nowMs)) ||
+      isDoseMissed(firstDose.scheduledAt, nowMs) ||
       doses.some((dose) => dose.scheduledAt <= nowMs && isCountedAfterDose(binderStore, dose));
 
-    if (firstDose.quantityThousandths === null) openDoseForm(doses);
+    if (needsDoseForm(binderStore, firstDose)) openDoseForm(doses);
     else if (isDoseEarly(firstDose.scheduledAt, nowMs)) void confirmEarlyDoses(doses, firstDose);
     else if (needsTime) void askWhenGiven(doses, firstDose);
     else record(doses);

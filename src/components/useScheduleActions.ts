@@ -4,13 +4,15 @@ import type { Medication } from '../domain/records';
 import type { Schedule } from '../domain/records/medication';
 import {
   listReplacedSteps,
+  needsRestartForm,
   pauseSchedule,
   restartSchedule,
   stopSchedule,
 } from '../domain/scheduleEdit';
 import { listReplacedChanges } from '../domain/scheduleSentence';
-import { formatSchedule } from '../domain/scheduleText';
+import { describeSchedule, formatSchedule } from '../domain/scheduleText';
 import { getLocalDateTime, type LocalDateTime } from '../domain/time';
+import { listMedicationsNamed } from '../store/medications';
 import { updateMedication } from '../store/medicationWrites';
 import { usePlatform } from '../ui/PlatformContext';
 import { useBinderStore, useTimeDisplay } from './BinderContext';
@@ -49,18 +51,35 @@ export function useScheduleActions({ id, name, schedule }: Medication): Schedule
     return lines.length === 0 ? message : `${message}\n\nThis replaces:\n${lines.join('\n')}`;
   };
 
-  const saveEdit = (editSchedule: EditSchedule, successMessage: string) => {
-    const latestSchedule = binderStore.findRecord('medication', id)?.schedule ?? schedule;
-    if (!compareStructural(latestSchedule, schedule)) {
+  const formatRestartMessage = (restartedSchedule: Schedule, now: LocalDateTime) => {
+    const endNote = restartedSchedule.at(-1)?.kind === 'stopped' ? [] : ['It has no last day.'];
+    const duplicateNotes = listMedicationsNamed(binderStore, name, clock.getNow())
+      .filter((other) => other.id !== id)
+      .map((other) => `Already on the list: ${formatSchedule(other.schedule, now, display)}`);
+    return [formatSchedule(restartedSchedule, now, display), ...endNote, ...duplicateNotes].join(
+      '\n',
+    );
+  };
+
+  const replaceSchedule = (expected: Schedule, replacement: Schedule) => {
+    const latestSchedule = binderStore.findRecord('medication', id)?.schedule ?? expected;
+    if (!compareStructural(latestSchedule, expected)) {
       const message = `Not saved. Someone just changed the schedule for ${name}. Check it, then try again.`;
       toasts.show({ message, isError: true });
-      return;
+      return false;
     }
-    const fields = { schedule: editSchedule(schedule, getNow()) ?? schedule };
-    if (reportWrite(updateMedication(binderStore, id, fields))) {
-      haptics.play('success');
-      toasts.show({ message: successMessage });
-    }
+    return reportWrite(updateMedication(binderStore, id, { schedule: replacement }));
+  };
+
+  // Undo is the only way back to a taper's later steps, which a stop or a pause discards.
+  const saveEdit = (editSchedule: EditSchedule, message: string) => {
+    const editedSchedule = editSchedule(schedule, getNow()) ?? schedule;
+    if (!replaceSchedule(schedule, editedSchedule)) return;
+    haptics.play('success');
+    toasts.show({
+      message,
+      action: { label: 'Undo', onPress: () => replaceSchedule(editedSchedule, schedule) },
+    });
   };
 
   const stopMedication = async () => {
@@ -82,7 +101,10 @@ export function useScheduleActions({ id, name, schedule }: Medication): Schedule
     }
     const choice = await dialogs.showActionSheet({
       title: `Pause ${name}?`,
-      message: 'It will have no doses or reminders, and the emergency page will say it’s paused.',
+      message: [
+        'It will have no doses or reminders, and the emergency page will say it’s paused.',
+        ...describeSchedule(pauseSchedule(schedule, now), now, display).comingChanges,
+      ].join('\n'),
       actions: [
         { value: 'pause', label: 'Pause until I resume it' },
         { value: 'openForm', label: 'Choose dates' },
@@ -96,13 +118,13 @@ export function useScheduleActions({ id, name, schedule }: Medication): Schedule
   const restartMedication = async (verb: 'Resume' | 'Restart') => {
     const now = getNow();
     const restartedSchedule = restartSchedule(schedule, now);
-    if (!restartedSchedule) {
+    if (!restartedSchedule || needsRestartForm(restartedSchedule, now)) {
       openForm('restart');
       return;
     }
     const choice = await dialogs.showActionSheet({
       title: `${verb} ${name}?`,
-      message: formatSchedule(restartedSchedule, now, display),
+      message: formatRestartMessage(restartedSchedule, now),
       actions: [
         { value: 'restart', label: `${verb} now` },
         { value: 'openForm', label: 'Change it first' },

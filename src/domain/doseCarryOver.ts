@@ -1,14 +1,24 @@
 import { compareStructural } from 'mobx';
 
+import { findReplacingStep } from './doseReplacement';
 import type { Schedule, ScheduleStep } from './records/medication';
 import {
   findStepAt,
+  isDoseDate,
   isTimedStep,
   listDoseOccurrences,
   type DoseOccurrence,
   type TimedStep,
 } from './schedule';
-import { addDays, getLocalDateTime, HOUR_MS, resolveInstant, type LocalDate } from './time';
+import {
+  addCalendarMonths,
+  addDays,
+  getLocalDateTime,
+  HOUR_MS,
+  listDates,
+  resolveInstant,
+  type LocalDate,
+} from './time';
 
 const OVERNIGHT_DURATION_MS = 12 * HOUR_MS;
 const MAX_DAYS_PER_MONTH = 31;
@@ -34,7 +44,7 @@ function getDosing({ strength, unit, doseTimes }: TimedStep) {
 
 /**
  * Returns the dose of an earlier day that Today lists until the medication's next dose is due: for
- * 12 hours when the medication is daily, and otherwise for as long as its dosing is unchanged.
+ * 12 hours, and after that only on days with no dose of their own while the dosing is unchanged.
  */
 export function findCarriedOverDose(
   schedule: Schedule,
@@ -48,10 +58,27 @@ export function findCarriedOverDose(
 
   const step = findStepAt(schedule, now);
   const dose = findLastDoseBefore(schedule, now.date, getMaxGapDays(step));
-  if (!dose || nowMs - getInstant(dose) <= OVERNIGHT_DURATION_MS) return dose;
+  if (!dose || findReplacingStep(schedule, { ...dose.step, ...dose }, now.date)) return null;
+  if (nowMs - getInstant(dose) <= OVERNIGHT_DURATION_MS) return dose;
 
-  const isDaily = dose.step.kind === 'daily' && nextDose && dose.date === addDays(now.date, -1);
   const hasSameDosing =
     step && isTimedStep(step) && compareStructural(getDosing(step), getDosing(dose.step));
-  return !isDaily && hasSameDosing ? dose : null;
+  return !nextDose && hasSameDosing ? dose : null;
+}
+
+/** The dose date before `date` in the pattern of `step`, even if the step started later. */
+export function findPreviousDoseDate(step: ScheduleStep | null, date: LocalDate): LocalDate | null {
+  switch (step?.kind) {
+    case 'weekdays':
+      return (
+        listDates(addDays(date, -7), addDays(date, -1)).findLast((day) => isDoseDate(step, day)) ??
+        null
+      );
+    case 'dayInterval':
+      return addDays(date, -step.intervalDays);
+    case 'monthInterval':
+      return addCalendarMonths(date, -step.intervalMonths);
+    default:
+      return null;
+  }
 }

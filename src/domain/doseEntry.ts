@@ -18,10 +18,10 @@ export type ParseDoseEntryResult =
   | { kind: 'valid'; entry: DoseEntry }
   | { kind: 'invalid'; fieldName: 'givenAt' | 'quantityText'; reason: string };
 
-export function parsePositiveQuantity(text: string): ParseQuantityResult {
+export function parsePositiveQuantity(text: string, zeroHint = ''): ParseQuantityResult {
   const result = parseQuantity(text);
   return result.kind === 'valid' && result.quantityThousandths === 0
-    ? { kind: 'invalid', reason: 'Enter an amount greater than 0.' }
+    ? { kind: 'invalid', reason: `Enter an amount greater than 0. ${zeroHint}`.trim() }
     : result;
 }
 
@@ -35,7 +35,7 @@ export function parseDoseEntry(
   if (entry.status === 'skipped') return { kind: 'valid', entry };
 
   if (quantityText !== null) {
-    const quantity = parsePositiveQuantity(quantityText);
+    const quantity = parsePositiveQuantity(quantityText, 'If none was given, choose Skipped.');
     if (quantity.kind === 'invalid') return { ...quantity, fieldName: 'quantityText' };
     entry.quantityThousandths = quantity.quantityThousandths;
   }

@@ -1,6 +1,8 @@
 import { findAwayPeriodAt } from './awayPeriod';
 import { listOutcomes } from './doseOutcome';
+import { findReplacingStep } from './doseReplacement';
 import type { AwayPeriod, DoseEvent, Medication } from './records';
+import type { ScheduleStep } from './records/medication';
 import { listScheduledDoses, type ScheduledDose } from './schedule';
 import { compareNames, formatCount } from './text';
 import { HOUR_MS, resolveInstant, type LocalDate, type LocalDateTime } from './time';
@@ -9,7 +11,7 @@ const MISSED_DOSE_THRESHOLD_MS = 2 * HOUR_MS;
 const EARLY_DOSE_THRESHOLD_MS = 2 * HOUR_MS;
 
 export type DoseStatus =
-  'given' | 'skipped' | 'upcoming' | 'due' | 'missed' | 'beforeAdded' | 'away';
+  'given' | 'skipped' | 'upcoming' | 'due' | 'missed' | 'beforeAdded' | 'away' | 'replaced';
 
 export type DoseKey = Pick<ScheduledDose, 'medicationId' | 'date' | 'time'>;
 
@@ -22,6 +24,8 @@ export interface DayDose extends ScheduledDose {
   hasScheduledQuantity: boolean;
   /** For an open dose: that day's given doses of the medication that its schedule does not list. */
   unlistedGivenEvents: DoseEvent[];
+  /** For an open dose: the stop, pause or edit that later that day made it obsolete. */
+  replacingStep: ScheduleStep | null;
 }
 
 export interface DoseContext {
@@ -40,7 +44,7 @@ export function isDoseEarly(scheduledAt: number, nowMs: number): boolean {
 
 /** False for an unrecorded dose that nobody was expected to give. */
 export function isDoseExpected({ status }: DayDose): boolean {
-  return status !== 'beforeAdded' && status !== 'away';
+  return status !== 'beforeAdded' && status !== 'away' && status !== 'replaced';
 }
 
 export function getDoseKey({ medicationId, date, time }: DoseKey): DoseKey {
@@ -54,9 +58,19 @@ export function compareDayDoses(first: DayDose, second: DayDose): number {
   );
 }
 
-function getOpenStatus(scheduledAt: number, addedAt: number, context: DoseContext): DoseStatus {
-  if (scheduledAt < addedAt) return 'beforeAdded';
-  return findAwayPeriodAt(context.awayPeriods, scheduledAt) ? 'away' : 'upcoming';
+function getOpenStatus(
+  {
+    scheduledAt,
+    medication,
+    replacingStep,
+  }: Pick<DayDose, 'scheduledAt' | 'medication' | 'replacingStep'>,
+  { awayPeriods, timeZone }: DoseContext,
+): DoseStatus {
+  if (scheduledAt < medication.createdAt) return 'beforeAdded';
+  if (findAwayPeriodAt(awayPeriods, scheduledAt)) return 'away';
+  if (!replacingStep) return 'upcoming';
+  const replacedAt = resolveInstant(replacingStep.startDate, replacingStep.startTime, timeZone);
+  return isDoseMissed(scheduledAt, replacedAt) ? 'missed' : 'replaced';
 }
 
 /** Makes an upcoming dose due or missed once its time has come. */
@@ -98,6 +112,7 @@ export function buildDayDoses(
       outcome,
       hasScheduledQuantity: findScheduledDose(outcome)?.quantityThousandths === quantityThousandths,
       unlistedGivenEvents: [],
+      replacingStep: null,
     };
   });
 
@@ -110,21 +125,16 @@ export function buildDayDoses(
     .map((dose) => ({
       ...dose,
       medication,
-      status: getOpenStatus(dose.scheduledAt, medication.createdAt, context),
+      replacingStep: findReplacingStep(medication.schedule, dose, date),
+    }))
+    .map((dose) => ({
+      ...dose,
+      status: getOpenStatus(dose, context),
       outcome: null,
       hasScheduledQuantity: true,
       unlistedGivenEvents,
     }));
   return [...recordedDoses, ...openDoses].sort(compareDayDoses);
-}
-
-/** "Check off all" leaves out a dose that needs an amount or may have been given at another time. */
-export function canCheckOffInGroup(dose: DayDose): boolean {
-  return (
-    dose.outcome === null &&
-    dose.quantityThousandths !== null &&
-    dose.unlistedGivenEvents.length === 0
-  );
 }
 
 export interface DoseGroup extends LocalDateTime {

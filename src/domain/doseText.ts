@@ -1,5 +1,6 @@
 import { formatQuantity } from './quantity';
 import type { DoseEvent, Medication } from './records';
+import type { ScheduleStep } from './records/medication';
 import type { ScheduledDose } from './schedule';
 import { joinDetails } from './text';
 import { getLocalDate, type LocalDate, type LocalDateTime } from './time';
@@ -58,3 +59,9 @@ export const OUTCOME_LABELS: Record<DoseEvent['status'], string> = {
   given: 'Given',
   skipped: 'Skipped',
 };
+
+/** What the step that replaced a dose did. */
+export function getReplacementLabel({ kind }: ScheduleStep): string {
+  if (kind === 'stopped') return 'Stopped';
+  return kind === 'paused' ? 'Paused' : 'Changed';
+}

@@ -116,6 +116,10 @@ const FIELD_FORMATS: { [Type in RecordType]?: FieldFormats<RecordFields<Type>> }
     sensoryNotes: ['Hearing and vision'],
     preferredHospital: ['Preferred hospital'],
     reviewedAt: ['Reviewed', formatInstantValue],
+    medicationsReviewedAt: [
+      'Medications reviewed',
+      (instant, context) => formatInstantValue(instant ?? null, context),
+    ],
   },
   question: { text: ['Text'], isAsked: ['Asked', formatYesOrNo] },
   task: {

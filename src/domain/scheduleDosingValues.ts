@@ -127,12 +127,17 @@ export function addDoseTime(dosing: DosingValues): DosingValues {
     : dosing;
 }
 
-/** A dose that becomes `byWeekday` starts from its fixed quantity on every weekday. */
+/**
+ * Changes the dose at `doseIndex`, or every dose when it is omitted. A dose that becomes
+ * `byWeekday` starts from its fixed quantity on every weekday.
+ */
 export function setQuantityKind(
   dosing: DosingValues,
   quantityKind: DoseQuantity['kind'],
+  doseIndex?: number,
 ): DosingValues {
-  const doses = dosing.doses.map((dose) => {
+  const doses = dosing.doses.map((dose, index) => {
+    if (doseIndex !== undefined && index !== doseIndex) return dose;
     const shouldCopyQuantity =
       quantityKind === 'byWeekday' && dose.quantityKind === 'fixed' && dose.quantityText !== '';
     return {
@@ -155,13 +160,21 @@ export function setFrequency(dosing: DosingValues, frequency: DosingStep['kind']
   return { ...dosing, frequency, intervalText };
 }
 
-/** Clears the default quantity for a measured unit, where 1 is rarely the prescribed amount. */
+/**
+ * A number typed for a measured unit means nothing in another unit, so it is cleared. So is the
+ * default of 1 when the new unit is measured, because that is rarely the prescribed amount.
+ */
 export function setUnit(dosing: DosingValues, unit: DoseUnit): DosingValues {
-  const shouldClearDefault = unit !== dosing.unit && MEASURED_UNITS.includes(unit);
-  const doses = dosing.doses.map((dose) =>
-    shouldClearDefault && dose.quantityText === DEFAULT_DOSE.quantityText
-      ? { ...dose, quantityText: '' }
-      : dose,
-  );
+  if (unit === dosing.unit) return dosing;
+  const convertText = (text: string) =>
+    MEASURED_UNITS.includes(dosing.unit) ||
+    (MEASURED_UNITS.includes(unit) && text === DEFAULT_DOSE.quantityText)
+      ? ''
+      : text;
+  const doses = dosing.doses.map((dose) => ({
+    ...dose,
+    quantityText: convertText(dose.quantityText),
+    weekdayQuantityTexts: dose.weekdayQuantityTexts.map(convertText),
+  }));
   return { ...dosing, unit, doses };
 }

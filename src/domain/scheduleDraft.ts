@@ -55,7 +55,23 @@ function getTiming(step: DosingStep): object | null {
   };
 }
 
-/** A change of times or days starts tomorrow, so that today cannot hold a dose twice. */
+/** True when `step` drops one of today's doses and keeps the others exactly. */
+function onlyRemovesDoses(previous: DosingStep, step: DosingStep, today: string): boolean {
+  const listDoseKeys = (dosing: DosingStep) =>
+    listDoseOccurrences([moveStep(dosing, getMidnight(today))], today).map(
+      ({ time, quantityThousandths }) =>
+        `${time} ${quantityThousandths} ${dosing.unit} ${dosing.strength}`,
+    );
+  const previousKeys = listDoseKeys(previous);
+  const keys = listDoseKeys(step);
+  return (
+    isTimedStep(step) &&
+    keys.length < previousKeys.length &&
+    keys.every((key) => previousKeys.includes(key))
+  );
+}
+
+/** A change of times or days starts tomorrow, unless starting now cannot give today a dose twice. */
 function getDefaultEditStart(previous: DosingStep, step: DosingStep, today: string): EditStart {
   if (compareStructural(getTiming(previous), getTiming(step))) return 'now';
   const addsTodaysOnlyDose =
@@ -63,7 +79,7 @@ function getDefaultEditStart(previous: DosingStep, step: DosingStep, today: stri
     step.anchorDate === today &&
     isTimedStep(previous) &&
     listDoseOccurrences([previous], today).length === 0;
-  return addsTodaysOnlyDose ? 'now' : 'tomorrow';
+  return addsTodaysOnlyDose || onlyRemovesDoses(previous, step, today) ? 'now' : 'tomorrow';
 }
 
 function getDosingPath(index: number): string {

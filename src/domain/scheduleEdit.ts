@@ -7,6 +7,7 @@ import {
   getDisplayedStep,
   getStepStart,
   isDosingStep,
+  isIntervalStep,
   isTimedStep,
   listStepsAfter,
   type InactiveStep,
@@ -85,6 +86,30 @@ export function restartSchedule(schedule: Schedule, now: LocalDateTime): Schedul
   const step = findDosingStep(schedule, now);
   if (!step) return null;
   return applyScheduleEdit(schedule, now, [moveStep(step, now), ...listStepsAfter(schedule, now)]);
+}
+
+/** An interval needs its next dose date, and a taper may have outgrown its last dosing. */
+export function needsRestartForm(restartedSchedule: Schedule, now: LocalDateTime): boolean {
+  return (
+    isIntervalStep(getDisplayedStep(restartedSchedule, now)) ||
+    listStepsAfter(restartedSchedule, now).some(isDosingStep)
+  );
+}
+
+/** Keeps an edit in force when a change of time zone moves the local time back to `earlierNow`. */
+export function rebaseSchedule(
+  schedule: Schedule,
+  now: LocalDateTime,
+  earlierNow: LocalDateTime,
+): Schedule {
+  const step = findStepAt(schedule, now);
+  const isAffected =
+    step && step.startTime !== '00:00' && compareLocalDateTimes(getStepStart(step), earlierNow) > 0;
+  if (!isAffected) return schedule;
+  return applyScheduleEdit(schedule, earlierNow, [
+    moveStep(step, earlierNow),
+    ...listStepsAfter(schedule, now),
+  ]);
 }
 
 /** Lists the coming steps of `schedule` that no longer apply at their start in `editedSchedule`. */

@@ -17,6 +17,11 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+function readOffsetMinutes(timeZone: string, instant: number): number {
+  // Some Hermes versions know this zone only by its former name.
+  return tzOffset(timeZone === 'Asia/Kolkata' ? 'Asia/Calcutta' : timeZone, new Date(instant));
+}
+
 // tzOffset formats a date through Intl, which dominates schedule expansion unless it is memoized.
 const utcMidnightOffsets = new Map<string, Map<number, number>>();
 
@@ -24,7 +29,7 @@ function getUtcMidnightOffsetMinutes(timeZone: string, epochDay: number): number
   const zoneOffsets = utcMidnightOffsets.get(timeZone) ?? new Map<number, number>();
   let offsetMinutes = zoneOffsets.get(epochDay);
   if (offsetMinutes === undefined) {
-    offsetMinutes = tzOffset(timeZone, new Date(epochDay * DAY_MS));
+    offsetMinutes = readOffsetMinutes(timeZone, epochDay * DAY_MS);
     utcMidnightOffsets.set(timeZone, zoneOffsets.set(epochDay, offsetMinutes));
   }
   return offsetMinutes;
@@ -34,7 +39,7 @@ export function getOffsetMs(instant: number, timeZone: string): number {
   const epochDay = Math.floor(instant / DAY_MS);
   const startOffsetMinutes = getUtcMidnightOffsetMinutes(timeZone, epochDay);
   const hasTransition = startOffsetMinutes !== getUtcMidnightOffsetMinutes(timeZone, epochDay + 1);
-  const offsetMinutes = hasTransition ? tzOffset(timeZone, new Date(instant)) : startOffsetMinutes;
+  const offsetMinutes = hasTransition ? readOffsetMinutes(timeZone, instant) : startOffsetMinutes;
   return Math.round(offsetMinutes * MINUTE_MS);
 }
 

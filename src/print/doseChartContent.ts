@@ -1,6 +1,6 @@
 import { getRangeStartingOn, type DateRange } from '../domain/dateRange';
 import type { DayDose } from '../domain/doseStatus';
-import { formatDoseQuantity } from '../domain/doseText';
+import { formatDoseQuantity, getReplacementLabel } from '../domain/doseText';
 import { formatMedicationName } from '../domain/medicationName';
 import type { DoseEvent, Medication } from '../domain/records';
 import { findStepAt, isDosingStep } from '../domain/schedule';
@@ -51,7 +51,7 @@ function formatGivenTime({ givenAt }: DoseEvent, display: TimeDisplay): string {
   return `Given ${formatInstantTime(givenAt, display)}`;
 }
 
-/** A recorded dose has no box, so that the chart does not invite a second one. */
+/** A recorded or replaced dose has no box, so that the chart does not invite giving it. */
 function createCell(dose: DayDose | undefined, display: TimeDisplay): ChartCell {
   if (!dose) return { kind: 'none' };
   const { outcome, unlistedGivenEvents } = dose;
@@ -59,6 +59,8 @@ function createCell(dose: DayDose | undefined, display: TimeDisplay): ChartCell 
   if (outcome) {
     return { kind: 'recorded', text: formatGivenTime(outcome, display) };
   }
+  if (dose.replacingStep)
+    return { kind: 'recorded', text: getReplacementLabel(dose.replacingStep) };
   const givenTimes = unlistedGivenEvents.map(({ givenAt }) => formatInstantTime(givenAt, display));
   return {
     kind: 'open',

@@ -1,8 +1,8 @@
-import { findAwayPeriodAt } from '../domain/awayPeriod';
 import type { Contact, Insurance } from '../domain/records';
 import { joinDetails } from '../domain/text';
 import { DAY_MS, getLocalDate } from '../domain/time';
 import { formatInstant, type TimeDisplay } from '../domain/timeFormat';
+import { listAwayStays } from '../store/awayStays';
 import type { BinderStore } from '../store/BinderStore';
 import { readAllergyList, type AllergyList } from './allergyList';
 import { readCodeStatusText, type CodeStatusText } from './conflictText';
@@ -70,12 +70,20 @@ function listAlerts(
 ): PacketContent['alerts'] {
   const { familyAlerts } = binderStore.profile;
   const alerts = familyAlerts === '' ? [] : [{ label: 'Family alerts', text: familyAlerts }];
-  const period = findAwayPeriodAt(binderStore.listRecords('awayPeriod'), nowMs);
-  if (period) {
-    const place = period.reason === 'hospital' ? 'In hospital' : 'Away';
+  const stay = listAwayStays(binderStore).findLast(
+    ({ startsAt, endsAt }) =>
+      startsAt <= nowMs && (endsAt ?? nowMs) >= nowMs - FLAGGED_NOTE_WINDOW_MS,
+  );
+  if (stay) {
+    const status = stay.reason === 'hospital' ? 'In hospital' : 'Away';
+    const start = formatInstant(stay.startsAt, display);
+    const [label, gap] =
+      stay.endsAt === null
+        ? [`${status} since ${start}`, 'since then']
+        : [`${status} from ${start} to ${formatInstant(stay.endsAt, display)}`, 'in that time'];
     alerts.push({
-      label: `${place} since ${formatInstant(period.startsAt, display)}`,
-      text: `Doses given since then may not be recorded here. ${period.note}`.trim(),
+      label,
+      text: `Doses given ${gap} may not be recorded here. ${stay.note}`.trim(),
     });
   }
   if (binderStore.isArchived) {

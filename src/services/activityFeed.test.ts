@@ -32,10 +32,10 @@ async function listSyncedEntries(fixture) {
   return JSON.parse(JSON.stringify(entries).replaceAll('\u00A0', ' '));
 }
 
-function doubleDose({ ownerDevice, medication }) {
+function doubleDose({ ownerDevice, medication }, startTime = '09:41') {
   const step = createStep({
     startDate: '2027-01-12',
-    startTime: '09:41',
+    startTime,
     doseTimes: [createDoseTime('08:00', 2000)],
   });
   const schedule = [...medication.schedule, step];
@@ -51,7 +51,7 @@ test('orders the sections from flagged notes to routine doses', async () => {
   addRecord(binderStore, 'logEntry');
   addRecord(binderStore, 'doseEvent', { medicationId, doseDate: '2027-01-10' });
   addRecord(binderStore, 'doseEvent', { medicationId, doseDate: '2027-01-11', status: 'skipped' });
-  doubleDose(fixture);
+  doubleDose(fixture, '10:15');
   addRecord(binderStore, 'logEntry', { hasFall: true });
   setSharedNow(fixture, '2027-01-12 10:30');
 

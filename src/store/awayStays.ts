@@ -61,7 +61,7 @@ export function findUnreviewedReturnAt(binderStore: BinderStore): number | null 
   const returnAt = listAwayStays(binderStore).at(-1)?.endsAt ?? null;
   if (returnAt === null || !binderStore.canEdit) return null;
   const dismissedReturnAt = binderStore.localValues.get(DISMISSED_RETURN_AT_KEY);
-  const reviewedAt = binderStore.profile.reviewedAt ?? 0;
+  const reviewedAt = binderStore.profile.medicationsReviewedAt ?? 0;
   return Math.max(reviewedAt, dismissedReturnAt) < returnAt ? returnAt : null;
 }
 

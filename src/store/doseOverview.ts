@@ -15,11 +15,13 @@ function listCarriedOverDoses(binderStore: BinderStore, nowMs: number): DayDose[
   const { timeZone, isArchived } = binderStore;
   if (isArchived) return [];
   const today = getLocalDate(nowMs, timeZone);
+  // Whoever cared for the person during a later stay may have given the dose.
+  const lastStayStartsAt = binderStore.listRecords('awayPeriod').at(-1)?.startsAt ?? 0;
   // A dose that was recorded today stays, so that its row does not vanish when it is checked off.
-  const isListed = ({ outcome, status }: DayDose) =>
+  const isListed = ({ outcome, status, scheduledAt }: DayDose) =>
     outcome
       ? getLocalDate(outcome.givenAt, timeZone) === today
-      : ['due', 'missed'].includes(status);
+      : ['due', 'missed'].includes(status) && scheduledAt >= lastStayStartsAt;
   return listMedicationsSince(binderStore, addDays(today, -1))
     .flatMap(({ id, schedule }) => {
       const dose = findCarriedOverDose(schedule, nowMs, timeZone);

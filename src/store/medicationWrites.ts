@@ -37,6 +37,9 @@ export function updateMedication(
 /** Sets the date that the packet prints as "Last reviewed". */
 export function completeMedicationReview(binderStore: BinderStore): WriteResult {
   return binderStore.write((writer) => {
-    writer.updateRecord('profile', PROFILE_RECORD_ID, { reviewedAt: writer.nowMs });
+    writer.updateRecord('profile', PROFILE_RECORD_ID, {
+      reviewedAt: writer.nowMs,
+      medicationsReviewedAt: writer.nowMs,
+    });
   });
 }

@@ -8,7 +8,7 @@ const BOOKKEEPING_FIELDS: Record<string, string[]> = {
   awayPeriod: ['endsAt'],
   binder: ['entitlement', 'archivedAt', 'photoId'],
   document: ['packetOrder'],
-  profile: ['reviewedAt'],
+  profile: ['reviewedAt', 'medicationsReviewedAt'],
   question: ['isAsked'],
   task: ['completion'],
 };

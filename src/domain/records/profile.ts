@@ -31,7 +31,9 @@ export const profileSchema = type({
   mobility: noteSchema,
   sensoryNotes: noteSchema,
   preferredHospital: shortTextSchema,
+  /** The latest review of the profile or of the medications. */
   reviewedAt: instantSchema.or('null'),
+  'medicationsReviewedAt?': instantSchema,
 });
 
 export const EMPTY_PROFILE_FIELDS: typeof profileSchema.infer = {

@@ -97,6 +97,7 @@ export const DoseEntrySheet = observer(function DoseEntrySheet({
             name="quantityText"
             label={`Amount given, in ${getPluralUnit(quantity.unit)}`}
             keyboardType="decimal-pad"
+            returnKeyType="done"
             autoFocus={initialQuantity === null}
           />
         )}

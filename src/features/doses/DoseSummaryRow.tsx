@@ -25,11 +25,7 @@ export function DoseSummaryRow({
       subtitle={subtitle}
       leading={<MedicationIcon medication={medication} />}
     >
-      {Boolean(detail) && (
-        <Text variant="secondary" color="textSecondary">
-          {detail}
-        </Text>
-      )}
+      {Boolean(detail) && <Text>{detail}</Text>}
     </Row>
   );
 }

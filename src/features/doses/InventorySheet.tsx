@@ -102,6 +102,7 @@ const InventoryForm = observer(function InventoryForm({
           label={`Amount ${labelSuffix}, in ${getPluralUnit(unit)}`}
           hint={hint}
           keyboardType="decimal-pad"
+          returnKeyType="done"
           autoFocus
         />
       </Card>

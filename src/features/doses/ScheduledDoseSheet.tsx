@@ -7,7 +7,7 @@ import type { RouteProps } from '../../components/routes';
 import { useServices } from '../../components/ServicesContext';
 import { useDoseFeedback } from '../../components/useDoseFeedback';
 import { isDoseEarly } from '../../domain/doseStatus';
-import { formatAlreadyGiven, formatDoseDirections, formatDoseTime } from '../../domain/doseText';
+import { formatAlreadyGiven, formatDoseTime } from '../../domain/doseText';
 import { findDayDose } from '../../store/doses';
 import { recordDoses } from '../../store/doseWrites';
 import { RowGroup } from '../../ui/Card';
@@ -39,14 +39,16 @@ export const ScheduledDoseSheet = observer(function ScheduledDoseSheet({
             key={dose.medicationId}
             medication={dose.medication}
             strength={dose.strength}
-            subtitle={formatDoseDirections(dose, dose.medication)}
-            detail={[
-              `Due ${dueText}`,
-              ...describeDoseRow(binderStore, dose, display).warnings,
-            ].join('\n')}
+            subtitle={`Due ${dueText}`}
+            detail={describeDoseRow(binderStore, dose, display).summary}
           />
         ))}
       </RowGroup>
+      {doses
+        .flatMap((dose) => describeDoseRow(binderStore, dose, display).warnings)
+        .map((warning) => (
+          <Notice key={warning} title={warning} />
+        ))}
       {isDoseEarly(firstDose.scheduledAt, device.nowMs) && (
         <Notice title={`Not due until ${dueText}`} />
       )}
@@ -67,13 +69,17 @@ export const ScheduledDoseSheet = observer(function ScheduledDoseSheet({
       )}
     </>
   );
+  // A replaced dose may have been given before the change or after it, so its amount is asked for.
+  const quantity = firstDose.replacingStep
+    ? { ...firstDose, quantityThousandths: null }
+    : firstDose;
   const initialEntry = initialGivenAt === undefined ? {} : { givenAt: initialGivenAt };
 
   return (
     <DoseEntrySheet
       title={doses.length > 1 ? 'Record doses' : 'Record dose'}
       header={header}
-      quantity={doses.length > 1 ? null : firstDose}
+      quantity={doses.length > 1 ? null : quantity}
       canSkip
       initialEntry={initialEntry}
       save={(entry) => reportDoses(recordDoses(binderStore, doses, { ...initialEntry, ...entry }))}

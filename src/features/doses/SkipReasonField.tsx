@@ -2,7 +2,14 @@ import type { ReactElement } from 'react';
 
 import { ChoiceField } from '../../ui/form/ChoiceField';
 
-const SKIP_REASONS = ['Declined', 'Asleep', 'Felt unwell', 'Doctor’s order', 'None left'];
+const SKIP_REASONS = [
+  'Declined',
+  'Asleep',
+  'Felt unwell',
+  'Doctor’s order',
+  'Not needed',
+  'None left',
+];
 
 interface SkipReasonFieldProps {
   note: string;

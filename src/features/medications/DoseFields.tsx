@@ -1,9 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { useTimeDisplay } from '../../components/BinderContext';
 import { MAX_DOSE_TIMES_PER_DAY } from '../../domain/limits';
 import { getPluralUnit } from '../../domain/quantity';
-import { DOSE_UNITS } from '../../domain/records/medication';
+import { DOSE_UNITS, type DoseQuantity } from '../../domain/records/medication';
 import {
   getQuantityKind,
   listQuantityKinds,
@@ -17,6 +18,7 @@ import {
   type DosingValues,
 } from '../../domain/scheduleDosingValues';
 import { selectErrors } from '../../domain/scheduleDraft';
+import { formatShortTime } from '../../domain/timeFormat';
 import { TextButton } from '../../ui/Button';
 import { Field } from '../../ui/form/Field';
 import { SelectField } from '../../ui/form/SelectField';
@@ -84,11 +86,16 @@ export function DoseFields({
 }
 
 export function QuantityOptionFields({ dosing, onChange }: DosingFieldsProps): ReactElement {
-  const usedKinds = listUsedDoses(dosing).map((dose) => getQuantityKind(dosing, dose));
-  const commonKind = usedKinds.find((kind) => usedKinds.every((other) => other === kind));
+  const display = useTimeDisplay();
+  const [isPerTimeChosen, setIsPerTimeChosen] = useState(false);
+  const doses = listUsedDoses(dosing);
+  const usedKinds = doses.map((dose) => getQuantityKind(dosing, dose));
+  const isPerTime = doses.length > 1 && (isPerTimeChosen || new Set(usedKinds).size > 1);
   const options = [...new Set([...listQuantityKinds(dosing.frequency), ...usedKinds])].map(
     (kind) => ({ value: kind, label: QUANTITY_KIND_LABELS[kind] }),
   );
+  const perTimeOptions =
+    doses.length > 1 ? [{ value: 'perTime' as const, label: 'Depends on the time' }] : [];
   return (
     <VerticalStack gap="xs">
       <SelectField
@@ -97,13 +104,26 @@ export function QuantityOptionFields({ dosing, onChange }: DosingFieldsProps): R
         value={dosing.unit}
         onChange={(unit) => onChange(setUnit(dosing, unit))}
       />
-      <SelectField
+      <SelectField<DoseQuantity['kind'] | 'perTime' | undefined>
         label="The amount"
-        hint={commonKind === 'byWeekday' ? 'Enter 0 for a day with no dose.' : undefined}
-        options={options}
-        value={commonKind}
-        onChange={(kind) => kind && onChange(setQuantityKind(dosing, kind))}
+        hint={usedKinds.includes('byWeekday') ? 'Enter 0 for a day with no dose.' : undefined}
+        options={[...options, ...perTimeOptions]}
+        value={isPerTime ? 'perTime' : usedKinds[0]}
+        onChange={(kind) => {
+          setIsPerTimeChosen(kind === 'perTime');
+          if (kind && kind !== 'perTime') onChange(setQuantityKind(dosing, kind));
+        }}
       />
+      {isPerTime &&
+        doses.map(({ time }, index) => (
+          <SelectField
+            key={index}
+            label={`At ${formatShortTime(time, display)}`}
+            options={options}
+            value={usedKinds[index]}
+            onChange={(kind) => kind && onChange(setQuantityKind(dosing, kind, index))}
+          />
+        ))}
     </VerticalStack>
   );
 }

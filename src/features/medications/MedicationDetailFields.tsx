@@ -97,6 +97,7 @@ export function RefillFields({
             name="refillWarningDays"
             label="Warn this many days before it runs out"
             keyboardType="number-pad"
+            returnKeyType="done"
           />
         )}
         <Controller

@@ -45,6 +45,7 @@ export const MedicationFormSheet = observer(function MedicationFormSheet({
   const storedSchedule = stored?.schedule ?? baseline.schedule;
   const draft = createScheduleDraft(scheduleValues, baseline, now, storedSchedule);
   const errors = draft.kind === 'invalid' && form.formState.isSubmitted ? draft.errors : {};
+  const quantityOnHand = stored && getQuantityOnHand(binderStore, stored, nowMs);
   const isStopped = isLeftStopped(scheduleValues);
   const needsInstructions = !isStopped && hasVariableDose(scheduleValues);
 
@@ -130,7 +131,7 @@ export const MedicationFormSheet = observer(function MedicationFormSheet({
       <RefillFields
         form={form}
         unit={dosing.unit}
-        quantityOnHand={stored && getQuantityOnHand(binderStore, stored, nowMs)}
+        quantityOnHand={quantityOnHand?.unit === dosing.unit ? quantityOnHand : null}
         isAsNeeded={dosing.frequency === 'asNeeded'}
       />
     </FormSheet>

@@ -69,7 +69,9 @@ const ReviewLink = observer(function ReviewLink() {
   const display = useTimeDisplay();
   const navigation = useAppNavigation();
   const reviewedDate =
-    profile.reviewedAt === null ? null : getLocalDate(profile.reviewedAt, display.timeZone);
+    profile.medicationsReviewedAt === undefined
+      ? null
+      : getLocalDate(profile.medicationsReviewedAt, display.timeZone);
   return (
     <Section title="After a visit">
       <RowGroup>

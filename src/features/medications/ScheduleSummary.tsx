@@ -42,7 +42,7 @@ export function ScheduleSummary({
     const title = 'The schedule isn’t finished';
     return <Notice tone="neutral" icon={CalendarClock} title={title} message={message} />;
   }
-  const { sentence, notes, editStart, replacedChanges } = readback;
+  const { sentence, notes, editStart, comingChanges, replacedChanges } = readback;
   return (
     <VerticalStack gap="sm">
       {editStart && (
@@ -53,7 +53,12 @@ export function ScheduleSummary({
           onChange={onChangeEditStart}
         />
       )}
-      <Notice tone="accent" icon={CalendarClock} title={sentence} message={notes.join('. ')} />
+      <Notice
+        tone="accent"
+        icon={CalendarClock}
+        title={sentence}
+        message={[...notes, ...comingChanges.slice(0, 1)].join('. ')}
+      />
       {replacedChanges.length > 0 && (
         <Notice title="Saving replaces" message={replacedChanges.join('\n')} />
       )}

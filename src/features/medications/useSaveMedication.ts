@@ -1,4 +1,5 @@
 import { compareStructural } from 'mobx';
+import { Keyboard } from 'react-native';
 
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
 import { useWriteFeedback } from '../../components/useWriteFeedback';
@@ -7,10 +8,11 @@ import type { Medication } from '../../domain/records';
 import { getChangedFields } from '../../domain/records/editRecord';
 import type { Schedule } from '../../domain/records/medication';
 import type { Quantity } from '../../domain/refillForecast';
+import { isStoppedAt } from '../../domain/schedule';
 import { createScheduleDraft, type ScheduleBaseline } from '../../domain/scheduleDraft';
-import { listReplacedChanges } from '../../domain/scheduleSentence';
+import { describeForReadback, listReplacedChanges } from '../../domain/scheduleSentence';
 import { formatSchedule } from '../../domain/scheduleText';
-import type { ScheduleValues } from '../../domain/scheduleValues';
+import { isLeftStopped, type ScheduleValues } from '../../domain/scheduleValues';
 import { compareNames } from '../../domain/text';
 import { getLocalDateTime } from '../../domain/time';
 import { listMedicationsNamed } from '../../store/medications';
@@ -45,11 +47,26 @@ export function useSaveMedication(
   };
 
   const confirmName = async (name: string) => {
-    if (original && compareNames(original.name, name) === 0) return true;
+    const isListed = original && !isStoppedAt(original.schedule, getNow());
+    if (isListed && compareNames(original.name, name) === 0) return true;
     const lines = listMedicationsNamed(binderStore, name, clock.getNow()).map(({ schedule }) =>
       formatSchedule(schedule, getNow(), display),
     );
     return lines.length === 0 || confirmSave(`${name} is already on the list`, lines, 'Keep both');
+  };
+
+  /** The keyboard covers the form's read-back, so an edit saved while typing is read back here. */
+  const confirmHiddenReadback = async (values: ScheduleValues) => {
+    const draft = createDraft(values);
+    if (draft.kind !== 'changed' || !Keyboard.isVisible()) return true;
+    Keyboard.dismiss();
+    const { sentence, notes } = describeForReadback(
+      draft.schedule,
+      getNow(),
+      draft.editStart,
+      display,
+    );
+    return confirmSave('Save this schedule?', [sentence, ...notes], 'Save schedule');
   };
 
   const confirmDiscardedChanges = async (values: ScheduleValues) => {
@@ -57,6 +74,32 @@ export function useSaveMedication(
     if (draft.kind !== 'changed' || !draft.hasDiscardedChange) return true;
     const lines = listReplacedChanges(getStoredSchedule(), draft.schedule, getNow(), display);
     return confirmSave('This replaces a coming change', lines, 'Replace it');
+  };
+
+  /** A stored later dosing would undo an edit of the dosing in force, so the user decides. */
+  const chooseComingChanges = async (values: ScheduleValues): Promise<ScheduleValues | null> => {
+    const draft = createDraft(values);
+    const newDosings = values.laterDosings.filter(({ isStored }) => !isStored);
+    const hasStoredDosings = newDosings.length < values.laterDosings.length;
+    if (draft.kind !== 'changed' || draft.editStart === null || !hasStoredDosings) return values;
+    const { comingChanges } = describeForReadback(
+      draft.schedule,
+      getNow(),
+      draft.editStart,
+      display,
+    );
+    if (comingChanges.length === 0) return values;
+    const choice = await dialogs.showAlert({
+      title: 'Keep the changes that come later?',
+      message: ['Your edit lasts only until the next one:', ...comingChanges].join('\n'),
+      actions: [
+        { value: 'replace', label: 'Replace the later doses' },
+        { value: 'keep', label: 'Keep the later doses' },
+      ],
+      cancelLabel: 'Keep editing',
+    });
+    if (choice === null) return null;
+    return choice === 'keep' ? values : { ...values, laterDosings: newDosings };
   };
 
   /** Asks again if the stored schedule changes while the question is open. */
@@ -84,8 +127,10 @@ export function useSaveMedication(
   };
 
   const saveEdit = async (medication: Medication, request: SaveRequest) => {
-    const { details, scheduleValues, count } = request;
-    if (!(await confirmDiscardedChanges(scheduleValues))) return false;
+    const { details, count } = request;
+    if (!(await confirmHiddenReadback(request.scheduleValues))) return false;
+    const scheduleValues = await chooseComingChanges(request.scheduleValues);
+    if (!scheduleValues || !(await confirmDiscardedChanges(scheduleValues))) return false;
     const isScheduleEdited = createDraft(scheduleValues).kind !== 'unchanged';
     const choice = isScheduleEdited ? await chooseSchedule(baseline.schedule) : 'stored';
     if (choice === null) return false;
@@ -103,7 +148,7 @@ export function useSaveMedication(
   };
 
   return async ({ schedule: scheduleValues, quantityOnHand, ...details }) => {
-    if (!(await confirmName(details.name))) return false;
+    if (!isLeftStopped(scheduleValues) && !(await confirmName(details.name))) return false;
     const { unit } = scheduleValues.dosing;
     const count = quantityOnHand === null ? null : { quantityThousandths: quantityOnHand, unit };
     const request = { details, scheduleValues, count };

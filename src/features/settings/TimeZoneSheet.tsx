@@ -7,10 +7,10 @@ import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
 import { useAppNavigation } from '../../components/routes';
 import { useServices } from '../../components/ServicesContext';
 import { useWriteFeedback } from '../../components/useWriteFeedback';
-import { BINDER_RECORD_ID } from '../../domain/records/binder';
 import { joinDetails } from '../../domain/text';
 import { formatInstantTime, formatTime, formatTimeZone } from '../../domain/timeFormat';
 import { searchTimeZones, type TimeZoneOption } from '../../domain/timeZones';
+import { changeTimeZone } from '../../store/timeZone';
 import { RowGroupItem } from '../../ui/Card';
 import { TextBox } from '../../ui/form/TextField';
 import { Icon } from '../../ui/Icon';
@@ -76,10 +76,7 @@ export const TimeZoneSheet = observer(function TimeZoneSheet() {
 
   const selectTimeZone = async (timeZone: string) => {
     if (timeZone !== binderStore.timeZone && !(await confirmChange(timeZone))) return;
-    const result = binderStore.write((writer) =>
-      writer.updateRecord('binder', BINDER_RECORD_ID, { timeZone }),
-    );
-    if (reportWrite(result)) navigation.goBack();
+    if (reportWrite(changeTimeZone(binderStore, timeZone))) navigation.goBack();
   };
 
   return (

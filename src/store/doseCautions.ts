@@ -1,0 +1,48 @@
+import { findPreviousDoseDate } from '../domain/doseCarryOver';
+import { isDoseExpected, type DayDose } from '../domain/doseStatus';
+import type { DoseEvent } from '../domain/records';
+import { findStepAt } from '../domain/schedule';
+import { compareNames } from '../domain/text';
+import { getLocalDate } from '../domain/time';
+import type { BinderStore } from './BinderStore';
+import { findLastGivenDose, listDayDoses } from './doses';
+
+/** For a dose that is not daily: the last given dose, when it is less than one interval earlier. */
+export function findRecentGivenDose(binderStore: BinderStore, dose: DayDose): DoseEvent | null {
+  const previousDate = findPreviousDoseDate(findStepAt(dose.medication.schedule, dose), dose.date);
+  if (previousDate === null) return null;
+  const event = findLastGivenDose(binderStore, dose.medicationId);
+  if (!event || event.doseDate >= dose.date) return null;
+  return getLocalDate(event.givenAt, binderStore.timeZone) > previousDate ? event : null;
+}
+
+/** True when another medication has the same name, strength and time, as when two members add it. */
+export function isListedTwice(binderStore: BinderStore, dose: DayDose): boolean {
+  return listDayDoses(binderStore, dose.date, dose.scheduledAt).some(
+    (other) =>
+      other.time === dose.time &&
+      other.medicationId !== dose.medicationId &&
+      compareNames(other.medication.name, dose.medication.name) === 0 &&
+      compareNames(other.strength.replace(/\s/g, ''), dose.strength.replace(/\s/g, '')) === 0,
+  );
+}
+
+/** True when an open dose is recorded through the form, which shows its warnings and asks its amount. */
+export function needsDoseForm(binderStore: BinderStore, dose: DayDose): boolean {
+  return (
+    dose.quantityThousandths === null ||
+    dose.replacingStep !== null ||
+    findRecentGivenDose(binderStore, dose) !== null
+  );
+}
+
+/** "Check off all" records only the open doses that have no warning and need no input. */
+export function canCheckOffInGroup(binderStore: BinderStore, dose: DayDose): boolean {
+  return (
+    dose.outcome === null &&
+    isDoseExpected(dose) &&
+    dose.unlistedGivenEvents.length === 0 &&
+    !needsDoseForm(binderStore, dose) &&
+    !isListedTwice(binderStore, dose)
+  );
+}

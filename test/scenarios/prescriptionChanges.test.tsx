@@ -1,0 +1,162 @@
+import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
+
+import {
+  createDailySchedule,
+  createDeviceWithMedications,
+  getDose,
+  TODAY,
+} from '../support/doseFixtures';
+import { addRecord, createDoseTime, createStep } from '../support/recordFixtures';
+import { enterText, pressButton, pressControl, renderBinderTab } from '../support/renderApp';
+import { listDoseSummaries } from '../support/scheduleFixtures';
+import { parseInstant } from '../support/storeFixtures';
+
+const TAPER = [
+  createStep({ doseTimes: [createDoseTime('08:00', 4000)] }),
+  createStep({ startDate: '2027-01-14', doseTimes: [createDoseTime('08:00', 3000)] }),
+];
+const STOP = createStep({ kind: 'stopped', startDate: TODAY, startTime: '08:20' });
+
+async function openDetail(schedule) {
+  const device = await createDeviceWithMedications([{ schedule }], `${TODAY} 07:00`);
+  await renderBinderTab(device, 'Meds');
+  await pressButton(/^Apixaban/);
+  const getSchedule = () =>
+    device.binderStore.findRecord('medication', device.medication.id).schedule;
+  return {
+    getSchedule,
+    listDoses: (lastDate) => listDoseSummaries(getSchedule(), TODAY, lastDate),
+  };
+}
+
+async function openForm(schedule) {
+  const fixture = await openDetail(schedule);
+  await pressButton(/^Edit/);
+  return fixture;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('Today', () => {
+  test('says that an open dose was stopped', async () => {
+    await renderBinderTab(await createDeviceWithMedications([{ schedule: [createStep(), STOP] }]));
+
+    expect(screen.getByText('Stopped at 8:20 AM.')).toBeOnTheScreen();
+  });
+
+  test('does not record a stopped medication with Check off all', async () => {
+    const device = await createDeviceWithMedications([
+      { schedule: [createStep(), STOP] },
+      { name: 'Digoxin' },
+    ]);
+    await renderBinderTab(device);
+
+    await pressButton(/^Check off all/);
+
+    expect(getDose(device).outcome).toBeNull();
+  });
+
+  test('asks when a missed dose was given', async () => {
+    await renderBinderTab(await createDeviceWithMedications([{}], `${TODAY} 17:30`));
+
+    await pressControl('checkbox', /^Check off Apixaban/);
+
+    expect(screen.getByText('When was it given?')).toBeOnTheScreen();
+  });
+});
+
+describe('editing', () => {
+  test.each([
+    ['Replace the later doses', '01-14 08:00 1'],
+    ['Keep the later doses', '01-14 08:00 3'],
+  ])('a taper applies the choice "%s"', async (choice, expectedDose) => {
+    const { listDoses } = await openForm(TAPER);
+    await enterText('Amount', '1');
+
+    await pressButton('Save');
+    await pressButton(choice);
+
+    expect(listDoses('2027-01-14').at(-1)).toBe(expectedDose);
+  });
+
+  test('postponing today’s interval dose leaves none today', async () => {
+    const { listDoses } = await openForm([
+      createStep({ kind: 'dayInterval', intervalDays: 3, anchorDate: '2027-01-09' }),
+    ]);
+    await enterText('Next dose', '2027-01-13');
+
+    await pressButton('Save');
+
+    expect(listDoses('2027-01-14')).toEqual(['01-13 08:00 1']);
+  });
+
+  test('changing a measured unit clears the amount', async () => {
+    await openForm([createStep({ unit: 'mL', doseTimes: [createDoseTime('08:00', 10_000)] })]);
+
+    await pressButton(/^Measured in/);
+    await pressButton('tablets');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+  });
+
+  test('one time can vary while another stays fixed', async () => {
+    const { getSchedule } = await openForm(createDailySchedule('08:00', '18:00'));
+    await pressButton(/^The amount/);
+    await pressButton('Depends on the time');
+    await pressButton(/^At 6\sPM/);
+    await pressButton('Varies each time');
+    await enterText('Instructions', 'By the scale');
+
+    await pressButton('Save');
+
+    expect(
+      getSchedule()
+        .at(-1)
+        .doseTimes.map(({ quantity }) => quantity.kind),
+    ).toEqual(['fixed', 'variable']);
+  });
+
+  test('reads the schedule back when the keyboard covers the summary', async () => {
+    await openForm([createStep()]);
+    await enterText('Amount', '2');
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/^2 tablets, daily at 8 AM\. Today/)).toBeOnTheScreen();
+  });
+});
+
+test('undoing a stop restores a taper’s later steps', async () => {
+  const { getSchedule } = await openDetail(TAPER);
+  await pressButton('Stop Apixaban');
+  await pressButton('Stop now');
+
+  await pressButton('Undo');
+
+  expect(getSchedule()).toEqual(TAPER);
+});
+
+test('restarting an interval opens the form for its next dose', async () => {
+  const interval = createStep({ kind: 'dayInterval', intervalDays: 3, anchorDate: '2027-01-01' });
+  await openDetail([interval, createStep({ kind: 'stopped', startDate: '2027-01-05' })]);
+
+  await pressButton('Restart Apixaban');
+
+  expect(screen.getByRole('radio', { name: 'Tomorrow' })).not.toBeChecked();
+});
+
+test('the packet names a hospital stay that ended this week', async () => {
+  const device = await createDeviceWithMedications();
+  addRecord(device.binderStore, 'awayPeriod', {
+    startsAt: parseInstant('2027-01-08 10:00'),
+    endsAt: parseInstant('2027-01-11 16:00'),
+  });
+  await renderBinderTab(device);
+  await pressButton('Emergency packet');
+
+  await pressControl('radio', 'Large text');
+
+  expect(screen.getByText(/In hospital from Jan 8, 10:00 AM to Jan 11, 4:00 PM/)).toBeOnTheScreen();
+});
