@@ -3,6 +3,7 @@ import { AppServices } from '../../src/services/AppServices';
 import type { MemberRole } from '../../src/sync/access';
 import type { CloudTransport } from '../../test/fakes/cloud/FakeCloudServer';
 import { installSampleFamily } from '../sample/installSampleFamily';
+import { SAMPLE_VARIANTS } from '../sample/sampleVariants';
 import { shareSampleBinder } from '../sample/shareSampleBinder';
 import { readResponseBytes, requestServer } from './serverRequest';
 
@@ -11,10 +12,12 @@ export async function installOwnerSample(
   platform: PlatformServices,
   transport: CloudTransport,
   memberRole: MemberRole,
+  scenario: string | null,
 ): Promise<void> {
   const binderStore = await installSampleFamily(platform, async (fileName) =>
     readResponseBytes(await requestServer(`/sample/${fileName}`)),
   );
+  SAMPLE_VARIANTS[scenario ?? 'sample']?.(binderStore);
   await shareSampleBinder(platform, transport, binderStore, memberRole);
 }
 

@@ -101,6 +101,9 @@ export async function launchDevice(
     views: createBrowserViews(fakes),
   };
 
+  // Lets a script that drives the page deliver system events and cause failures.
+  Object.assign(globalThis, { previewPlatform: platform });
+
   await connectStorage(storageName, fakes.files, scenario !== null);
   fakes.device.onStateChange(() => {
     document.documentElement.style.colorScheme = fakes.device.getState().colorScheme;
@@ -117,10 +120,15 @@ export async function launchDevice(
     if (role !== null) {
       const ownerFakes = createFakes();
       applySettings(ownerFakes, ownerAccountName, sampleSettings);
-      await installOwnerSample(ownerFakes, transport, role === 'viewer' ? 'viewer' : 'editor');
+      await installOwnerSample(
+        ownerFakes,
+        transport,
+        role === 'viewer' ? 'viewer' : 'editor',
+        scenario,
+      );
     }
     if (userName === MEMBER_NAME) await installMemberSample(platform);
-    else await installOwnerSample(platform, transport, 'editor');
+    else await installOwnerSample(platform, transport, 'editor', scenario);
   }
 
   applySettings(fakes, accountName, settings);

@@ -25,4 +25,4 @@ export function parseSettings(parameters: URLSearchParams): Settings {
 }
 
 /** The value of the `data` URL parameter that replaces a device's stored data. */
-export type DataScenario = 'sample' | 'fresh';
+export type DataScenario = 'sample' | 'fresh' | 'long-text' | 'sync-problems';

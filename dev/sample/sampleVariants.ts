@@ -1,5 +1,6 @@
 import type { RecordFields, RecordType } from '../../src/domain/records';
 import { PROFILE_RECORD_ID } from '../../src/domain/records/binder';
+import { MINUTE_MS } from '../../src/domain/time';
 import type { BinderStore } from '../../src/store/BinderStore';
 import { addRejectedChange } from '../../src/store/rejectedChanges';
 import { requireSaved } from '../../src/store/writeResult';
@@ -44,7 +45,7 @@ function addLongText(binderStore: BinderStore): void {
   }
 }
 
-/** Adds an urgent conflict, a minor conflict and a rejected change. */
+/** Adds an urgent conflict, a minor conflict, a duplicate check-off and a rejected change. */
 function addSyncProblems(binderStore: BinderStore): void {
   const [task] = binderStore.listRecords('task');
   const member = binderStore.listRecords('member').find(({ role }) => role !== 'owner');
@@ -74,6 +75,19 @@ function addSyncProblems(binderStore: BinderStore): void {
       ),
     );
   }
+  const doseEvent = binderStore
+    .listRecords('doseEvent')
+    .findLast(({ givenBy }) => givenBy === member.id);
+  if (!doseEvent) throw new Error(`The sample must hold a dose given by memberId ${member.id}`);
+  requireSaved(
+    binderStore.write((writer) =>
+      writer.createRecord('doseEvent', {
+        ...doseEvent,
+        givenBy: writer.memberId,
+        givenAt: doseEvent.givenAt + 15 * MINUTE_MS,
+      }),
+    ),
+  );
   addRejectedChange(binderStore, {
     reason: 'purged',
     action: 'update',

@@ -62,8 +62,8 @@ async function captureTour(tour: Tour, options: CaptureOptions): Promise<void> {
 async function main([outputDirectory, nameFilter = '']: string[]): Promise<void> {
   if (!outputDirectory) throw new Error(USAGE);
   await mkdir(outputDirectory, { recursive: true });
-  const { PREVIEW_URL } = process.env;
-  const preview = PREVIEW_URL ? { url: PREVIEW_URL, stop: null } : await startPreview();
+  const runningUrl = process.env.PREVIEW_URL as string | undefined;
+  const preview = runningUrl ? { url: runningUrl, stop: null } : await startPreview();
   const browser = await launchChromium();
   try {
     const options = { browser, previewUrl: preview.url, outputDirectory, nameFilter };

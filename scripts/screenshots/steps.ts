@@ -8,9 +8,13 @@ type Name = string | RegExp;
 export const CONTROL_SELECTOR =
   ':is([role=button], [role=checkbox], [role=link], [role=radio], [role=switch])';
 
-/** A dialog follows the screen in the document, so the last match is the topmost control. */
+const REACHABLE_AREA = ':is([role=dialog], body:not(:has([role=dialog])))';
+
+/** While a dialog is open, only its controls match, since a user can reach no others. */
 function locateControl(page: Page, name: Name): Locator {
-  const controls = page.locator(`${CONTROL_SELECTOR}:visible:not([aria-hidden=true] *)`);
+  const controls = page.locator(
+    `${REACHABLE_AREA} ${CONTROL_SELECTOR}:visible:not([aria-hidden=true] *)`,
+  );
   return page.getByLabel(name, { exact: true }).and(controls).last();
 }
 

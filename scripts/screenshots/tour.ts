@@ -1,6 +1,7 @@
 import type { Browser, Page } from 'playwright-core';
 
 import { openDevicePage } from '../../dev/server/openDevicePage';
+import { hideToast } from './deviceSteps';
 import type { Step } from './steps';
 
 /** A sequence of states on one device. Each state's steps start from the previous state. */
@@ -43,6 +44,7 @@ export async function runTour(
         throw new Error(`Tour ${tour.name} did not reach state ${stateName}`, { cause });
       }
       await visitState(page, stateName);
+      await hideToast(page);
     }
   } finally {
     await page.close();

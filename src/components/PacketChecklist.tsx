@@ -102,6 +102,7 @@ export const PacketChecklist = observer(function PacketChecklist() {
             icon={Plus}
             variant="secondary"
             isCompact
+            style={styles.link}
             onPress={() => PART_LINKS[part].openScreen(navigation, { binderId })}
           />
         ))}
@@ -116,5 +117,6 @@ const styles = StyleSheet.create({
     marginVertical: -SPACING.sm,
     marginRight: -SPACING.sm,
   },
+  link: { flexGrow: 1, minWidth: '48%' },
   stackedHeader: { alignItems: 'flex-start', marginBottom: 0 },
 });

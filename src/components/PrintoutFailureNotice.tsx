@@ -32,6 +32,7 @@ export function PrintoutFailureNotice({
   const retryAction = { label: 'Try again', onPress: retryRender };
   return (
     <Notice
+      isAnnounced
       icon={TriangleAlert}
       title={title}
       message={fallback ? `${message} ${fallback.message}` : message}

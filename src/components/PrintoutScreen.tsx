@@ -66,5 +66,5 @@ export function PrintoutScreen({
 const styles = StyleSheet.create({
   abovePreview: { flexGrow: 0, maxHeight: '60%' },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  preview: { flex: 1, paddingHorizontal: SPACING.lg },
+  preview: { flex: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

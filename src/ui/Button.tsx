@@ -134,6 +134,12 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
   },
   compact: { minHeight: MIN_TARGET_SIZE, borderRadius: RADII.tile, paddingHorizontal: 14 },
-  textButton: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' },
+  textButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    maxWidth: '100%',
+    paddingVertical: SPACING.xs,
+  },
   iconButton: { alignItems: 'center' },
 });

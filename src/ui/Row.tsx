@@ -69,7 +69,9 @@ export function Row({
           {content}
         </View>
       )}
-      {Boolean(trailing) && <View style={isLargeText && styles.stackedTrailing}>{trailing}</View>}
+      {Boolean(trailing) && (
+        <View style={isLargeText ? styles.stackedTrailing : styles.trailing}>{trailing}</View>
+      )}
     </View>
   );
 }
@@ -91,5 +93,6 @@ const styles = StyleSheet.create({
   },
   inlineContent: { flex: 1 },
   text: { flex: 1, gap: 1 },
+  trailing: { paddingVertical: 10 },
   stackedTrailing: { paddingBottom: SPACING.lg },
 });

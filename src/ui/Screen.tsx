@@ -15,6 +15,9 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { SPACING } from './tokens';
 
+/** A longer title, which is one that a user typed, would fill the screen at the title size. */
+const MAX_LARGE_TITLE_LENGTH = 30;
+
 interface FrameProps {
   /** Defaults to a back button. Pass null for none. */
   barLeft?: ReactNode;
@@ -52,6 +55,7 @@ function useScrollProps({ onRefresh, footer }: ScreenProps) {
     keyboardDismissMode: 'interactive',
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: {
+      flexGrow: 1,
       paddingHorizontal: SPACING.lg,
       paddingBottom: SPACING.xl + (footer ? 0 : bottomInset),
     },
@@ -69,7 +73,9 @@ export function ScreenTitle({ title, subtitle }: TitleProps): ReactElement | nul
   if (!title) return null;
   return (
     <View style={styles.title}>
-      <Text variant="title">{title}</Text>
+      <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
+        {title}
+      </Text>
       {Boolean(subtitle) && (
         <Text variant="secondary" color="textSecondary">
           {subtitle}
@@ -164,7 +170,7 @@ export function ListScreen<Item>({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, gap: SPACING.md },
+  content: { gap: SPACING.md },
   title: { paddingHorizontal: SPACING.xs },
   listHeader: { gap: SPACING.md, paddingBottom: SPACING.md },
   footer: {

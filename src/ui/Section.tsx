@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
+import { useTheme } from './theme';
 import { MIN_TARGET_SIZE, SPACING } from './tokens';
 
 interface SectionHeaderProps {
@@ -11,8 +12,9 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactElement {
+  const { isLargeText } = useTheme();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isLargeText && styles.largeHeader]}>
       <Text variant="section" style={styles.title}>
         {title}
       </Text>
@@ -52,6 +54,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     paddingHorizontal: SPACING.xs,
   },
+  largeHeader: { paddingBottom: SPACING.sm },
   title: { paddingVertical: SPACING.xs },
   body: { gap: SPACING.md },
   footnote: { paddingHorizontal: SPACING.xs },

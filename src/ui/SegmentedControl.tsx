@@ -52,7 +52,7 @@ export function SegmentedControl<Value>({
             style={[
               styles.segment,
               !isLargeText && styles.inlineSegment,
-              isChecked && { backgroundColor: colors.surface },
+              isChecked && { backgroundColor: colors.raisedSurface },
             ]}
           >
             <Text

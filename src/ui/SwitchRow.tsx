@@ -25,6 +25,11 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const { colors, isLargeText } = useTheme();
   const { SwitchIndicator } = usePlatform().views;
+  const descriptionText = Boolean(description) && (
+    <Text variant="secondary" color="textSecondary">
+      {description}
+    </Text>
+  );
   return (
     <Pressable
       label={accessibilityLabel ?? label}
@@ -32,26 +37,23 @@ export function SwitchRow({
       role="switch"
       isChecked={value}
       onPress={() => onChange(!value)}
-      style={isLargeText ? styles.stackedRow : styles.row}
     >
-      <View style={!isLargeText && styles.text}>
-        <Text>{label}</Text>
-        {Boolean(description) && (
-          <Text variant="secondary" color="textSecondary">
-            {description}
-          </Text>
-        )}
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <Text>{label}</Text>
+          {!isLargeText && descriptionText}
+        </View>
+        <View aria-hidden style={styles.indicator}>
+          <SwitchIndicator value={value} onColor={colors.accent} offColor={colors.controlBorder} />
+        </View>
       </View>
-      <View aria-hidden style={styles.indicator}>
-        <SwitchIndicator value={value} onColor={colors.accent} offColor={colors.controlBorder} />
-      </View>
+      {isLargeText && descriptionText}
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  stackedRow: { gap: SPACING.sm },
   text: { flex: 1 },
-  indicator: { pointerEvents: 'none', alignItems: 'flex-start' },
+  indicator: { pointerEvents: 'none' },
 });

@@ -41,7 +41,7 @@ export function Text({
       role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
       style={[
         textStyle,
-        { color: colors[color], flexShrink: 1 },
+        { color: colors[color], flexShrink: 1, minWidth: 0 },
         isCentered && { textAlign: 'center' },
         style,
       ]}

@@ -42,12 +42,16 @@ const styles = StyleSheet.create({
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
     marginHorizontal: SPACING.lg,
     minHeight: 54,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.button,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  // An action that would leave the message less room than this wraps below it.
+  message: { flexGrow: 1, flexBasis: '55%', paddingVertical: SPACING.md },
 });

@@ -27,6 +27,7 @@ test.each([
   ['badges', Object.values(TONES)],
   ['pages and cards', listPairs(['text', ...TONE_FOREGROUNDS], PAGE_BACKGROUNDS)],
   ['notices', listPairs(['text', 'textSecondary'], TONE_BACKGROUNDS)],
+  ['the selected segment', listPairs(['text'], ['raisedSurface'])],
   ['toasts', listPairs(['background', 'accentTint'], ['text'])],
   ['the selected pain score', listPairs(['surface'], ['warning'])],
 ])('text on %s has enough contrast', (_subject, pairs) => {

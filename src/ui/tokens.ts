@@ -1,6 +1,7 @@
 const lightColors = {
   background: '#F6F3EE',
   surface: '#FFFFFF',
+  raisedSurface: '#FFFFFF',
   text: '#1D2522',
   textSecondary: '#59635F',
   separator: '#E7E2D9',
@@ -27,6 +28,7 @@ export type Colors = Record<ColorName, string>;
 const darkColors: Colors = {
   background: '#111615',
   surface: '#1C2321',
+  raisedSurface: '#525E59',
   text: '#F1F0EB',
   textSecondary: '#A5B0AB',
   separator: '#2C3532',

@@ -3,7 +3,13 @@ import { AccessibilityInfo } from 'react-native';
 
 import { COLORS } from '../../src/ui/tokens';
 import { listLowContrastPairs, MIN_TEXT_CONTRAST } from '../support/contrast';
-import { pressButton, renderApp, renderBinderTab, renderMoreEntry } from '../support/renderApp';
+import {
+  enterText,
+  pressButton,
+  renderApp,
+  renderBinderTab,
+  renderMoreEntry,
+} from '../support/renderApp';
 import { SCREEN_NAMES, TAB_NAMES, visitEveryScreen } from '../support/screenVisits';
 import { createDeviceWithBinder, createSignedInDevice } from '../support/testDevice';
 
@@ -83,6 +89,19 @@ test('announces a field’s error with its label', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'What you call them: Enter what you call them, like Mom.',
   );
+});
+
+test('withdraws the warning about invalid fields once the form is saved', async () => {
+  await renderApp(await createSignedInDevice());
+  await pressButton('Add binder');
+  await pressButton('Save');
+  expect(screen.getByText(/^Not saved yet/)).toBeVisible();
+
+  await enterText('What you call them', 'Dad');
+  await enterText('What the family calls you', 'Sam');
+  await pressButton('Save');
+
+  expect(screen.queryByText(/^Not saved yet/)).toBeNull();
 });
 
 test('names the screen that the back button returns to', async () => {

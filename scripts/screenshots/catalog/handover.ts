@@ -8,8 +8,8 @@ export const handoverTour: Tour = {
   states: {
     'today-conflict': [openBinder, waitForText('Showing now')],
     'sync-problems': [press(/^Review changes/)],
-    'today-settled': [goBack, press(/^Keep.*: DNR/)],
-    activity: [openTab('More'), press('Since you last looked')],
+    'settle-alert': [goBack, press(/^Keep.*: DNR/)],
+    activity: [press('Keep this one'), openTab('More'), press('Since you last looked')],
     'activity-week': [press('Last week')],
     'new-stay': [goBack, press('In hospital or away')],
     'today-away': [

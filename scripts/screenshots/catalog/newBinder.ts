@@ -24,7 +24,7 @@ export const newBinderTour: Tour = {
       waitForText('No binders yet'),
     ],
     'new-binder': [press('Add binder')],
-    'new-binder-errors': [press('Save'), waitForText('Not saved yet')],
+    'new-binder-errors': [press('Save'), waitForText('Enter your name')],
     today: [
       enterText('What you call them', 'Dad'),
       enterText('What the family calls you', 'Sam'),
@@ -42,11 +42,7 @@ export const newBinderTour: Tour = {
     circle: [goBack, press(/^Circle/)],
     'recently-deleted': [goBack, press('Recently deleted')],
     documents: [goBack, press(/^Documents/)],
-    'camera-denied': [
-      press('Add document'),
-      press(/^Scan with the camera/),
-      waitForText('allow access in Settings'),
-    ],
+    'camera-denied': [press('Add document'), press(/^Scan with the camera/)],
     'notifications-denied': [cancel, goBack, press('Binder settings')],
     paywall: [goBack, leaveBinder, press('Add binder'), waitForText('Annual')],
     privacy: [press('Privacy')],

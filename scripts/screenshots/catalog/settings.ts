@@ -21,7 +21,7 @@ const saveAndChooseBackup: Step = async (page) => {
     page.waitForEvent('download'),
     press('Save a backup')(page),
   ]);
-  await waitForText('Backup saved')(page);
+  await waitForText('Last saved')(page);
   for (const step of [goBack, press('Settings'), press('Restore from a backup')]) await step(page);
   await chooseFile(page, 'Choose a file', await download.path());
 };

@@ -18,6 +18,7 @@ import {
 } from '../../store/awayStays';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { DeleteButton } from '../../ui/DeleteButton';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { FormTextField } from '../../ui/form/TextField';
 import { Notice } from '../../ui/Notice';
@@ -75,16 +76,16 @@ export const AwayPeriodSheet = observer(function AwayPeriodSheet({
       <Card>
         <AwayTimeField form={form} name="start" label={hasEnded ? 'From' : 'Since'} />
         <AwayTimeField form={form} name="end" label="Until" />
+        <FormTextField
+          control={form.control}
+          name="note"
+          label="Note (optional)"
+          placeholder="Where, and how to reach them"
+          hint={hasEnded ? undefined : 'Shown on Today and on the emergency page.'}
+          multiline
+        />
       </Card>
       <TimeZoneNote />
-      <FormTextField
-        control={form.control}
-        name="note"
-        label="Note (optional)"
-        placeholder="Where, and how to reach them"
-        hint={hasEnded ? undefined : 'Shown on Today and on the emergency page.'}
-        multiline
-      />
       {!stay && (
         <Notice
           tone="blue"
@@ -100,7 +101,7 @@ export const AwayPeriodSheet = observer(function AwayPeriodSheet({
           onPress={() => navigation.replace('ReturnHomeForm', { binderId })}
         />
       )}
-      {stay && <Button label="Delete stay" variant="danger" onPress={() => deleteStay(stay)} />}
+      {stay && <DeleteButton label="Delete stay" onPress={() => deleteStay(stay)} />}
       {!hasEnded && <EarlierStaysSection />}
     </FormSheet>
   );

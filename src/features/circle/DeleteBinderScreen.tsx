@@ -1,5 +1,4 @@
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
-import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
@@ -7,8 +6,8 @@ import { useBinderStore } from '../../components/BinderContext';
 import { useAppNavigation } from '../../components/routes';
 import { useSession } from '../../components/ServicesContext';
 import { isSameName } from '../../domain/circle';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { DeleteButton } from '../../ui/DeleteButton';
 import { TextField } from '../../ui/form/TextField';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -66,10 +65,8 @@ export const DeleteBinderScreen = observer(function DeleteBinderScreen() {
           returnKeyType="done"
         />
       </Card>
-      <Button
+      <DeleteButton
         label="Delete for everyone"
-        icon={Trash}
-        variant="danger"
         isBusy={deletion.isRunning}
         onPress={isConfirmed ? deletion.run : () => setIsMismatchShown(true)}
       />

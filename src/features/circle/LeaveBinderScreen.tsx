@@ -38,7 +38,7 @@ export const LeaveBinderScreen = observer(function LeaveBinderScreen() {
   const unsentChangeCount =
     sync.getStatus(binderStore).pendingChangeCount + listRejectedChanges(binderStore).length;
   return (
-    <Screen barTitle="Leave binder">
+    <Screen>
       <ConnectionNotice actionName="Leaving a binder" />
       {unsentChangeCount > 0 && (
         <Notice

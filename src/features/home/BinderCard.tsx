@@ -51,7 +51,7 @@ export const BinderCard = observer(function BinderCard() {
             </Text>
           )}
         </View>
-        <Icon icon={ChevronRight} color="controlBorder" />
+        {!isLargeText && <Icon icon={ChevronRight} color="controlBorder" />}
       </Pressable>
       <NextDoseSummary />
       <EmergencyPacketButton

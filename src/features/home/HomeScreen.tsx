@@ -54,7 +54,7 @@ export const HomeScreen = observer(function HomeScreen() {
         ),
       )}
       {binderStores.length === 0 && <HomeEmptyState onCreate={addBinder} />}
-      <VerticalStack gap="xs">
+      <VerticalStack gap="sm">
         <TextButton
           label="Join with an invitation link"
           onPress={() => navigation.navigate('JoinBinder')}

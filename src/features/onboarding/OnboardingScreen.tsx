@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../components/ServicesContext';
 import type { AccountStatus } from '../../platform/cloud';
+import { Announcement } from '../../ui/Announcement';
 import { BenefitList, type Benefit } from '../../ui/BenefitList';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -81,6 +82,7 @@ export function OnboardingScreen(): ReactElement {
         barLeft={null}
         footer={<Button label="Try again" isBusy={isChecking} onPress={signIn} />}
       >
+        <Announcement message={BLOCKING_MESSAGES[status].title} />
         <EmptyState icon={CloudOff} tone="blue" {...BLOCKING_MESSAGES[status]} />
       </Screen>
     );
@@ -96,7 +98,7 @@ export function OnboardingScreen(): ReactElement {
         style={{ flexGrow: 1, justifyContent: 'center', paddingTop: SPACING.lg }}
       >
         <Illustration size={isLargeText ? 120 : 184} />
-        <Text variant="title" isCentered style={{ paddingHorizontal: SPACING.xl }}>
+        <Text variant="title" isCentered style={!isLargeText && { paddingHorizontal: SPACING.xxl }}>
           One binder for the whole family
         </Text>
         <BenefitList benefits={BENEFITS} />

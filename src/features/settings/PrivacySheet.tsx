@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Sheet } from '../../ui/Sheet';
+import { Screen } from '../../ui/Screen';
+import { CloseButton } from '../../ui/Sheet';
 import { PrivacySummary } from './PrivacySummary';
 
 export function PrivacySheet(): ReactElement {
   return (
-    <Sheet title="Privacy" closeLabel="Done">
+    <Screen barLeft={null} barTitle="Privacy" barRight={<CloseButton label="Done" />}>
       <PrivacySummary />
-    </Sheet>
+    </Screen>
   );
 }

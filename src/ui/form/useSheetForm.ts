@@ -47,9 +47,11 @@ export function useSheetForm<Schema extends Type<object>>({
   const phase = useRef<'editing' | 'saving' | 'finished'>('editing');
   const hasReportedInvalid = useRef(false);
   const form = useForm<Input, unknown, Schema['infer']>({
-    resolver: arktypeResolver<FieldValues, unknown, unknown>(
-      schema as Type<FieldValues>,
-    ) as Resolver<Input, unknown, Schema['infer']>,
+    resolver: arktypeResolver<FieldValues, unknown, unknown>(schema) as Resolver<
+      Input,
+      unknown,
+      Schema['infer']
+    >,
     defaultValues: defaultValues as DefaultValues<Input>,
   });
 
