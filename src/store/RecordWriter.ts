@@ -44,15 +44,15 @@ export class RecordWriter {
   createRecord<Type extends RecordType>(
     type: Type,
     fields: RecordFields<Type>,
-    id: string = createRecordId(this.nowMs, this.binderStore.store.generateId()),
+    id?: string,
   ): RecordOf<Type> {
     this.checkPermission(type, Object.keys(fields));
     this.checkTierLimit(type);
-    if (this.binderStore.table.findRow(id)) {
+    if (id !== undefined && this.binderStore.table.findRow(id)) {
       throw new RangeError(`id must be unused, received ${id}`);
     }
     const envelope: RecordEnvelope & { type: Type } = {
-      id,
+      id: id ?? createRecordId(this.nowMs, this.binderStore.store.generateId()),
       type,
       createdAt: this.nowMs,
       createdBy: this.memberId,

@@ -10,7 +10,7 @@ import { ACCOUNT_MIGRATIONS, migrateDatabase } from './migrations';
 import { ObservableDatabase } from './ObservableDatabase';
 
 const BINDERS_TOPIC = 'binders';
-const DELETE_BATCH_ROW_COUNT = 200;
+const DELETE_BATCH_ROW_COUNT = 100;
 const NO_ACCESS: BinderAccess = { role: 'viewer', memberId: null };
 
 export interface StoreOptions {

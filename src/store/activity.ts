@@ -2,10 +2,10 @@ import type { Activity } from '../domain/activitySummary';
 import { isDoseMissed, type DayDose } from '../domain/doseStatus';
 import { listRecordChanges, type RecordChange } from '../domain/recordChanges';
 import type { DoseEvent } from '../domain/records';
-import { DAY_MS, getLocalDate, listDates } from '../domain/time';
+import { DAY_MS, getLocalDate, listDates, type LocalDate } from '../domain/time';
 import { listAwayStays } from './awayStays';
 import type { BinderStore } from './BinderStore';
-import { getEventOutcome } from './doseEvents';
+import { getEventOutcome, listDayEvents } from './doseEvents';
 import { listDayDoses } from './doses';
 import type { LocalKey } from './LocalValues';
 import { DONE_TASK_GROUP, OPEN_TASK_GROUP } from './recordIndex';
@@ -15,6 +15,8 @@ import { captureWriteResult } from './writeResult';
 export const MAX_ACTIVITY_DAY_COUNT = 14;
 /** Notes and appointments are indexed by when they occurred, and can be written up this much later. */
 const MAX_NOTE_DELAY_MS = 30 * DAY_MS;
+/** The record types that `loadChanges` reads. */
+const CHANGE_TYPES = ['appointment', 'awayPeriod', 'logEntry', 'medication', 'task'];
 
 /** What this device held when its member last caught up. */
 export interface ActivityCursor {
@@ -34,7 +36,7 @@ export function getEarliestActivityTime(nowMs: number): number {
   return nowMs - MAX_ACTIVITY_DAY_COUNT * DAY_MS;
 }
 
-function listChanges(binderStore: BinderStore, fromTime: number): RecordChange[] {
+function loadChanges(binderStore: BinderStore, fromTime: number): RecordChange[] {
   const stayPeriods = listAwayStays(binderStore).flatMap(
     ({ periodIds }) => binderStore.findRecord('awayPeriod', periodIds[0]) ?? [],
   );
@@ -52,13 +54,29 @@ function listChanges(binderStore: BinderStore, fromTime: number): RecordChange[]
     .sort((first, second) => second.changedAt - first.changedAt);
 }
 
+/** Cached from the start of a UTC day, so that neither a check-off nor a new minute reloads it. */
+function listChanges(binderStore: BinderStore, fromTime: number): RecordChange[] {
+  const { table } = binderStore;
+  const topicNames = CHANGE_TYPES.map((type) => table.getTopicName(type));
+  const dayStartTime = fromTime - (fromTime % DAY_MS);
+  return table.database
+    .getCachedForTopics(topicNames, `changes:${dayStartTime}`, () =>
+      loadChanges(binderStore, dayStartTime),
+    )
+    .filter(({ changedAt }) => changedAt >= fromTime);
+}
+
 function listDoseOutcomes(
   binderStore: BinderStore,
   fromTime: number,
   changedAfter?: number,
 ): DoseEvent[] {
-  return binderStore
-    .queryRecords('doseEvent', { fromTime, changedAfter, order: 'descending' })
+  const query = { fromTime, changedAfter, order: 'descending' } as const;
+  return binderStore.table
+    .selectRows<{ id: string; date: LocalDate }>('id, group_key AS date', 'doseEvent', query)
+    .flatMap(
+      ({ id, date }) => listDayEvents(binderStore, date).find((event) => event.id === id) ?? [],
+    )
     .filter((event) => binderStore.findRecord('medication', event.medicationId) !== null)
     .filter((event) => getEventOutcome(binderStore, event).id === event.id);
 }

@@ -1,4 +1,4 @@
-import { findOutcome, getEventDoseKey, sortBySyncOrder } from '../domain/doseOutcome';
+import { getEventDoseKey, listOutcomes, sortBySyncOrder } from '../domain/doseOutcome';
 import type { DoseKey } from '../domain/doseStatus';
 import type { DoseEvent } from '../domain/records';
 import type { LocalDate } from '../domain/time';
@@ -35,9 +35,16 @@ export function listDoseEvents(binderStore: BinderStore, dose: DoseKey): DoseEve
   );
 }
 
+/** The outcome of each recorded dose of `date`, by `getEventDoseKey`. */
+function getDayOutcomes(binderStore: BinderStore, date: LocalDate): ReadonlyMap<string, DoseEvent> {
+  const { table } = binderStore;
+  return table.database.getCached(table.getGroupTopicName('doseEvent', date), 'outcomes', () => {
+    const outcomes = listOutcomes(listDayEvents(binderStore, date));
+    return new Map(outcomes.map((outcome) => [getEventDoseKey(outcome), outcome]));
+  });
+}
+
 /** The outcome of the dose that the live `event` belongs to. */
 export function getEventOutcome(binderStore: BinderStore, event: DoseEvent): DoseEvent {
-  const key = getEventDoseKey(event);
-  const dayEvents = listDayEvents(binderStore, event.doseDate);
-  return findOutcome(dayEvents.filter((other) => getEventDoseKey(other) === key)) ?? event;
+  return getDayOutcomes(binderStore, event.doseDate).get(getEventDoseKey(event)) ?? event;
 }

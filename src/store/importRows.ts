@@ -5,6 +5,8 @@ import type { BinderStore } from './BinderStore';
 import type { AssetState } from './RecordTable';
 import type { WriteResult } from './writeResult';
 
+const COMMIT_ROW_COUNT = 100;
+
 /** The restorer: an existing member, or a new one when `newDisplayName` is set. */
 export interface NewOwner {
   memberId: string;
@@ -71,14 +73,17 @@ function importRow({ table }: BinderStore, row: BackupRow, context: ImportContex
 }
 
 /** Stores `rows` in a staged binder as pending inserts, with every member removed. */
-export function importRows(
+export async function importRows(
   binderStore: BinderStore,
   rows: readonly BackupRow[],
   context: ImportContext,
-): void {
-  binderStore.store.database.runTransaction(() =>
-    rows.forEach((row) => importRow(binderStore, row, context)),
-  );
+): Promise<void> {
+  const { clock, database } = binderStore.store;
+  for (let index = 0; index < rows.length; index += COMMIT_ROW_COUNT) {
+    if (index > 0) await clock.yieldToEventLoop();
+    const batch = rows.slice(index, index + COMMIT_ROW_COUNT);
+    database.runTransaction(() => batch.forEach((row) => importRow(binderStore, row, context)));
+  }
 }
 
 /** Makes the restorer the only active member. */

@@ -16,7 +16,7 @@ export interface RecordQuery {
   deleted?: 'exclude' | 'include' | 'only';
   /** By sort time, then by ID. Defaults to `ascending`. */
   order?: 'ascending' | 'descending';
-  /** Continues after this record, in `order`. */
+  /** Continues after this record, which an earlier page of the same query returned. */
   cursor?: { sortTime: number; id: string };
   limit?: number;
 }
@@ -43,15 +43,19 @@ export function buildRecordQuery(binderKey: number, type: string, query: RecordQ
     parameters.push(...values);
   };
   const { deleted = 'exclude', cursor } = query;
-  const [direction, comparison] = query.order === 'descending' ? ['DESC', '<'] : ['ASC', '>'];
+  const isDescending = query.order === 'descending';
+  const [direction, comparison] = isDescending ? ['DESC', '<'] : ['ASC', '>'];
+  // The cursor replaces the starting bound. Given both, SQLite seeks to the bound and scans.
+  const fromTime = cursor && !isDescending ? undefined : query.fromTime;
+  const beforeTime = cursor && isDescending ? undefined : query.beforeTime;
 
   if (deleted === 'exclude') addCondition('deleted_at IS NULL');
   if (deleted === 'only') addCondition('deleted_at IS NOT NULL');
   if (query.parentId !== undefined) addCondition('parent_id = ?', query.parentId);
   if (query.groupKey !== undefined) addCondition('group_key = ?', query.groupKey);
   if (query.groupKeyRange) addCondition('group_key BETWEEN ? AND ?', ...query.groupKeyRange);
-  if (query.fromTime !== undefined) addCondition('sort_time >= ?', query.fromTime);
-  if (query.beforeTime !== undefined) addCondition('sort_time < ?', query.beforeTime);
+  if (fromTime !== undefined) addCondition('sort_time >= ?', fromTime);
+  if (beforeTime !== undefined) addCondition('sort_time < ?', beforeTime);
   if (query.changedAfter !== undefined) addCondition('changed_at > ?', query.changedAfter);
   if (cursor) addCondition(`(sort_time, id) ${comparison} (?, ?)`, cursor.sortTime, cursor.id);
 

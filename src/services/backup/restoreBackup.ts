@@ -6,6 +6,7 @@ import {
 } from '../../domain/backupFormat';
 import type { BinderStore } from '../../store/BinderStore';
 import { activateOwner, importRows, type NewOwner } from '../../store/importRows';
+import { refreshInventoryCache } from '../../store/inventoryCache';
 import type { Store } from '../../store/Store';
 import { parseJsonEntry, withBackupArchive, type BackupArchive } from './backupArchive';
 import { createBackupFile, type BackupFile } from './backupFiles';
@@ -51,7 +52,7 @@ async function importEntries(
   for (let index = 0; index < chunks.length; index += 1) {
     const rows = parseJsonEntry(await readEntry(getChunkEntryName(index)));
     if (!chunkSchema.allows(rows)) throw new BackupRejection('damaged');
-    importRows(binderStore, rows, context);
+    await importRows(binderStore, rows, context);
     onProgress?.((index + 1) / entryCount);
   }
   for (const [index, { recordId }] of assets.entries()) {
@@ -92,6 +93,7 @@ export function restoreBackup(
     return withBackupArchive(store, uri, options, (archive) =>
       store.stageBinder(owner.memberId, async (binderStore, publish) => {
         await importEntries(binderStore, archive, owner.memberId, options);
+        await refreshInventoryCache(binderStore);
         if (options.signal?.aborted) throw new BackupRejection('cancelled');
         publishBinder(binderStore, owner, publish);
       }),
