@@ -19,7 +19,7 @@ const OPEN_STATUS_LABELS: Partial<Record<DoseStatus, string>> = {
   missed: 'Missed',
   beforeAdded: 'Before it was added',
   away: 'While away',
-  replaced: 'No longer due',
+  replaced: 'Before the change',
 };
 
 export interface DoseRowText {
@@ -62,7 +62,10 @@ export function describeDoseRow(
     ];
     return {
       summary: replacingStep
-        ? `Was ${formatDoseQuantity(dose) ?? 'an amount that varies'}`
+        ? joinDetails([
+            `Was ${formatDoseQuantity(dose) ?? 'an amount that varies'}`,
+            medication.instructions,
+          ])
         : directions,
       statusLabel:
         OPEN_STATUS_LABELS[dose.status] ?? (binderStore.canEdit ? null : 'Not recorded yet'),

@@ -1,6 +1,7 @@
 import { listFactChanges, listPacketFacts, type PacketFact } from '../print/packetFacts';
 import type { BinderStore } from '../store/BinderStore';
 import type { LocalKey } from '../store/LocalValues';
+import { captureWriteResult } from '../store/writeResult';
 
 interface PrintedPacket {
   printedAt: number;
@@ -22,7 +23,10 @@ export interface StalePrintout {
 
 export function recordPrintedPacket(binderStore: BinderStore, facts: PacketFact[]): void {
   const printedAt = binderStore.store.clock.getNow();
-  binderStore.localValues.set(PRINTED_PACKET_KEY, { printedAt, facts, dismissedFacts: null });
+  // The packet has printed, so a full disk must not be reported as a failure to print.
+  captureWriteResult(() =>
+    binderStore.localValues.set(PRINTED_PACKET_KEY, { printedAt, facts, dismissedFacts: null }),
+  );
 }
 
 /** Null when this device has not printed, nothing changed, or nothing changed since a dismissal. */

@@ -1,16 +1,18 @@
 import { useBinderStore } from '../../components/BinderContext';
+import { useShareText } from '../../components/useShareText';
 import { formatInvitationMessage } from '../../domain/circle';
 import { usePlatform } from '../../ui/PlatformContext';
 
 /** Returns a function that opens the system share sheet with a member's invitation. */
 export function useShareInvitation(): (memberName: string, url: string) => Promise<void> {
   const binderStore = useBinderStore();
-  const { shareSheet, toasts } = usePlatform();
+  const { toasts } = usePlatform();
+  const shareText = useShareText();
   return async (memberName, url) => {
     const { name: binderName, ownerMemberId } = binderStore.binder;
     const ownerName = binderStore.getMemberName(ownerMemberId);
     const message = formatInvitationMessage({ binderName, ownerName, memberName }, url);
-    if ((await shareSheet.shareText(message)) === 'cancelled') {
+    if ((await shareText(message)) === 'cancelled') {
       toasts.show({ message: `Not sent. Tap ${memberName} when you’re ready to send it.` });
     }
   };

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
 import { describeRejectedChange } from '../../components/changeText';
+import { useShareText } from '../../components/useShareText';
 import {
   dismissRejectedChanges,
   listRejectedChanges,
@@ -26,7 +27,8 @@ const REASON_TEXTS: Record<RejectedChange['reason'], string> = {
 export const RejectedChangesSection = observer(function RejectedChangesSection() {
   const binderStore = useBinderStore();
   const display = useTimeDisplay();
-  const { dialogs, shareSheet } = usePlatform();
+  const { dialogs } = usePlatform();
+  const shareText = useShareText();
   const changes = listRejectedChanges(binderStore).map((change) => ({
     ...change,
     ...describeRejectedChange(binderStore, change, display),
@@ -36,7 +38,7 @@ export const RejectedChangesSection = observer(function RejectedChangesSection()
   const shareChanges = () => {
     const heading = `These weren’t saved in the binder for ${binderStore.binder.name}:`;
     const paragraphs = changes.map(({ title, lines }) => [title, ...lines].join('\n'));
-    void shareSheet.shareText([heading, ...paragraphs].join('\n\n'));
+    void shareText([heading, ...paragraphs].join('\n\n'));
   };
   const confirmDismissal = async () => {
     const choice = await dialogs.showActionSheet({
