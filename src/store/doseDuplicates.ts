@@ -18,10 +18,21 @@ export interface DuplicateCheckOff {
   ownEvent: DoseEvent;
 }
 
+const REPEATED_EVENT_COUNT = `count(*) - count(DISTINCT parent_id || ifnull(json ->> 'doseTime', ''))`;
+
+/** Most days have one event for each medication and time, and so need not be parsed. */
+function hasRepeatedEvents({ table }: BinderStore, date: LocalDate): boolean {
+  const columns = `${REPEATED_EVENT_COUNT} AS count`;
+  return (
+    table.selectRows<{ count: number }>(columns, 'doseEvent', { groupKey: date })[0]?.count !== 0
+  );
+}
+
 /** The check-offs of `date` that are not their dose's outcome. */
 function listDuplicateEvents(binderStore: BinderStore, date: LocalDate): DoseEvent[] {
   const { table } = binderStore;
   return table.database.getCached(table.getGroupTopicName('doseEvent', date), 'duplicates', () => {
+    if (!hasRepeatedEvents(binderStore, date)) return [];
     const events = listDayEvents(binderStore, date);
     const outcomes = new Set(listOutcomes(events));
     return events.filter((event) => event.status === 'given' && !outcomes.has(event));

@@ -80,9 +80,9 @@ export async function importRows(
 ): Promise<void> {
   const { clock, database } = binderStore.store;
   for (let index = 0; index < rows.length; index += COMMIT_ROW_COUNT) {
-    if (index > 0) await clock.yieldToEventLoop();
     const batch = rows.slice(index, index + COMMIT_ROW_COUNT);
     database.runTransaction(() => batch.forEach((row) => importRow(binderStore, row, context)));
+    await clock.yieldToEventLoop();
   }
 }
 

@@ -46,8 +46,6 @@ const RECORD_TABLES = `
   CREATE INDEX records_by_change ON records (binder_key, type, changed_at);
   CREATE INDEX deleted_records ON records (binder_key, type, deleted_at)
     WHERE deleted_at IS NOT NULL;
-  CREATE INDEX done_tasks ON records (binder_key, parent_id)
-    WHERE type = 'task' AND parent_id IS NOT NULL AND deleted_at IS NULL;
   CREATE INDEX pending_records ON records (binder_key) WHERE is_pending = 1;
   CREATE INDEX unreadable_records ON records (binder_key)
     WHERE validity IN ('invalidFields', 'malformed');
@@ -106,9 +104,36 @@ const INVENTORY_CACHE_TABLES = `
     DELETE FROM dose_totals WHERE binder_key = OLD.binder_key;
   END;`;
 
+/** Adds `change` to the count of the member who completed the task in `row`. */
+function createTaskCountUpdate(row: 'OLD' | 'NEW', change: 1 | -1): string {
+  return `INSERT INTO done_task_counts
+    SELECT ${row}.binder_key, ${row}.parent_id, ${change}
+    WHERE ${row}.type = 'task' AND ${row}.parent_id IS NOT NULL AND ${row}.deleted_at IS NULL
+    ON CONFLICT DO UPDATE SET task_count = task_count + excluded.task_count;`;
+}
+
+const TASK_COUNT_TABLE = `
+  CREATE TABLE done_task_counts (
+    binder_key INTEGER NOT NULL,
+    member_id TEXT NOT NULL,
+    task_count INTEGER NOT NULL,
+    PRIMARY KEY (binder_key, member_id)
+  ) WITHOUT ROWID;
+
+  CREATE TRIGGER task_inserted AFTER INSERT ON records WHEN NEW.type = 'task'
+  BEGIN ${createTaskCountUpdate('NEW', 1)} END;
+  CREATE TRIGGER task_updated AFTER UPDATE ON records WHEN 'task' IN (OLD.type, NEW.type)
+  BEGIN ${createTaskCountUpdate('OLD', -1)} ${createTaskCountUpdate('NEW', 1)} END;
+  CREATE TRIGGER task_deleted AFTER DELETE ON records WHEN OLD.type = 'task'
+  BEGIN ${createTaskCountUpdate('OLD', -1)} END;
+  CREATE TRIGGER binder_tasks_deleted AFTER DELETE ON binders
+  BEGIN DELETE FROM done_task_counts WHERE binder_key = OLD.binder_key; END;`;
+
 /** The script at index N upgrades `user_version` N to N + 1. Released scripts never change. */
 export const DEVICE_MIGRATIONS = [LOCAL_VALUES_TABLE];
-export const ACCOUNT_MIGRATIONS = [LOCAL_VALUES_TABLE + RECORD_TABLES + INVENTORY_CACHE_TABLES];
+export const ACCOUNT_MIGRATIONS = [
+  LOCAL_VALUES_TABLE + RECORD_TABLES + INVENTORY_CACHE_TABLES + TASK_COUNT_TABLE,
+];
 
 export function migrateDatabase(database: Database, migrations: readonly string[]): void {
   // FULL makes a commit survive power loss; secure_delete overwrites a removed binder's text.

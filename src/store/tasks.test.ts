@@ -90,14 +90,12 @@ describe('tally', () => {
     expect(getTaskTally(binderStore).totalCount).toBe(0);
   });
 
-  test('does not recount after an open task is added', () => {
+  test('counts a done task once after it is edited', () => {
     const { binderStore } = createBinderFixture();
-    getTaskTally(binderStore);
-    const countSpy = jest.spyOn(binderStore, 'countRecords');
+    const task = addDoneTask(binderStore, binderStore.access.memberId);
 
-    addRecord(binderStore, 'task');
-    getTaskTally(binderStore);
+    updateRecord(binderStore, 'task', task.id, { title: 'Renamed' });
 
-    expect(countSpy).not.toHaveBeenCalled();
+    expect(getTaskTally(binderStore).totalCount).toBe(1);
   });
 });

@@ -34,16 +34,14 @@ export interface TaskTally {
   memberCounts: { memberId: string; doneCount: number }[];
 }
 
-/** Cached per member, so completing a task recounts only that member's tasks. */
+/** Triggers keep the count, so reading it does not depend on the number of tasks. */
 function countDoneTasks({ table }: BinderStore, memberId: string): number {
-  const { binderKey, database } = table;
-  const sql = `SELECT count(*) AS count FROM records INDEXED BY done_tasks
-    WHERE binder_key = ? AND parent_id = ? AND type = 'task' AND deleted_at IS NULL`;
-  return database.getCached(
-    table.getTopicName('task', memberId),
-    'doneCount',
-    () => database.getAll<{ count: number }>(sql, [binderKey, memberId])[0]?.count ?? 0,
+  table.database.observeTopic(table.getTopicName('task', memberId));
+  const [row] = table.database.getAll<{ taskCount: number }>(
+    'SELECT task_count AS taskCount FROM done_task_counts WHERE binder_key = ? AND member_id = ?',
+    [table.binderKey, memberId],
   );
+  return row?.taskCount ?? 0;
 }
 
 export function getTaskTally(binderStore: BinderStore): TaskTally {
