@@ -48,6 +48,7 @@ export function listMedicationConflictTexts(
   display: TimeDisplay,
   nowMs: number,
 ): string[] {
+  if (listOpenConflicts(binderStore).length === 0) return [];
   const now = getLocalDateTime(nowMs, display.timeZone);
   const formatValue = (value: unknown) =>
     scheduleSchema.allows(value) ? formatSchedule(value, now, display) : UNREADABLE_VALUE_TEXT;

@@ -2,8 +2,9 @@ import { compareStructural } from 'mobx';
 
 import { PROFILE_RECORD_ID } from '../domain/records/binder';
 import { isStoppedAt } from '../domain/schedule';
-import { getLocalDateTime } from '../domain/time';
+import { getLocalDate, getLocalDateTime } from '../domain/time';
 import type { BinderStore } from '../store/BinderStore';
+import { listMedicationsSince } from '../store/medications';
 import { listUrgentConflicts } from './conflictText';
 import { listPacketAttachments } from './packetAttachments';
 import { findHealthCareAgent, listEmergencyContacts } from './packetContent';
@@ -41,11 +42,20 @@ function listProfileFacts(binderStore: BinderStore): PacketFact[] {
   ];
 }
 
-export function listPacketFacts(binderStore: BinderStore, nowMs: number): PacketFact[] {
+/** Omits the medications that were already stopped before the day of `printedAt`. */
+export function listPacketFacts(
+  binderStore: BinderStore,
+  nowMs: number,
+  printedAt = nowMs,
+): PacketFact[] {
+  const medications = listMedicationsSince(
+    binderStore,
+    getLocalDate(printedAt, binderStore.timeZone),
+  );
   const now = getLocalDateTime(nowMs, binderStore.timeZone);
   return [
     ...listProfileFacts(binderStore),
-    ...binderStore.listRecords('medication').map(({ id, name, route, instructions, schedule }) => ({
+    ...medications.map(({ id, name, route, instructions, schedule }) => ({
       key: id,
       label: name,
       value: [name, route, instructions, schedule, listLosingValues(binderStore, id)],

@@ -34,7 +34,7 @@ export function findStalePrintout(binderStore: BinderStore, nowMs: number): Stal
   const printedPacket = binderStore.localValues.get(PRINTED_PACKET_KEY);
   if (!printedPacket) return null;
   const { printedAt, facts, dismissedFacts } = printedPacket;
-  const currentFacts = listPacketFacts(binderStore, nowMs);
+  const currentFacts = listPacketFacts(binderStore, nowMs, printedAt);
   if (dismissedFacts && listFactChanges(dismissedFacts, currentFacts).length === 0) return null;
   const changes = listFactChanges(facts, currentFacts);
   return changes.length > 0 ? { printedAt, changes } : null;
@@ -44,6 +44,6 @@ export function findStalePrintout(binderStore: BinderStore, nowMs: number): Stal
 export function dismissStalePrintout(binderStore: BinderStore, nowMs: number): void {
   const printedPacket = binderStore.localValues.get(PRINTED_PACKET_KEY);
   if (!printedPacket) return;
-  const dismissedFacts = listPacketFacts(binderStore, nowMs);
+  const dismissedFacts = listPacketFacts(binderStore, nowMs, printedPacket.printedAt);
   binderStore.localValues.set(PRINTED_PACKET_KEY, { ...printedPacket, dismissedFacts });
 }

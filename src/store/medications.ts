@@ -28,8 +28,10 @@ function listMedications(
   isStopped: boolean,
 ): MedicationWithStep[] {
   const now = getLocalDateTime(nowMs, binderStore.timeZone);
-  return binderStore
-    .listRecords('medication')
+  const medications = isStopped
+    ? binderStore.listRecords('medication')
+    : listMedicationsSince(binderStore, now.date);
+  return medications
     .filter(({ schedule }) => isStoppedAt(schedule, now) === isStopped)
     .sort((first, second) => compareNames(first.name, second.name))
     .map((medication) => ({ medication, step: getDisplayedStep(medication.schedule, now) }));
