@@ -1,5 +1,5 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { AppRoot } from './AppRoot';
 import { ErrorBoundary } from './components/ErrorBoundary';
@@ -20,9 +20,12 @@ function LaunchedApp({ platform }: AppProps): ReactElement {
 
 function LaunchFailure({ platform, onRetry }: AppProps & { onRetry: () => void }): ReactElement {
   const { SafeAreaProvider } = platform.views;
+  const { device } = platform;
+  const [deviceState, setDeviceState] = useState(() => device.getState());
+  useEffect(() => device.onStateChange(() => setDeviceState(device.getState())), [device]);
   return (
     <SafeAreaProvider>
-      <ThemeProvider {...platform.device.getState()}>
+      <ThemeProvider {...deviceState}>
         <Screen barLeft={null}>
           <EmptyState
             icon={LifeBuoy}

@@ -35,25 +35,25 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors, isLargeText } = useTheme();
   const { foreground, background } = TONES[tone];
+  const dismissLabel = `Dismiss: ${title}`;
+  // At large sizes a corner button would sit above the title, and VoiceOver would read it first.
+  const listedActions =
+    isLargeText && onDismiss
+      ? [...actions, { label: 'Dismiss', accessibilityLabel: dismissLabel, onPress: onDismiss }]
+      : actions;
   return (
-    <View
-      style={[
-        styles.notice,
-        isLargeText && styles.stacked,
-        { backgroundColor: colors[background] },
-      ]}
-    >
+    <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       {isAnnounced && <Announcement message={title} />}
       {!isLargeText && <Icon icon={icon} color={foreground} />}
-      <View style={[styles.body, !isLargeText && styles.inlineBody]}>
+      <View style={styles.body}>
         <Text variant="bodyStrong" color={foreground}>
           {title}
         </Text>
         {Boolean(message) && <Text variant="secondary">{message}</Text>}
         {children}
-        {actions.length > 0 && (
+        {listedActions.length > 0 && (
           <View style={isLargeText ? styles.stackedActions : styles.actions}>
-            {actions.map((action) =>
+            {listedActions.map((action) =>
               isLargeText ? (
                 <Button key={action.label} variant="onTint" {...action} />
               ) : (
@@ -63,9 +63,9 @@ export function Notice({
           </View>
         )}
       </View>
-      {onDismiss && (
+      {onDismiss && !isLargeText && (
         <View style={styles.dismiss}>
-          <IconButton label={`Dismiss: ${title}`} icon={X} color={foreground} onPress={onDismiss} />
+          <IconButton label={dismissLabel} icon={X} color={foreground} onPress={onDismiss} />
         </View>
       )}
     </View>
@@ -74,9 +74,7 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.card },
-  stacked: { flexDirection: 'column-reverse' },
-  body: { gap: 2 },
-  inlineBody: { flex: 1 },
+  body: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl, marginBottom: -10 },
   stackedActions: { gap: SPACING.sm, paddingTop: SPACING.sm },
   dismiss: { margin: -11, alignItems: 'flex-end' },
