@@ -5,7 +5,7 @@ import { NONE_RECORDED } from './pageParts';
 
 export interface AllergyList {
   items: { id: string; substance: string; reaction: string }[];
-  /** Stands in for an empty `items`. */
+  /** Printed when `items` is empty. */
   emptyText: string;
 }
 

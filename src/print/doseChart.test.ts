@@ -10,8 +10,9 @@ function renderChartText(steps, doseEventFields = null) {
   const { id } = addRecord(binderStore, 'medication', {
     schedule: steps.map((step) => createStep(step)),
   });
-  if (doseEventFields)
+  if (doseEventFields) {
     addRecord(binderStore, 'doseEvent', { medicationId: id, ...doseEventFields });
+  }
   const content = readDoseChartContent(binderStore, ...getTimeArguments(binderStore), '2027-01-12');
   const { markup } = createDoseChartHtml(content, [], 1);
   return extractHtmlText(markup.replaceAll('<span class="checkbox">', '☐'));
@@ -70,7 +71,7 @@ test('shows an as-needed dose that was already given', () => {
   expect(text).toContain('As needed Given 9:41 AM');
 });
 
-test('closes the days after an as-needed medication stops', () => {
+test('has no dose on the days after an as-needed medication stops', () => {
   const text = renderChartText([
     { kind: 'asNeeded' },
     { kind: 'stopped', startDate: '2027-01-17' },

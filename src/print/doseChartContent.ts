@@ -51,16 +51,13 @@ function formatGivenTime({ givenAt }: DoseEvent, display: TimeDisplay): string {
   return `Given ${formatInstantTime(givenAt, display)}`;
 }
 
-/** A recorded or replaced dose has no box, so that the chart does not invite giving it. */
+/** A recorded or replaced dose has no box, so that it is not given from the chart. */
 function createCell(dose: DayDose | undefined, display: TimeDisplay): ChartCell {
   if (!dose) return { kind: 'none' };
-  const { outcome, unlistedGivenEvents } = dose;
+  const { outcome, replacingStep, unlistedGivenEvents } = dose;
   if (outcome?.status === 'skipped') return { kind: 'recorded', text: 'Skipped' };
-  if (outcome) {
-    return { kind: 'recorded', text: formatGivenTime(outcome, display) };
-  }
-  if (dose.replacingStep)
-    return { kind: 'recorded', text: getReplacementLabel(dose.replacingStep) };
+  if (outcome) return { kind: 'recorded', text: formatGivenTime(outcome, display) };
+  if (replacingStep) return { kind: 'recorded', text: getReplacementLabel(replacingStep) };
   const givenTimes = unlistedGivenEvents.map(({ givenAt }) => formatInstantTime(givenAt, display));
   return {
     kind: 'open',
@@ -70,8 +67,8 @@ function createCell(dose: DayDose | undefined, display: TimeDisplay): ChartCell 
 }
 
 function isAsNeededOn({ schedule }: Medication, date: LocalDate): boolean {
-  const laterSteps = schedule.filter(({ startDate }) => startDate === date);
-  return [findStepAt(schedule, { date, time: '00:00' }), ...laterSteps].some(
+  const sameDaySteps = schedule.filter(({ startDate }) => startDate === date);
+  return [findStepAt(schedule, { date, time: '00:00' }), ...sameDaySteps].some(
     (step) => step?.kind === 'asNeeded',
   );
 }

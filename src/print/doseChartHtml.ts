@@ -45,10 +45,11 @@ function createCell(cell: ChartCell): Html {
       return html`<td><b>${cell.text}</b></td>`;
     case 'asNeeded':
       return html`<td class="blank"><b>${cell.givenTexts.join('\n')}</b></td>`;
-    case 'open':
-      return html`<td>
-        ${CHECKBOX}${cell.amount?.replace(NO_BREAK_SPACE, ' ') ?? 'Amount: ______'}${cell.note && html`<p><b>${cell.note}</b></p>`}
-      </td>`;
+    case 'open': {
+      const amount = cell.amount?.replace(NO_BREAK_SPACE, ' ') ?? 'Amount: ______';
+      const note = cell.note && html`<p><b>${cell.note}</b></p>`;
+      return html`<td>${CHECKBOX}${amount}${note}</td>`;
+    }
   }
 }
 

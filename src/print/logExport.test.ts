@@ -1,7 +1,7 @@
 import { extractHtmlText, getTimeArguments } from '../../test/support/printoutFixtures';
 import { addRecord, updateRecord } from '../../test/support/recordFixtures';
 import { createBinderFixture, parseInstant } from '../../test/support/storeFixtures';
-import { createLogExportHtml, createLogExportPrintout } from './logExport';
+import { createLogExportPrintout } from './logExport';
 
 function createExportFixture(firstDate = '2027-01-01', lastDate = '2027-01-12') {
   const { binderStore, clock } = createBinderFixture({ now: '2027-04-01 09:00' });
@@ -9,6 +9,7 @@ function createExportFixture(firstDate = '2027-01-01', lastDate = '2027-01-12') 
   const printout = createLogExportPrintout(binderStore, display, { firstDate, lastDate });
   const progressFractions = [];
   const context = {
+    renderer: { renderPdf: (document) => extractHtmlText(document.markup) },
     stampLines: [],
     reportProgress: (fraction) => progressFractions.push(fraction),
   };
@@ -19,10 +20,7 @@ function createExportFixture(firstDate = '2027-01-01', lastDate = '2027-01-12') 
     progressFractions,
     addEntry: (dateTime, fields = {}) =>
       addRecord(binderStore, 'logEntry', { occurredAt: parseInstant(dateTime), ...fields }),
-    renderText: async () =>
-      extractHtmlText(
-        (await createLogExportHtml(binderStore, printout.readContent(), context)).markup,
-      ),
+    renderText: () => printout.renderPdf(printout.readContent(), context),
   };
 }
 

@@ -3,7 +3,6 @@ import type { LogEntry } from '../domain/records';
 import { formatCount, joinDetails } from '../domain/text';
 import { getLocalDateTime, type LocalDate } from '../domain/time';
 import { formatDatePattern, formatTime, type TimeDisplay } from '../domain/timeFormat';
-import type { RenderedPdf } from '../platform/output';
 import type { BinderStore } from '../store/BinderStore';
 import { createLogRangeQuery, getLogRangeRevision, type LogRangeRevision } from '../store/logRange';
 import { formatLogFlags } from './flaggedNotes';
@@ -49,10 +48,10 @@ function createEntryBlock(
 }
 
 /** Reads the range in chunks, oldest first, and yields to the event loop between them. */
-export async function createLogExportHtml(
+async function createLogExportHtml(
   binderStore: BinderStore,
   { header, range, revision }: LogExportContent,
-  { stampLines, reportProgress }: Omit<RenderContext, 'renderer'>,
+  { stampLines, reportProgress }: RenderContext,
 ): Promise<Html> {
   const { display } = header;
   const query = { ...createLogRangeQuery(range, display.timeZone), limit: CHUNK_ENTRY_COUNT };
@@ -92,7 +91,7 @@ export function createLogExportPrintout(
       range,
       revision: getLogRangeRevision(binderStore, range),
     }),
-    renderPdf: async (content, context): Promise<RenderedPdf> =>
+    renderPdf: async (content, context) =>
       context.renderer.renderPdf(
         await createLogExportHtml(binderStore, content, context),
         RENDER_TIMEOUT_MS + content.revision.entryCount * TIMEOUT_PER_ENTRY_MS,

@@ -1,13 +1,13 @@
 import type { Contact, Insurance } from '../domain/records';
 import { joinDetails } from '../domain/text';
 import { DAY_MS, getLocalDate } from '../domain/time';
-import { formatInstant, type TimeDisplay } from '../domain/timeFormat';
-import { listAwayStays } from '../store/awayStays';
+import type { TimeDisplay } from '../domain/timeFormat';
 import type { BinderStore } from '../store/BinderStore';
 import { readAllergyList, type AllergyList } from './allergyList';
 import { readCodeStatusText, type CodeStatusText } from './conflictText';
 import { listFlaggedNotes, type FlaggedNote } from './flaggedNotes';
 import { readMedicationList, type MedicationList } from './medicationLines';
+import { listPacketAlerts, type PacketAlert } from './packetAlerts';
 import {
   findImageUri,
   listMissingPageWarnings,
@@ -29,7 +29,7 @@ export interface PacketContent extends PrintoutContent {
   codeStatus: CodeStatusText;
   healthCareAgent: PacketContact | null;
   allergies: AllergyList;
-  alerts: { label: string; text: string }[];
+  alerts: PacketAlert[];
   medications: MedicationList;
   conditions: string[];
   usualState: string[];
@@ -63,35 +63,6 @@ function formatInsuranceNumbers({ memberNumber, groupNumber }: Insurance): strin
   ]);
 }
 
-function listAlerts(
-  binderStore: BinderStore,
-  display: TimeDisplay,
-  nowMs: number,
-): PacketContent['alerts'] {
-  const { familyAlerts } = binderStore.profile;
-  const alerts = familyAlerts === '' ? [] : [{ label: 'Family alerts', text: familyAlerts }];
-  const stay = listAwayStays(binderStore).findLast(
-    ({ startsAt, endsAt }) =>
-      startsAt <= nowMs && (endsAt ?? nowMs) >= nowMs - FLAGGED_NOTE_WINDOW_MS,
-  );
-  if (stay) {
-    const status = stay.reason === 'hospital' ? 'In hospital' : 'Away';
-    const start = formatInstant(stay.startsAt, display);
-    const [label, gap] =
-      stay.endsAt === null
-        ? [`${status} since ${start}`, 'since then']
-        : [`${status} from ${start} to ${formatInstant(stay.endsAt, display)}`, 'in that time'];
-    alerts.push({
-      label,
-      text: `Doses given ${gap} may not be recorded here. ${stay.note}`.trim(),
-    });
-  }
-  if (binderStore.isArchived) {
-    alerts.push({ label: 'Archived binder', text: 'The family is no longer updating it.' });
-  }
-  return alerts;
-}
-
 export function readPacketContent(
   binderStore: BinderStore,
   display: TimeDisplay,
@@ -111,7 +82,7 @@ export function readPacketContent(
     codeStatus: readCodeStatusText(binderStore),
     healthCareAgent: findHealthCareAgent(binderStore),
     allergies: readAllergyList(binderStore),
-    alerts: listAlerts(binderStore, display, nowMs),
+    alerts: listPacketAlerts(binderStore, display, nowMs),
     medications: readMedicationList(binderStore, display, nowMs),
     conditions: binderStore.listRecords('condition').map(({ name }) => name),
     usualState: [profile.usualMentalState, profile.mobility, profile.sensoryNotes].filter(Boolean),

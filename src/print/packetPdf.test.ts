@@ -173,7 +173,7 @@ describe('pagination', () => {
     expect(getFontSizePt(await renderHtml())).toBe(9);
   });
 
-  test('stops tightening at 8.5 pt', async () => {
+  test('uses no font size below 8.5 pt', async () => {
     const { printer, renderHtml } = createPacketFixture();
     printer.countPages = () => 2;
 

@@ -28,7 +28,7 @@ interface PacketOptions extends SummaryOptions {
   layout: PageLayout;
 }
 
-export function createPacketHtml(
+function createPacketHtml(
   content: PacketContent,
   options: PacketOptions,
   attachedPages: Html[] = [],
@@ -47,7 +47,7 @@ export function createPacketHtml(
   ]);
 }
 
-/** Tightens the summary until it fits one page. At the floor, it continues on further pages. */
+/** Tightens the summary until it fits one page. At `TIGHTEST_DENSITY`, it continues on further pages. */
 async function fitSummary(
   content: PacketContent,
   baseOptions: Omit<PacketOptions, 'density' | 'summaryPageCount'>,

@@ -65,7 +65,7 @@ export function formatPrintedRange({ firstDate, lastDate }: DateRange): string {
   return dates.map(formatPrintedDate).join(' to ');
 }
 
-/** `Jan 12, 2027`. Always has the year, because paper outlives it. */
+/** `Jan 12, 2027`. Always has the year, because a printout may be read years later. */
 export function formatPrintedDate(date: LocalDate): string {
   return formatDatePattern(date, 'MMM d, yyyy');
 }
