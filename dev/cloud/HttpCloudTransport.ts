@@ -1,5 +1,6 @@
-import type { CloudErrorCode, CloudResult } from '../../src/platform/cloud';
+import type { CloudResult } from '../../src/platform/cloud';
 import type { Unsubscribe } from '../../src/platform/subscription';
+import { createFailure } from '../../test/fakes/cloud/cloudResults';
 import type { CloudRequest, CloudTransport } from '../../test/fakes/cloud/FakeCloudServer';
 
 export interface CloudResponse {
@@ -14,10 +15,6 @@ export interface PushChannel {
   subscribe(listener: (accountName: string) => void): Unsubscribe;
 }
 
-function createFailure(code: CloudErrorCode): CloudResult<never> {
-  return { kind: 'failure', error: { code } };
-}
-
 /** The client of `createCloudRoutes`. It reports HTTP failures as CloudKit would. */
 export class HttpCloudTransport implements CloudTransport {
   constructor(
@@ -28,10 +25,10 @@ export class HttpCloudTransport implements CloudTransport {
   async sendRequest(request: CloudRequest): Promise<CloudResult<unknown>> {
     const options = { method: 'POST', body: JSON.stringify(request) };
     const response = await fetch(this.cloudUrl, options).catch(() => null);
-    if (!response) return createFailure('networkFailure');
-    if (!response.ok) return createFailure('serviceUnavailable');
+    if (!response) return createFailure({ code: 'networkFailure' });
+    if (!response.ok) return createFailure({ code: 'serviceUnavailable' });
     const body = (await response.json().catch(() => null)) as CloudResponse | null;
-    if (!body) return createFailure('serverResponseLost');
+    if (!body) return createFailure({ code: 'serverResponseLost' });
     body.pushedAccountNames.forEach((accountName) => this.pushChannel.publish(accountName));
     return body.result;
   }

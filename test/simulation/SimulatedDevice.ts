@@ -15,14 +15,14 @@ export class SimulatedDevice {
   private stopServices;
 
   constructor(
-    private readonly world,
+    private readonly simulation,
     readonly name: string,
     readonly accountName: string,
   ) {
-    const { clock, network } = world;
+    const { clock, network } = simulation;
     const device = new FakeDevice();
     const files = new FakeFiles();
-    const cloud = new FakeCloud(world.transport, device, files);
+    const cloud = new FakeCloud(simulation.transport, device, files);
     cloud.accountName = accountName;
     cloud.interceptRequest = (method, send) => network.sendRequest(this, method, send);
     this.platform = {
@@ -30,11 +30,11 @@ export class SimulatedDevice {
       device,
       files,
       databases: new MemoryDatabases(),
-      generateId: () => world.generateToken(),
+      generateId: () => simulation.generateToken(),
       clock: {
         getNow: () => clock.getNow() + this.clockOffsetMs,
         startTimer: (callback, delayMs) => clock.startTimer(callback, delayMs),
-        yieldToEventLoop: () => network.waitForTurn(this),
+        yieldToEventLoop: () => network.waitForStep(this),
       },
     };
     this.launch();
@@ -52,7 +52,7 @@ export class SimulatedDevice {
   /** Ends the process wherever it is waiting. Only databases and files survive. */
   restart() {
     this.stopServices();
-    this.world.network.abandonSteps(this);
+    this.simulation.network.abandonSteps(this);
     this.launch();
   }
 

@@ -13,24 +13,25 @@ const REQUEST_FAULTS = {
 export class SimulatedNetwork {
   private steps = [];
 
-  constructor(private readonly world) {}
+  constructor(private readonly simulation) {}
 
-  waitForTurn(device) {
+  waitForStep(device) {
     return new Promise((resolve) => this.steps.push({ device, resolve }));
   }
 
   async sendRequest(device, method, send) {
-    const { world } = this;
-    await this.waitForTurn(device);
-    const faultName = world.random.pickItem(Object.keys(REQUEST_FAULTS));
-    if (world.injectFault(faultName, 4))
+    const { simulation } = this;
+    await this.waitForStep(device);
+    const faultName = simulation.random.pickItem(Object.keys(REQUEST_FAULTS));
+    if (simulation.drawFault(faultName, 4)) {
       return { kind: 'failure', error: REQUEST_FAULTS[faultName] };
-    if (method === 'downloadAsset' && world.injectFault('failedAsset', 25)) {
+    }
+    if (method === 'downloadAsset' && simulation.drawFault('failedAsset', 25)) {
       return { kind: 'failure', error: { code: 'assetNotAvailable' } };
     }
     const result = await send();
-    await this.waitForTurn(device);
-    return world.injectFault('responseLost', method === 'saveRecords' ? 12 : 2)
+    await this.waitForStep(device);
+    return simulation.drawFault('responseLost', method === 'saveRecords' ? 12 : 2)
       ? { kind: 'failure', error: { code: 'serverResponseLost' } }
       : result;
   }
@@ -43,7 +44,7 @@ export class SimulatedNetwork {
   async runSteps(stepCount: number) {
     await flushMicrotasks();
     for (let index = 0; index < stepCount && this.steps.length > 0; index += 1) {
-      const [step] = this.steps.splice(this.world.random.nextInteger(this.steps.length), 1);
+      const [step] = this.steps.splice(this.simulation.random.nextInteger(this.steps.length), 1);
       step.resolve();
       await flushMicrotasks();
     }

@@ -3,52 +3,37 @@ import assert from 'node:assert/strict';
 import { listDoseEvents } from '../../src/store/doseEvents';
 import { listMedicationDoses } from '../../src/store/doses';
 import { getQuantityOnHand } from '../../src/store/inventory';
+import { modelDoses, modelQuantity } from './medicationModel';
 import { DOSE_DATES, getPageBytes } from './operations';
-import { INITIAL_QUANTITY_THOUSANDTHS, OWNER_ACCOUNT_NAME } from './World';
+import { OWNER_ACCOUNT_NAME } from './Simulation';
 
-function checkAgreement(world, { binderStore, session, accountName }) {
+function checkConvergence(simulation, { binderStore, session, accountName }) {
   const rows = session.store.database.getAll('SELECT id, json FROM records');
   assert.deepEqual(
     new Map(rows.map(({ id, json }) => [id, json])),
-    new Map([...world.zone.records].map(([id, { record }]) => [id, record.payload])),
+    new Map([...simulation.zone.records].map(([id, { record }]) => [id, record.payload])),
     'records differ from the cloud',
   );
   const roles = { readOnly: 'viewer', readWrite: 'editor' };
-  const expectedRole = roles[world.zone.findMember(accountName)?.permission] ?? 'owner';
+  const expectedRole = roles[simulation.zone.findMember(accountName)?.permission] ?? 'owner';
   assert.equal(binderStore.access.role, expectedRole, 'role differs from the share');
 }
 
-function checkNothingPending(world, { binderStore, session }) {
+function checkNothingPending(simulation, { binderStore, session }) {
   const { pendingChangeCount, problem, unreadableRecordCount } =
     session.sync.getStatus(binderStore);
-  const invalidRecords = world.listCloudRecords().filter(({ substance }) => substance === 7);
+  const invalidRecords = simulation.listCloudRecords().filter(({ substance }) => substance === 7);
   assert.deepEqual(
     { pendingChangeCount, problem, unreadableRecordCount },
     { pendingChangeCount: 0, problem: null, unreadableRecordCount: invalidRecords.length },
   );
 }
 
-/** Models doses from the server's records alone: the live events of each dose, first saved first. */
-function modelDoses(world, medicationId) {
-  const events = world
-    .listCloudRecords()
-    .filter((record) => record.type === 'doseEvent' && record.medicationId === medicationId)
-    .filter(({ deletedAt }) => deletedAt === null);
-  const getCreationTime = ({ id }) => world.zone.records.get(id).record.createdAt;
-  events.sort((first, second) => getCreationTime(first) - getCreationTime(second));
-  return [...Map.groupBy(events, ({ doseDate, doseTime }) => doseDate + doseTime).values()].map(
-    (doseEvents) => ({
-      events: doseEvents,
-      outcome: doseEvents.find(({ status }) => status === 'given') ?? doseEvents[0],
-    }),
-  );
-}
-
-function checkDoses(world, binderStore, medication) {
+function checkDoses(simulation, binderStore, medication) {
   const dayDoses = DOSE_DATES.flatMap((date) =>
-    listMedicationDoses(binderStore, medication, date, world.clock.getNow()),
+    listMedicationDoses(binderStore, medication, date, simulation.clock.getNow()),
   ).filter(({ outcome }) => outcome !== null);
-  const modeledDoses = modelDoses(world, medication.id);
+  const modeledDoses = modelDoses(simulation, medication.id);
   assert.deepEqual(
     dayDoses.map(({ outcome }) => outcome.id).sort(),
     modeledDoses.map(({ outcome }) => outcome.id).sort(),
@@ -61,31 +46,21 @@ function checkDoses(world, binderStore, medication) {
   );
 }
 
-function checkQuantity(world, binderStore, medication) {
-  const sumQuantities = (records) =>
-    records.reduce((sum, { quantityThousandths }) => sum + quantityThousandths, 0);
-  const adjustments = world
-    .listCloudRecords()
-    .filter((record) => record.kind && record.medicationId === medication.id);
-  const givenEvents = modelDoses(world, medication.id)
-    .map(({ outcome }) => outcome)
-    .filter(({ status }) => status === 'given');
-  const refills = adjustments.filter(({ kind }) => kind === 'refill');
-  const expectedQuantity =
-    adjustments.length > refills.length
-      ? INITIAL_QUANTITY_THOUSANDTHS + sumQuantities(refills) - sumQuantities(givenEvents)
-      : undefined;
-  const quantity = getQuantityOnHand(binderStore, medication)?.quantityThousandths;
-  assert.equal(quantity, expectedQuantity, 'quantity differs from the model');
+function checkQuantity(simulation, binderStore, medication) {
+  assert.equal(
+    getQuantityOnHand(binderStore, medication)?.quantityThousandths,
+    modelQuantity(simulation, medication.id),
+    'quantity differs from the model',
+  );
 }
 
-function checkFiles(world, { binderStore, platform }) {
-  const pageIds = [...world.zone.records]
+function checkFiles(simulation, { binderStore, platform }) {
+  const assetIds = [...simulation.zone.records]
     .filter(([, { assetBase64 }]) => assetBase64 !== null)
     .map(([id]) => id);
   assert.deepEqual(
     platform.files.contents,
-    new Map(pageIds.map((id) => [binderStore.getAssetUri(id), getPageBytes(id)])),
+    new Map(assetIds.map((id) => [binderStore.getAssetUri(id), getPageBytes(id)])),
     'files differ from the assets in the cloud',
   );
 }
@@ -99,19 +74,19 @@ function checkRemovedDevice({ session, platform }) {
   );
 }
 
-/** What must hold on one device after the faults have stopped. */
-export function checkDevice(world, device) {
+/** Asserts the invariants of one device after the faults have stopped. */
+export function checkDevice(simulation, device) {
   const { accountName, binderStore, session } = device;
   assert.equal(session.store.accountName, accountName, 'another account is open');
-  if (accountName !== OWNER_ACCOUNT_NAME && !world.zone.findMember(accountName)) {
+  if (accountName !== OWNER_ACCOUNT_NAME && !simulation.zone.findMember(accountName)) {
     return checkRemovedDevice(device);
   }
   assert.ok(binderStore, 'the binder is missing');
-  checkAgreement(world, device);
-  checkNothingPending(world, device);
-  checkFiles(world, device);
+  checkConvergence(simulation, device);
+  checkNothingPending(simulation, device);
+  checkFiles(simulation, device);
   for (const medication of binderStore.listRecords('medication')) {
-    checkDoses(world, binderStore, medication);
-    checkQuantity(world, binderStore, medication);
+    checkDoses(simulation, binderStore, medication);
+    checkQuantity(simulation, binderStore, medication);
   }
 }

@@ -26,10 +26,10 @@ function wasRestored(recordId, savedRecords) {
   );
 }
 
-function isAccountedFor(world, operation, savedRecords) {
+function isOperationPreserved(simulation, operation, savedRecords) {
   const { kind, recordId, fieldName, value, device } = operation;
-  const record = parsePayload(world.zone.records.get(recordId)?.record);
-  const sameRecordOperations = world.operations.filter((other) => other.recordId === recordId);
+  const record = parsePayload(simulation.zone.records.get(recordId)?.record);
+  const sameRecordOperations = simulation.operations.filter((other) => other.recordId === recordId);
   const laterOperations = sameRecordOperations.slice(sameRecordOperations.indexOf(operation) + 1);
   const conflicts = savedRecords.filter(({ targetId }) => targetId === recordId);
   const wasDeletedLater = laterOperations.some((other) => other.kind === 'delete');
@@ -62,22 +62,22 @@ function isAccountedFor(world, operation, savedRecords) {
   }
 }
 
-function checkNoWriteVanished(world) {
-  const savedRecords = world.saves.map(({ saved }) => parsePayload(saved));
-  for (const operation of world.operations) {
+function checkNoLostWrites(simulation) {
+  const savedRecords = simulation.saves.map(({ saved }) => parsePayload(saved));
+  for (const operation of simulation.operations) {
     const { kind, recordId, fieldName, device } = operation;
     assert.ok(
-      isAccountedFor(world, operation, savedRecords) || isReported(operation),
-      `${kind} ${fieldName ?? ''} of ${recordId} by ${device.name} vanished without a notice`,
+      isOperationPreserved(simulation, operation, savedRecords) || isReported(operation),
+      `${kind} ${fieldName ?? ''} of ${recordId} by ${device.name} was lost without a notice`,
     );
   }
 }
 
 /** Lists the values that `value` was written over, directly or through other edits. */
-function listAncestors(world, value) {
+function listAncestors(simulation, value) {
   const values = new Set([JSON.stringify(value)]);
   for (const descendant of values) {
-    world.operations
+    simulation.operations
       .filter((operation) => JSON.stringify(operation.value) === descendant)
       .forEach(({ seenValue }) => values.add(JSON.stringify(seenValue)));
   }
@@ -85,26 +85,22 @@ function listAncestors(world, value) {
 }
 
 /** The member saw this stop, or saw a concurrent stop and this one is shown as a conflict. */
-function isRestartInformed(world, stoppedSchedule, runningSchedule) {
-  const seenStops = listAncestors(world, runningSchedule).filter(isStopped);
-  const isShownAsConflict = world.saves.some(({ saved }) =>
+function wasStopSeen(simulation, stoppedSchedule, runningSchedule) {
+  const seenStops = listAncestors(simulation, runningSchedule).filter(isStopped);
+  const isShownAsConflict = simulation.saves.some(({ saved }) =>
     isEqual(parsePayload(saved).losingValue, stoppedSchedule),
   );
   return seenStops.some((stop) => isShownAsConflict || isEqual(stop, stoppedSchedule));
 }
 
-function checkSave(world, { canWrite, previous, saved }) {
+function checkSave(simulation, { canWrite, previous, saved }) {
   const [before, after] = [parsePayload(previous), parsePayload(saved)];
-  assert.ok(canWrite, `a viewer's write to ${after.id} landed`);
-  if (
-    before?.schedule &&
-    after.schedule &&
-    isStopped(before.schedule) &&
-    !isStopped(after.schedule)
-  ) {
+  assert.ok(canWrite, `the server saved a viewer's write to ${after.id}`);
+  const wasStopped = before?.schedule && isStopped(before.schedule);
+  if (wasStopped && after.schedule && !isStopped(after.schedule)) {
     assert.ok(
-      isRestartInformed(world, before.schedule, after.schedule),
-      `${after.id} restarted unseen`,
+      wasStopSeen(simulation, before.schedule, after.schedule),
+      `${after.id} was resumed by an edit that had not seen its stop`,
     );
   }
   if (after.isPurged && !after.purgedParentId) {
@@ -114,37 +110,41 @@ function checkSave(world, { canWrite, previous, saved }) {
 }
 
 /** A restoring device that holds the page, and keeps its access, uploads the page again. */
-function checkRestoredDocuments(world) {
-  const records = world.listCloudRecords();
+function checkRestoredDocuments(simulation) {
+  const records = simulation.listCloudRecords();
   for (const page of records.filter(({ type, isPurged }) => type === 'documentPage' && isPurged)) {
     const document = records.find(({ id }) => id === page.purgedParentId);
-    const couldNotUpload = world.operations
+    const couldNotUpload = simulation.operations
       .filter(({ kind, recordId }) => kind === 'restore' && recordId === document.id)
       .some(({ hasPageFile, device }) => !hasPageFile || device.wasRestricted);
     assert.ok(document.deletedAt !== null || couldNotUpload, `${document.id} lost its page`);
   }
 }
 
-function checkRejectedRecordsAreAbsent(world) {
-  const changes = world.devices.flatMap(({ binderStore }) =>
+function checkRejectedRecordsAreAbsent(simulation) {
+  const changes = simulation.devices.flatMap(({ binderStore }) =>
     binderStore ? listRejectedChanges(binderStore) : [],
   );
   for (const { record, action, reason } of changes) {
     if (action !== 'create' || reason !== 'forbidden') continue;
-    const cloudRecord = world.zone.records.get(record.id)?.record;
+    const cloudRecord = simulation.zone.records.get(record.id)?.record;
     assert.notEqual(cloudRecord?.payload, JSON.stringify(record), 'a saved record was rejected');
   }
 }
 
-/** What must hold over the whole history of a seed. */
-export function checkHistory(world) {
-  assert.deepEqual([...world.server.zones.values()], [world.zone], 'another account has a zone');
-  world.saves.forEach((save) => checkSave(world, save));
-  checkNoWriteVanished(world);
-  checkRestoredDocuments(world);
-  checkRejectedRecordsAreAbsent(world);
-  for (const record of world.listCloudRecords()) {
-    if (!world.extendedRecordIds.has(record.id)) continue;
+/** Asserts the invariants of the whole history of a seed. */
+export function checkHistory(simulation) {
+  assert.deepEqual(
+    [...simulation.server.zones.values()],
+    [simulation.zone],
+    'another account has a zone',
+  );
+  simulation.saves.forEach((save) => checkSave(simulation, save));
+  checkNoLostWrites(simulation);
+  checkRestoredDocuments(simulation);
+  checkRejectedRecordsAreAbsent(simulation);
+  for (const record of simulation.listCloudRecords()) {
+    if (!simulation.extendedRecordIds.has(record.id)) continue;
     assert.equal(record.bloodType, 'O', 'a field from a newer app version was dropped');
   }
 }

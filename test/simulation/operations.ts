@@ -2,7 +2,7 @@ import { PROFILE_RECORD_ID } from '../../src/domain/records/binder';
 import { listScheduledDoses } from '../../src/domain/schedule';
 import { listOpenConflicts, settleConflict } from '../../src/store/conflicts';
 import { recordDose } from '../../src/store/doseWrites';
-import { getQuantityOnHand, recordRefill } from '../../src/store/inventory';
+import { getQuantityOnHand, recordCount, recordRefill } from '../../src/store/inventory';
 import { createDoseTime, createStep, writeRecord } from '../support/recordFixtures';
 
 export const DOSE_DATES = ['2027-01-12', '2027-01-13', '2027-01-14'];
@@ -27,7 +27,7 @@ function describeCreation(result) {
   return { result, kind: 'create', recordId: result.value?.id };
 }
 
-/** Each written value holds a new token, so the history can say where it ended up. */
+/** Each written value holds a new token, so the history invariants can trace it. */
 function editField(binderStore, record, fieldName, value) {
   const result = binderStore.write((writer) =>
     writer.updateRecord(record.type, record.id, { [fieldName]: value }),
@@ -48,7 +48,7 @@ function deleteRecord(binderStore, record) {
 }
 
 /** Each returns a description of its write, or nothing when the binder has no suitable record. */
-export const OPERATIONS = {
+const OPERATIONS = {
   addRecord: ({ random, binderStore }) =>
     describeCreation(writeRecord(binderStore, random.pickItem(['allergy', 'logEntry']))),
 
@@ -82,8 +82,9 @@ export const OPERATIONS = {
     const medication = pickRecord('medication');
     const doseTimes = [createDoseTime(random.pickItem(['08:00', '10:00']))];
     const schedule = [createStep({ strength: token, doseTimes })];
-    if (random.isChosen(35))
+    if (random.isChosen(35)) {
       schedule.push(createStep({ kind: 'stopped', startDate: '2027-01-14' }));
+    }
     return medication && editField(binderStore, medication, 'schedule', schedule);
   },
 
@@ -120,6 +121,15 @@ export const OPERATIONS = {
     return medicationId && describeCreation(recordRefill(binderStore, refill));
   },
 
+  recountQuantity({ random, binderStore, pickRecord }) {
+    const medicationId = pickRecord('medication')?.id;
+    // A count hides every earlier dose and refill from the quantity check, so counts are rare.
+    if (!medicationId || !random.isChosen(25)) return;
+    const quantityThousandths = (100 + random.nextInteger(400)) * 1000;
+    const count = { medicationId, quantityThousandths, unit: 'tablet' };
+    return describeCreation(binderStore.write((writer) => recordCount(writer, binderStore, count)));
+  },
+
   deleteRecord({ random, binderStore, pickRecord }) {
     const record = pickRecord(random.pickItem(DELETABLE_TYPES));
     return record && deleteRecord(binderStore, record);
@@ -150,21 +160,21 @@ export const OPERATIONS = {
 };
 
 /** Tries one random operation on `device`, and adds it to the history when it is accepted. */
-export function runOperation(world, device) {
-  const { random } = world;
+export function runOperation(simulation, device) {
+  const { random } = simulation;
   const { binderStore } = device;
   if (!binderStore) return;
   const isViewer = binderStore.access.role === 'viewer';
   const operation = OPERATIONS[random.pickItem(Object.keys(OPERATIONS))]({
     random,
     binderStore,
-    token: world.generateToken(),
+    token: simulation.generateToken(),
     pickRecord: (type) => random.pickItem(binderStore.queryRecords(type, {})),
   });
   if (operation?.result.kind !== 'saved') return;
   if (isViewer) throw new Error(`${device.name} accepted a write from a viewer`);
-  world.operations.push({ ...operation, device });
+  simulation.operations.push({ ...operation, device });
   if (operation.deletedId) {
-    world.operations.push({ kind: 'delete', recordId: operation.deletedId, device });
+    simulation.operations.push({ kind: 'delete', recordId: operation.deletedId, device });
   }
 }

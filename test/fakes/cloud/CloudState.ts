@@ -1,7 +1,8 @@
 import type { Clock } from '../../../src/platform/clock';
 import type { CloudScope, CloudZone, DatabaseChanges } from '../../../src/platform/cloud';
 import { Emitter } from '../Emitter';
-import { createDefaultBehavior, RequestRejection } from './cloudBehavior';
+import { createDefaultBehavior } from './cloudBehavior';
+import { RequestRejection } from './cloudResults';
 import type { FakeZone } from './FakeZone';
 
 export type DeletionReason = DatabaseChanges['deletedZones'][number]['reason'];
@@ -10,6 +11,13 @@ interface ZoneEntry {
   zone: CloudZone;
   sequence: number;
   deletionReason: DeletionReason | null;
+}
+
+/** Rejects another account's private zone, as `resolveZoneID` of the Swift module does. */
+export function checkZoneAccount(accountName: string, { scope, ownerName }: CloudZone): void {
+  if (scope === 'private' && ownerName !== accountName) {
+    throw new RequestRejection('notAuthenticated');
+  }
 }
 
 /** The zones of every account, and each account's private and shared view of them. */
@@ -46,9 +54,10 @@ export class CloudState {
     return database;
   }
 
-  /** The private scope means the caller's own zone whatever `ownerName` says, as on a device. */
-  requireZone(accountName: string, { scope, ownerName, zoneName }: CloudZone): FakeZone {
-    const key = `${scope === 'private' ? accountName : ownerName}/${zoneName}`;
+  requireZone(accountName: string, cloudZone: CloudZone): FakeZone {
+    checkZoneAccount(accountName, cloudZone);
+    const { scope, ownerName, zoneName } = cloudZone;
+    const key = `${ownerName}/${zoneName}`;
     const zone = this.zones.get(key);
     if (zone && (scope === 'private' || zone.findMember(accountName)?.isZoneVisible)) return zone;
 

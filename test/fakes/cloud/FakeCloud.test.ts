@@ -37,6 +37,19 @@ async function createShareFixture(permission = 'readWrite') {
   return { server, owner, member, ...participant };
 }
 
+test.each([
+  ['createZone', (cloud) => cloud.createZone(ZONE)],
+  ['deleteZone', (cloud) => cloud.deleteZone(ZONE)],
+  ['saveRecords', (cloud) => cloud.saveRecords(ZONE, [createInput('record')])],
+  ['fetchZoneChanges', (cloud) => cloud.fetchZoneChanges(ZONE, null)],
+])('fails %s for another account’s private zone', async (_method, sendRequest) => {
+  const { server } = await createZoneFixture();
+
+  const result = await sendRequest(connectAccount(server, '_david'));
+
+  expect(result).toEqual({ kind: 'failure', error: { code: 'notAuthenticated' } });
+});
+
 describe('saving', () => {
   test('updates a record whose tag is current', async () => {
     const { owner } = await createZoneFixture();

@@ -13,6 +13,7 @@ import type { Device } from '../../../src/platform/device';
 import type { Files } from '../../../src/platform/files';
 import type { Unsubscribe } from '../../../src/platform/subscription';
 import { Emitter } from '../Emitter';
+import { createFailure } from './cloudResults';
 import type { CloudHandlers, CloudMethod, CloudTransport } from './FakeCloudServer';
 import type { RecordUpload } from './recordHandlers';
 
@@ -21,10 +22,6 @@ export type RequestInterceptor = (
   method: CloudMethod,
   send: SendRequest,
 ) => ReturnType<SendRequest>;
-
-function createFailure(error: CloudError): CloudResult<never> {
-  return { kind: 'failure', error };
-}
 
 /** One device's connection to a `FakeCloudServer`. */
 export class FakeCloud implements Cloud {

@@ -1,6 +1,6 @@
 import type { CloudResult } from '../../../src/platform/cloud';
 import type { Unsubscribe } from '../../../src/platform/subscription';
-import { captureCloudResult } from './cloudBehavior';
+import { captureCloudResult } from './cloudResults';
 import { CloudState } from './CloudState';
 import { createRecordHandlers } from './recordHandlers';
 import { createShareHandlers } from './shareHandlers';

@@ -1,5 +1,5 @@
 import type { CloudPermission, CloudRecord } from '../../../src/platform/cloud';
-import { RequestRejection } from './cloudBehavior';
+import { RequestRejection } from './cloudResults';
 
 export interface FakeParticipant {
   participantId: string;
@@ -23,14 +23,13 @@ export interface ChangePage {
   hasMore: boolean;
 }
 
-const SHARE_CHANGE = null;
-
 /** The records, share and change log of one zone. */
 export class FakeZone {
   readonly records = new Map<string, StoredRecord>();
   /** Null until the share is created. Excludes the owner. */
   participants: FakeParticipant[] | null = null;
-  private readonly changeLog: (string | typeof SHARE_CHANGE)[] = [];
+  /** The name of each changed record, or null for a change to the share. */
+  private readonly changeLog: (string | null)[] = [];
 
   constructor(
     readonly ownerName: string,
@@ -57,7 +56,7 @@ export class FakeZone {
   }
 
   logShareChange(): void {
-    this.changeLog.push(SHARE_CHANGE);
+    this.changeLog.push(null);
   }
 
   /** Returns the current state of up to `pageSize` records that changed after `token`. */
@@ -70,7 +69,7 @@ export class FakeZone {
     for (; index < this.changeLog.length && records.length < pageSize; index += 1) {
       const recordName = this.changeLog[index];
       const stored = recordName ? this.records.get(recordName) : undefined;
-      if (recordName === SHARE_CHANGE) hasShareChanged = true;
+      if (recordName === null) hasShareChanged = true;
       if (stored?.changeIndex === index) records.push(stored.record);
     }
     const hasMore = index < this.changeLog.length;

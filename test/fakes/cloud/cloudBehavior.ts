@@ -1,4 +1,4 @@
-import type { CloudError, CloudErrorCode, CloudResult } from '../../../src/platform/cloud';
+import type { CloudError } from '../../../src/platform/cloud';
 
 /** The choices that CloudKit leaves open. Tests change them at any time. */
 export interface CloudBehavior {
@@ -29,22 +29,4 @@ export function createDefaultBehavior(): CloudBehavior {
     shouldReturnEmptyPage: () => false,
     getItemError: () => null,
   };
-}
-
-export class RequestRejection extends Error {
-  readonly error: CloudError;
-
-  constructor(code: CloudErrorCode, details: Omit<CloudError, 'code'> = {}) {
-    super(`Request rejected with code ${code}`);
-    this.error = { ...details, code };
-  }
-}
-
-export function captureCloudResult<Value>(operation: () => Value): CloudResult<Value> {
-  try {
-    return { kind: 'success', value: operation() };
-  } catch (error) {
-    if (error instanceof RequestRejection) return { kind: 'failure', error: error.error };
-    throw error;
-  }
 }

@@ -5,8 +5,8 @@ import type {
   CloudZone,
   ZoneChanges,
 } from '../../../src/platform/cloud';
-import { captureCloudResult, RequestRejection } from './cloudBehavior';
-import type { CloudState } from './CloudState';
+import { captureCloudResult, RequestRejection } from './cloudResults';
+import { checkZoneAccount, type CloudState } from './CloudState';
 import type { FakeZone } from './FakeZone';
 import { VALID_NAME_PATTERN } from './zoneHandlers';
 
@@ -83,6 +83,7 @@ export function createRecordHandlers(state: CloudState, accountName: string) {
 
   return {
     saveRecords(cloudZone: CloudZone, uploads: RecordUpload[]): CloudRecordResult[] {
+      checkZoneAccount(accountName, cloudZone);
       const requestLength = uploads.reduce((total, { payload }) => total + payload.length, 0);
       if (uploads.length > behavior.maxItemCount || requestLength > MAX_REQUEST_LENGTH) {
         throw new RequestRejection('limitExceeded');

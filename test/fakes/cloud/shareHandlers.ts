@@ -4,7 +4,7 @@ import type {
   CloudShare,
   CloudZone,
 } from '../../../src/platform/cloud';
-import { RequestRejection } from './cloudBehavior';
+import { RequestRejection } from './cloudResults';
 import type { CloudState } from './CloudState';
 import type { FakeParticipant, FakeZone } from './FakeZone';
 
@@ -64,7 +64,7 @@ export function createShareHandlers(state: CloudState, accountName: string) {
     return describeShare(zone, accountName);
   }
 
-  function findInvitation(url: string): { zone: FakeZone; participant: FakeParticipant } {
+  function requireInvitation(url: string): { zone: FakeZone; participant: FakeParticipant } {
     for (const zone of state.zones.values()) {
       const participant = zone.participants?.find(
         (candidate) => getInvitationUrl(candidate).split('#')[0] === url.split('#')[0],
@@ -137,13 +137,12 @@ export function createShareHandlers(state: CloudState, accountName: string) {
     },
 
     acceptInvitationUrl(url: string): CloudZone {
-      const { zone, participant } = findInvitation(url);
+      const { zone, participant } = requireInvitation(url);
       const { ownerName, zoneName } = zone;
       if (ownerName === accountName) return { scope: 'private', ownerName, zoneName };
       if (!zone.findMember(accountName)) {
-        if ((participant.accountName ?? accountName) !== accountName) {
-          throw new RequestRejection('permissionFailure');
-        }
+        const isClaimedByOther = participant.accountName && participant.accountName !== accountName;
+        if (isClaimedByOther) throw new RequestRejection('permissionFailure');
         participant.accountName = accountName;
         participant.status = 'accepted';
         participant.isZoneVisible = !state.behavior.delaysZoneAppearance;

@@ -1,6 +1,6 @@
 import type { CloudScope, CloudZone, DatabaseChanges } from '../../../src/platform/cloud';
-import { RequestRejection } from './cloudBehavior';
-import type { CloudState } from './CloudState';
+import { RequestRejection } from './cloudResults';
+import { checkZoneAccount, type CloudState } from './CloudState';
 import { FakeZone } from './FakeZone';
 
 export const VALID_NAME_PATTERN = /^(?!_)[\x20-\x7e]{1,255}$/;
@@ -13,7 +13,9 @@ export function createZoneHandlers(state: CloudState, accountName: string) {
       return listEntries(scope).flatMap(({ zone, deletionReason }) => (deletionReason ? [] : zone));
     },
 
-    createZone({ scope, zoneName }: CloudZone): null {
+    createZone(cloudZone: CloudZone): null {
+      checkZoneAccount(accountName, cloudZone);
+      const { scope, zoneName } = cloudZone;
       if (scope !== 'private') throw new RequestRejection('permissionFailure');
       if (!VALID_NAME_PATTERN.test(zoneName)) throw new RequestRejection('invalidArguments');
       const zone = new FakeZone(accountName, zoneName, state.generateSequenceNumber());

@@ -10,10 +10,10 @@ import { SimulatedDevice } from './SimulatedDevice';
 import { SimulatedNetwork } from './SimulatedNetwork';
 
 export const OWNER_ACCOUNT_NAME = '_owner';
-export const INITIAL_QUANTITY_THOUSANDTHS = 500_000;
+const INITIAL_QUANTITY_THOUSANDTHS = 500_000;
 
 /** The devices, the cloud and the history of one seed. */
-export class World {
+export class Simulation {
   readonly random;
   readonly clock = new FakeClock(parseInstant(DEFAULT_NOW));
   readonly server = new FakeCloudServer(this.clock);
@@ -26,7 +26,7 @@ export class World {
   /** The IDs of records to which a newer app version added a field. */
   readonly extendedRecordIds = new Set();
   readonly faultNames = new Set();
-  hasFaults = false;
+  areFaultsEnabled = false;
   zone;
   private tokenCount = 0;
 
@@ -34,7 +34,7 @@ export class World {
     onPush: (listener) => this.server.onPush(listener),
     sendRequest: async (request) =>
       request.method === 'saveRecords'
-        ? this.saveRecords(request)
+        ? this.saveAndLogRecords(request)
         : this.server.handleRequest(request),
   };
 
@@ -52,13 +52,13 @@ export class World {
     return `t${this.random.nextInteger(1000)}n${this.tokenCount}x`;
   }
 
-  injectFault(faultName: string, percent: number) {
-    const isInjected = this.hasFaults && this.random.isChosen(percent);
+  /** Returns true with a chance of `percent`, and then records `faultName` as injected. */
+  drawFault(faultName: string, percent: number) {
+    const isInjected = this.areFaultsEnabled && this.random.isChosen(percent);
     if (isInjected) this.faultNames.add(faultName);
     return isInjected;
   }
 
-  /** The server's records, parsed. */
   listCloudRecords() {
     return [...this.zone.records.values()].map(({ record }) => JSON.parse(record.payload));
   }
@@ -109,11 +109,12 @@ export class World {
     await this.network.waitForResult(device.session.sync.joining.joinWithLink(url));
   }
 
-  private saveRecords(request) {
+  private saveAndLogRecords(request) {
     const { accountName, parameters } = request;
-    const zone = this.server.zones.get(`${accountName}/${parameters[0].zoneName}`) ?? this.zone;
+    const [{ ownerName, zoneName }, uploads] = parameters;
+    const zone = this.server.zones.get(`${ownerName}/${zoneName}`);
     const previousRecords = new Map(
-      parameters[1].map(({ recordName }) => [recordName, zone?.records.get(recordName)?.record]),
+      uploads.map(({ recordName }) => [recordName, zone?.records.get(recordName)?.record]),
     );
     const result = this.server.handleRequest(request);
     for (const item of result.kind === 'success' ? result.value : []) {
