@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 
-import { createNameRule, createNoteRule } from './formRules';
+import { createNameRule, createNoteRule, localDateTimeRule } from './formRules';
 import type { Appointment, Question } from './records';
 import { addDays, getLocalDateTime } from './time';
 import type { TimeDisplay } from './timeFormat';
@@ -10,7 +10,7 @@ const DEFAULT_START_TIME = '10:00';
 export const appointmentDraftSchema = type({
   title: createNameRule(),
   providerId: 'string | null',
-  start: { date: 'string', time: 'string' },
+  start: localDateTimeRule,
   location: createNameRule(),
   driverId: 'string | null',
   /** `questionId` is null for an added question. Empty text removes the question. */

@@ -1,23 +1,19 @@
 import { type } from 'arktype';
 
 import type { AwayStay } from './awayPeriod';
-import { createNoteRule } from './formRules';
+import { createNoteRule, FUTURE_TIME_MESSAGE, localDateTimeRule } from './formRules';
 import { getLocalDateTime, resolveInstant } from './time';
 import { formatInstant, type TimeDisplay } from './timeFormat';
 
-const dateTimeSchema = type({ date: 'string', time: 'string' });
-
 const draftSchema = type({
   reason: "'hospital' | 'away'",
-  start: dateTimeSchema,
-  end: dateTimeSchema.or('null'),
+  start: localDateTimeRule,
+  end: localDateTimeRule.or('null'),
   note: createNoteRule(),
 });
 
 export type AwayDraft = typeof draftSchema.infer;
 export type AwayFields = Omit<AwayStay, 'periodIds'>;
-
-const FUTURE_TIME_MESSAGE = 'That time is still ahead. Choose now or earlier.';
 
 export function createAwayDraft(stay: AwayFields, timeZone: string): AwayDraft {
   return {
@@ -38,7 +34,7 @@ export function convertAwayDraft(draft: AwayDraft, timeZone: string): AwayFields
   };
 }
 
-export function findAwayTimeError(
+function findAwayTimeError(
   { startsAt, endsAt }: Pick<AwayFields, 'startsAt' | 'endsAt'>,
   otherStays: readonly AwayStay[],
   display: TimeDisplay,

@@ -8,6 +8,10 @@ export const AWAY_REASON_LABELS: Record<AwayReason, string> = {
   away: 'Away',
 };
 
+export function formatAwayReason(reason: AwayPeriod['reason']): string {
+  return AWAY_REASON_LABELS[reason === 'archived' ? 'away' : reason];
+}
+
 /** Overlapping periods, which members create when each records the same stay offline. */
 export interface AwayStay {
   periodIds: string[];
@@ -18,7 +22,7 @@ export interface AwayStay {
 }
 
 /** An open period that syncs after the return was recorded ends at that return. */
-function resolveEnd(period: AwayPeriod, periods: readonly AwayPeriod[]): AwayPeriod {
+function resolvePeriodEnd(period: AwayPeriod, periods: readonly AwayPeriod[]): AwayPeriod {
   if (period.endsAt !== null) return period;
   const returnTimes = periods.flatMap(({ reason, endsAt }) =>
     reason !== 'archived' && endsAt !== null && endsAt > period.startsAt ? endsAt : [],
@@ -32,7 +36,7 @@ export function findAwayPeriodAt(
 ): AwayPeriod | null {
   return (
     periods
-      .map((period) => resolveEnd(period, periods))
+      .map((period) => resolvePeriodEnd(period, periods))
       .find(
         ({ startsAt, endsAt }) => startsAt <= instant && (endsAt === null || instant < endsAt),
       ) ?? null
@@ -57,7 +61,7 @@ function mergeStays(earlier: AwayStay, later: AwayStay): AwayStay {
 /** Oldest first. Only the last stay can be open. */
 export function groupAwayStays(periods: readonly AwayPeriod[]): AwayStay[] {
   const sortedPeriods = periods
-    .map((period) => resolveEnd(period, periods))
+    .map((period) => resolvePeriodEnd(period, periods))
     .sort(
       (first, second) => first.startsAt - second.startsAt || first.createdAt - second.createdAt,
     );

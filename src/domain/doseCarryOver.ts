@@ -38,7 +38,7 @@ function findLastDoseBefore(schedule: Schedule, date: LocalDate, maxDayCount: nu
   return null;
 }
 
-function getDosing({ strength, unit, doseTimes }: TimedStep) {
+function getDosingContent({ strength, unit, doseTimes }: TimedStep) {
   return { strength, unit, quantities: doseTimes.map(({ quantity }) => quantity) };
 }
 
@@ -62,7 +62,9 @@ export function findCarriedOverDose(
   if (nowMs - getInstant(dose) <= OVERNIGHT_DURATION_MS) return dose;
 
   const hasSameDosing =
-    step && isTimedStep(step) && compareStructural(getDosing(step), getDosing(dose.step));
+    step &&
+    isTimedStep(step) &&
+    compareStructural(getDosingContent(step), getDosingContent(dose.step));
   return !nextDose && hasSameDosing ? dose : null;
 }
 

@@ -11,12 +11,12 @@ export interface SyncedDoseEvent {
 
 /** Sorts into the order in which the server created the events, with unsynced ones last. */
 export function sortBySyncOrder(events: readonly SyncedDoseEvent[]): DoseEvent[] {
-  const getRank = ({ doseEvent, serverCreatedAt }: SyncedDoseEvent) =>
+  const getSyncTime = ({ doseEvent, serverCreatedAt }: SyncedDoseEvent) =>
     doseEvent.firstSyncedAt ?? serverCreatedAt ?? Number.MAX_SAFE_INTEGER;
   return [...events]
     .sort(
       (first, second) =>
-        getRank(first) - getRank(second) ||
+        getSyncTime(first) - getSyncTime(second) ||
         first.doseEvent.createdAt - second.doseEvent.createdAt ||
         (first.doseEvent.id < second.doseEvent.id ? -1 : 1),
     )

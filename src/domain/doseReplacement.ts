@@ -1,16 +1,15 @@
 import type { Schedule, ScheduleStep } from './records/medication';
-import { listDoseOccurrences, listStepsAfter, type DoseOccurrence } from './schedule';
-import { moveStep } from './scheduleEdit';
-import type { LocalDate } from './time';
+import { listStepsAfter, type DoseOccurrence } from './schedule';
+import { listWholeDayDoses } from './scheduleEdit';
+import { MIDNIGHT, type LocalDate } from './time';
 
-type Dose = Omit<DoseOccurrence, 'step'> & Pick<ScheduleStep, 'strength' | 'unit'>;
+type DoseWithStrength = Omit<DoseOccurrence, 'step'> & Pick<ScheduleStep, 'strength' | 'unit'>;
 
-function hasEqualDose(step: ScheduleStep, dose: Dose): boolean {
-  const wholeDayStep = moveStep(step, { date: dose.date, time: '00:00' });
+function hasEqualDose(step: ScheduleStep, dose: DoseWithStrength): boolean {
   return (
     step.strength === dose.strength &&
     step.unit === dose.unit &&
-    listDoseOccurrences([wholeDayStep], dose.date).some(
+    listWholeDayDoses(step, dose.date).some(
       ({ time, quantityThousandths }) =>
         time === dose.time && quantityThousandths === dose.quantityThousandths,
     )
@@ -23,11 +22,11 @@ function hasEqualDose(step: ScheduleStep, dose: Dose): boolean {
  */
 export function findReplacingStep(
   schedule: Schedule,
-  dose: Dose,
+  dose: DoseWithStrength,
   lastDate: LocalDate,
 ): ScheduleStep | null {
   const step = listStepsAfter(schedule, dose).findLast(
-    ({ startDate, startTime }) => startDate <= lastDate && startTime !== '00:00',
+    ({ startDate, startTime }) => startDate <= lastDate && startTime !== MIDNIGHT,
   );
   return step && !hasEqualDose(step, dose) ? step : null;
 }

@@ -58,7 +58,7 @@ export function compareDayDoses(first: DayDose, second: DayDose): number {
   );
 }
 
-function getOpenStatus(
+function getOpenDoseStatus(
   {
     scheduledAt,
     medication,
@@ -129,7 +129,7 @@ export function buildDayDoses(
     }))
     .map((dose) => ({
       ...dose,
-      status: getOpenStatus(dose, context),
+      status: getOpenDoseStatus(dose, context),
       outcome: null,
       hasScheduledQuantity: true,
       unlistedGivenEvents,

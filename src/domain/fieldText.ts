@@ -1,3 +1,4 @@
+import { formatAwayReason } from './awayPeriod';
 import { CODE_STATUS_LABELS, CONTACT_KIND_LABELS, DOCUMENT_CATEGORY_LABELS } from './labels';
 import { fieldSchemas, type BinderRecord, type RecordFields, type RecordType } from './records';
 import { formatSchedule } from './scheduleText';
@@ -43,7 +44,7 @@ const FIELD_FORMATS: { [Type in RecordType]?: FieldFormats<RecordFields<Type>> }
     notesAfter: ['What the doctor said'],
   },
   awayPeriod: {
-    reason: ['Reason', (reason) => (reason === 'hospital' ? 'In hospital' : 'Away')],
+    reason: ['Reason', formatAwayReason],
     startsAt: ['From', formatInstantValue],
     endsAt: ['Until', formatInstantValue],
     note: ['Note'],

@@ -8,9 +8,8 @@ function createTextRule(maxLength: number, requiredMessage?: string) {
     const trimmedText = text.trim();
     if (requiredMessage && trimmedText === '') return context.error({ message: requiredMessage });
     if (trimmedText.length <= maxLength) return trimmedText;
-    const [limit, length] = [maxLength, trimmedText.length].map((count) =>
-      count.toLocaleString('en-US'),
-    );
+    const limit = maxLength.toLocaleString('en-US');
+    const length = trimmedText.length.toLocaleString('en-US');
     return context.error({ message: `Use ${limit} characters or fewer. This has ${length}.` });
   });
 }
@@ -24,3 +23,7 @@ export function createNameRule(requiredMessage?: string): TextRule {
 export function createNoteRule(requiredMessage?: string): TextRule {
   return createTextRule(MAX_NOTE_LENGTH, requiredMessage);
 }
+
+export const localDateTimeRule = type({ date: 'string', time: 'string' });
+
+export const FUTURE_TIME_MESSAGE = 'That time is still ahead. Choose now or earlier.';

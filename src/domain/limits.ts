@@ -1,6 +1,9 @@
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 10_000;
 export const MAX_DOSE_TIMES_PER_DAY = 24;
+export const MAX_INTERVAL_DAYS = 366;
+export const MAX_INTERVAL_MONTHS = 60;
+export const MAX_REFILL_WARNING_DAYS = 365;
 export const MAX_DOCUMENT_PAGE_COUNT = 50;
 export const MAX_PACKET_PAGE_COUNT = 60;
 export const MAX_IMPORT_BYTE_COUNT = 100_000_000;

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 
-import { createNoteRule } from './formRules';
+import { createNoteRule, FUTURE_TIME_MESSAGE, localDateTimeRule } from './formRules';
 import { listLogFlags, type LogFlag } from './labels';
 import type { LogEntry, RecordFields } from './records';
 import { isLogEntryFlagged } from './records/care';
@@ -22,24 +22,24 @@ const draftSchema = type({
   painScore: 'number | null',
   hasConfusion: 'boolean',
   /** Null until the user changes the time. */
-  chosenTime: type({ date: 'string', time: 'string' }).or('null'),
+  chosenTime: localDateTimeRule.or('null'),
 });
 
 export type LogDraft = typeof draftSchema.infer;
 
 export function createLogDraftSchema(timeZone: string, getNow: () => number): typeof draftSchema {
   return draftSchema.narrow((draft, context) => {
-    const reject = (fieldName: keyof LogDraft, message: string) =>
+    const rejectField = (fieldName: keyof LogDraft, message: string) =>
       context.reject({ path: [fieldName], message });
     const fields = convertLogDraft(draft, getNow(), timeZone);
     if (draft.hasPain && draft.painScore === null) {
-      return reject('painScore', 'Choose a number from 0 to 10.');
+      return rejectField('painScore', 'Choose a number from 0 to 10.');
     }
     if (fields.text === '' && !isLogEntryFlagged(fields)) {
-      return reject('text', 'Write a note, or choose something to flag.');
+      return rejectField('text', 'Write a note, or choose something to flag.');
     }
     if (fields.occurredAt > getNow()) {
-      return reject('chosenTime', 'That time is still ahead. Choose now or earlier.');
+      return rejectField('chosenTime', FUTURE_TIME_MESSAGE);
     }
     return true;
   });

@@ -11,16 +11,16 @@ const MEDICATION = {
 };
 const STATE = { memberId: 'anna', initialMedications: [MEDICATION], keptMedications: [MEDICATION] };
 
-function editAs(memberId) {
+function createEditByMember(memberId) {
   return { ...MEDICATION, name: 'Eliquis', fieldTimestamps: { name: { memberId, updatedAt: 1 } } };
 }
 
 test('counts an edit by the reviewer as a decision', () => {
-  expect(listReviewItems([editAs('anna')], STATE, NOW)[0].decision).toBe('changed');
+  expect(listReviewItems([createEditByMember('anna')], STATE, NOW)[0].decision).toBe('changed');
 });
 
 test('clears the decision to keep after an edit by another member', () => {
-  expect(listReviewItems([editAs('david')], STATE, NOW)[0].decision).toBeNull();
+  expect(listReviewItems([createEditByMember('david')], STATE, NOW)[0].decision).toBeNull();
 });
 
 test('omits a medication that was stopped before the review', () => {

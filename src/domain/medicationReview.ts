@@ -22,7 +22,7 @@ export interface ReviewItem {
   decision: ReviewDecision | null;
 }
 
-function getDecision(
+function getReviewDecision(
   medication: Medication,
   { memberId, initialMedications, keptMedications }: ReviewState,
   now: LocalDateTime,
@@ -50,7 +50,7 @@ export function listReviewItems(
       ({ id, schedule }) => id === medication.id && isStoppedAt(schedule, now),
     );
   return medications
-    .map((medication) => ({ medication, decision: getDecision(medication, state, now) }))
+    .map((medication) => ({ medication, decision: getReviewDecision(medication, state, now) }))
     .filter(({ medication, decision }) => decision !== 'stopped' || !wasStopped(medication))
     .sort((first, second) => compareNames(first.medication.name, second.medication.name));
 }

@@ -1,13 +1,13 @@
 import { type, type Out, type Type } from 'arktype';
 
 import { createNameRule, createNoteRule } from './formRules';
+import { MAX_REFILL_WARNING_DAYS } from './limits';
 import { parseQuantity } from './quantity';
 import type { Medication, RecordFields } from './records';
 import { MEDICATION_FORMS } from './records/medication';
 import { hasVariableDose, isLeftStopped, type ScheduleValues } from './scheduleValues';
 
 const DEFAULT_REFILL_WARNING_DAYS = 7;
-const MAX_REFILL_WARNING_DAYS = 365;
 
 export type MedicationDetails = Omit<RecordFields<'medication'>, 'schedule'>;
 

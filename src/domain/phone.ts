@@ -69,7 +69,7 @@ function getDialString(text: string): string {
 }
 
 /** Matches a number outside North America, whose digit groups have no fixed shape. */
-function matchOtherNumber(run: string): string | null {
+function matchInternationalNumber(run: string): string | null {
   const [firstPart = '', ...otherParts] = run.split('/');
   // A slash follows either an area code or a complete number.
   const isAreaCode = getDigits(firstPart).length <= LOCAL_DIGIT_COUNT && otherParts.length > 0;
@@ -84,7 +84,8 @@ function matchOtherNumber(run: string): string | null {
 /** Splits a run of digits and punctuation into numbers, and stops at the first incomplete one. */
 function splitDigitRun(run: string, runIndex: number): NumberMatch[] {
   const isNorthAmerican = !/^\(?(0|\+ ?\(?[2-9])/.test(run);
-  const text = (isNorthAmerican && NORTH_AMERICAN_PATTERN.exec(run)?.[0]) || matchOtherNumber(run);
+  const text =
+    (isNorthAmerican && NORTH_AMERICAN_PATTERN.exec(run)?.[0]) || matchInternationalNumber(run);
   if (!text) return [];
   const restOffset = text.length + (/^[ ./)-]*/.exec(run.slice(text.length))?.[0].length ?? 0);
   return [
@@ -130,7 +131,7 @@ export function parsePhoneField(phone: string): ParsedPhoneField {
 
     const extensionMatch = EXTENSION_PATTERN.exec(text.slice(match.index + match.text.length));
     const extension = extensionMatch?.[1] ?? extensionMatch?.[2];
-    // A comma makes the phone pause before it dials the extension.
+    // A comma makes the dialer pause before it dials the extension.
     const url = extension ? `tel:${dialString},${extension}` : `tel:${dialString}`;
     const typedText = match.text.includes(')') ? match.text : match.text.replace('(', '');
     numbersByUrl.set(url, { url, label: extension ? `${typedText} ext. ${extension}` : typedText });

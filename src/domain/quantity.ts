@@ -7,63 +7,65 @@ export type ParseQuantityResult =
   { kind: 'valid'; quantityThousandths: number } | { kind: 'invalid'; reason: string };
 
 const MAX_INPUT_LENGTH = 40;
-const VULGAR_FRACTION = /[¼-¾⅐-⅞]/g;
-const FRACTION = /^(?:(\d+)[ -]+)?(\d+) *\/ *(\d+)$/;
-const DECIMAL = /^(\d*)(?:[.,](\d*))?$/;
-const AMBIGUOUS_COMMA = /^([1-9]\d{0,2}),(\d{3})$/;
-const GROUPED_DECIMAL = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+const VULGAR_FRACTION_PATTERN = /[¼-¾⅐-⅞]/g;
+const FRACTION_PATTERN = /^(?:(\d+)[ -]+)?(\d+) *\/ *(\d+)$/;
+const DECIMAL_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
+const AMBIGUOUS_COMMA_PATTERN = /^([1-9]\d{0,2}),(\d{3})$/;
+const GROUPED_DECIMAL_PATTERN = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 
-function createInvalid(reason: string): ParseQuantityResult {
+function createInvalidResult(reason: string): ParseQuantityResult {
   return { kind: 'invalid', reason };
 }
 
 function convertRatio(numerator: number, denominator: number): ParseQuantityResult {
   if (numerator / denominator > MAX_QUANTITY_THOUSANDTHS / 1000) {
-    return createInvalid('Enter an amount up to 1000000.');
+    return createInvalidResult('Enter an amount up to 1000000.');
   }
   if ((numerator * 1000) % denominator !== 0) {
-    return createInvalid('Enter a number with no more than 3 decimal places, like 0.333.');
+    return createInvalidResult('Enter a number with no more than 3 decimal places, like 0.333.');
   }
   return { kind: 'valid', quantityThousandths: (numerator * 1000) / denominator };
 }
 
 /** Parses a non-negative decimal, fraction or mixed number without floating-point error. */
 export function parseQuantity(text: string): ParseQuantityResult {
-  if (text.trim().length > MAX_INPUT_LENGTH) return createInvalid('That number is too long.');
+  if (text.trim().length > MAX_INPUT_LENGTH) return createInvalidResult('That number is too long.');
   // The inserted space keeps NFKC from turning "1½" into "11/2".
   const normalized = text
-    .replace(VULGAR_FRACTION, ' $&')
+    .replace(VULGAR_FRACTION_PATTERN, ' $&')
     .normalize('NFKC')
     .replaceAll('⁄', '/')
     .trim();
-  if (normalized === '') return createInvalid('Enter an amount.');
-  if (/^[-−]/.test(normalized)) return createInvalid('An amount can’t be negative.');
+  if (normalized === '') return createInvalidResult('Enter an amount.');
+  if (/^[-−]/.test(normalized)) return createInvalidResult('An amount can’t be negative.');
 
-  const ambiguousMatch = AMBIGUOUS_COMMA.exec(normalized);
+  const ambiguousMatch = AMBIGUOUS_COMMA_PATTERN.exec(normalized);
   if (ambiguousMatch) {
     const grouped = normalized.replace(',', '');
     const decimal = Number(normalized.replace(',', '.'));
-    return createInvalid(
+    return createInvalidResult(
       `“${normalized}” could mean ${grouped} or ${decimal}. Type it without the comma.`,
     );
   }
 
-  const fractionMatch = FRACTION.exec(normalized);
+  const fractionMatch = FRACTION_PATTERN.exec(normalized);
   if (fractionMatch) {
     const whole = Number(fractionMatch[1] ?? 0);
     const numerator = Number(fractionMatch[2]);
     const denominator = Number(fractionMatch[3]);
     // An improper fraction is usually a mixed number without its space, or a strength like 5/325.
     if (numerator >= denominator) {
-      return createInvalid(`“${normalized}” is unclear. Type it like 1 1/2 or 1.5.`);
+      return createInvalidResult(`“${normalized}” is unclear. Type it like 1 1/2 or 1.5.`);
     }
     return convertRatio(whole * denominator + numerator, denominator);
   }
 
-  const ungrouped = GROUPED_DECIMAL.test(normalized) ? normalized.replaceAll(',', '') : normalized;
-  const decimalMatch = DECIMAL.exec(ungrouped);
+  const ungrouped = GROUPED_DECIMAL_PATTERN.test(normalized)
+    ? normalized.replaceAll(',', '')
+    : normalized;
+  const decimalMatch = DECIMAL_PATTERN.exec(ungrouped);
   if (!decimalMatch || !/\d/.test(ungrouped)) {
-    return createInvalid('Enter only a number, like 1, 0.5 or 1/2.');
+    return createInvalidResult('Enter only a number, like 1, 0.5 or 1/2.');
   }
   const decimalDigits = (decimalMatch[2] ?? '').replace(/0+$/, '');
   return convertRatio(Number(`0${decimalMatch[1]}${decimalDigits}`), 10 ** decimalDigits.length);

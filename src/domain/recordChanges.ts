@@ -29,7 +29,7 @@ export type RecordChange = ChangeSubject & Authorship & { id: string };
 
 export type ReportedRecord = LogEntry | Medication | Appointment | Task | AwayPeriod;
 
-function getCreation({ createdBy, createdAt }: RecordEnvelope): Authorship {
+function getCreationAuthorship({ createdBy, createdAt }: RecordEnvelope): Authorship {
   return { memberId: createdBy, changedAt: createdAt };
 }
 
@@ -54,7 +54,7 @@ function listMedicationChanges(record: Medication): RecordChange[] {
     const deletion = findLastEdit(record, ['deletedAt']);
     return createChanges({ kind: 'medicationDeleted', record }, deletion);
   }
-  const addition = findLastEdit(record, ['deletedAt']) ?? getCreation(record);
+  const addition = findLastEdit(record, ['deletedAt']) ?? getCreationAuthorship(record);
   const directionsEdit = findLastEdit(record, ['name', 'form', 'route', 'instructions']);
   return [
     ...createChanges({ kind: 'medicationAdded', record }, addition),
@@ -71,7 +71,7 @@ function listTaskChanges(record: Task): RecordChange[] {
   const edit = findLastEdit(record, ['title', 'assigneeId', 'dueDate', 'completion']);
   return createChanges(
     { kind: edit ? 'taskChanged' : 'taskAdded', record },
-    edit ?? getCreation(record),
+    edit ?? getCreationAuthorship(record),
   );
 }
 
@@ -86,18 +86,19 @@ export function listRecordChanges(record: ReportedRecord): RecordChange[] {
       return createChanges(
         { kind: isLogEntryFlagged(record) ? 'flaggedNote' : 'note', record },
         findLastEdit(record, ['text', 'occurredAt', 'hasFall', 'painScore', 'hasConfusion']) ??
-          getCreation(record),
+          getCreationAuthorship(record),
       );
     case 'appointment':
       if (record.notesAfter === '') return [];
       return createChanges(
         { kind: 'appointmentNotes', record },
-        findLastEdit(record, ['notesAfter']) ?? getCreation(record),
+        findLastEdit(record, ['notesAfter']) ?? getCreationAuthorship(record),
       );
     case 'awayPeriod':
       return createChanges(
         { kind: 'awayPeriod', record },
-        findLastEdit(record, ['startsAt', 'endsAt', 'reason', 'note']) ?? getCreation(record),
+        findLastEdit(record, ['startsAt', 'endsAt', 'reason', 'note']) ??
+          getCreationAuthorship(record),
       );
   }
 }

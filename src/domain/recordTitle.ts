@@ -1,3 +1,4 @@
+import { formatAwayReason } from './awayPeriod';
 import { listLogFlags } from './labels';
 import type { BinderRecord, RecordType } from './records';
 
@@ -39,7 +40,7 @@ function getTitleText(record: BinderRecord): string {
     case 'allergy':
       return record.substance;
     case 'awayPeriod':
-      return record.reason === 'hospital' ? 'In hospital' : 'Away';
+      return formatAwayReason(record.reason);
     case 'documentPage':
       return `Page ${record.pageIndex + 1}`;
     case 'doseEvent':

@@ -33,7 +33,7 @@ export const NO_FORECAST = {
 };
 
 /** Counts the whole days, all of `today` included, that `quantity` covers under `schedule`. */
-export function calculateDaysRemaining(
+function calculateDaysRemaining(
   schedule: Schedule,
   quantity: Quantity,
   today: LocalDate,

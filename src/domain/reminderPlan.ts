@@ -126,23 +126,21 @@ function listBinderReminders(
   options: ReminderOptions,
 ): Reminder[] {
   const { afterMs, deviceTimeZone } = options;
-  const listUpcoming = (timeZone: string, listOnDate: (date: LocalDate) => Reminder[]) => {
+  const isPlannable = ({ firesAt }: Reminder) =>
+    firesAt > afterMs && firesAt < endMs && !findAwayPeriodAt(source.awayPeriods, firesAt);
+  const listUpcomingReminders = (timeZone: string, listOnDate: (date: LocalDate) => Reminder[]) => {
     const reminders: Reminder[] = [];
     const lastDate = getLocalDate(endMs, timeZone);
     let date = getLocalDate(afterMs, timeZone);
-    for (; date <= lastDate && reminders.length < MAX_REMINDER_COUNT; date = addDays(date, 1)) {
-      reminders.push(
-        ...listOnDate(date).filter(
-          ({ firesAt }) =>
-            firesAt > afterMs && firesAt < endMs && !findAwayPeriodAt(source.awayPeriods, firesAt),
-        ),
-      );
+    while (date <= lastDate && reminders.length < MAX_REMINDER_COUNT) {
+      reminders.push(...listOnDate(date).filter(isPlannable));
+      date = addDays(date, 1);
     }
     return reminders;
   };
   return [
-    ...listUpcoming(source.timeZone, (date) => listDoseReminders(source, date, options)),
-    ...listUpcoming(deviceTimeZone, (date) => listRefillReminders(source, date, options)),
+    ...listUpcomingReminders(source.timeZone, (date) => listDoseReminders(source, date, options)),
+    ...listUpcomingReminders(deviceTimeZone, (date) => listRefillReminders(source, date, options)),
   ];
 }
 

@@ -57,15 +57,25 @@ export function getStepStart(step: ScheduleStep): LocalDateTime {
   return { date: step.startDate, time: step.startTime };
 }
 
+export function getIntervalCount(step: IntervalStep): number {
+  return step.kind === 'dayInterval' ? step.intervalDays : step.intervalMonths;
+}
+
+/** Negative when `step` starts before `dateTime`, and positive when it starts after. */
+export function compareStepStart(step: ScheduleStep, dateTime: LocalDateTime): number {
+  return compareLocalDateTimes(getStepStart(step), dateTime);
+}
+
 /** Returns null before the first step starts. */
-export function findStepAt(schedule: Schedule, dateTime: LocalDateTime): ScheduleStep | null {
-  return (
-    schedule.findLast((step) => compareLocalDateTimes(getStepStart(step), dateTime) <= 0) ?? null
-  );
+export function findStepAt<Step extends ScheduleStep>(
+  steps: readonly Step[],
+  dateTime: LocalDateTime,
+): Step | null {
+  return steps.findLast((step) => compareStepStart(step, dateTime) <= 0) ?? null;
 }
 
 export function listStepsAfter(schedule: Schedule, dateTime: LocalDateTime): ScheduleStep[] {
-  return schedule.filter((step) => compareLocalDateTimes(getStepStart(step), dateTime) > 0);
+  return schedule.filter((step) => compareStepStart(step, dateTime) > 0);
 }
 
 /** Returns the step in force at `dateTime`, or the first step when none has started. */
@@ -78,20 +88,7 @@ export function getDisplayedStep(schedule: Schedule, dateTime: LocalDateTime): S
 /** Returns the latest dosing step started by `dateTime`, or the first one when none has. */
 export function findDosingStep(schedule: Schedule, dateTime: LocalDateTime): DosingStep | null {
   const dosingSteps = schedule.filter(isDosingStep);
-  return (
-    dosingSteps.findLast((step) => compareLocalDateTimes(getStepStart(step), dateTime) <= 0) ??
-    dosingSteps[0] ??
-    null
-  );
-}
-
-/** Lists the weekdays on which `doseTime` can have a dose, from Sunday. */
-export function listDoseWeekdays(step: TimedStep, { quantity }: DoseTime): number[] {
-  return WEEKDAYS.filter(
-    (weekday) =>
-      (step.kind !== 'weekdays' || step.weekdays.includes(weekday)) &&
-      (quantity.kind !== 'byWeekday' || quantity.quantitiesThousandths[weekday] !== 0),
-  );
+  return findStepAt(dosingSteps, dateTime) ?? dosingSteps[0] ?? null;
 }
 
 /** True when the schedule is stopped at `dateTime` and no later step restarts it. */

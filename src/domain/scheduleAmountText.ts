@@ -1,10 +1,10 @@
+import { findAsNeededQuantity } from './doseAsNeeded';
 import { formatQuantity } from './quantity';
 import type { DoseTime, DoseUnit } from './records/medication';
-import { listDoseWeekdays, WEEKDAYS, type DosingStep, type TimedStep } from './schedule';
+import { WEEKDAYS, type DosingStep, type TimedStep } from './schedule';
+import { listStepWeekdays, listUsedDoseTimes } from './scheduleDoseTimes';
 import { formatList } from './text';
-import { formatShortTime, type TimeDisplay } from './timeFormat';
-
-export type ClockStyle = Pick<TimeDisplay, 'uses24HourClock'>;
+import { formatShortTime, type ClockStyle } from './timeFormat';
 
 const WEEKDAY_NAMES = [
   'Sunday',
@@ -31,22 +31,6 @@ export function formatDoseAmount(quantityThousandths: number | null, unit: DoseU
     : formatQuantity(quantityThousandths, unit);
 }
 
-export function sortDoseTimes(doseTimes: readonly DoseTime[]): DoseTime[] {
-  return [...doseTimes].sort((first, second) => first.time.localeCompare(second.time));
-}
-
-/** Lists the dose times that have a dose on at least one weekday, in time order. */
-export function listUsedDoseTimes(step: TimedStep): DoseTime[] {
-  return sortDoseTimes(step.doseTimes).filter(
-    (doseTime) => listDoseWeekdays(step, doseTime).length > 0,
-  );
-}
-
-export function listStepWeekdays(step: TimedStep): number[] {
-  const weekdays = step.doseTimes.flatMap((doseTime) => listDoseWeekdays(step, doseTime));
-  return WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
-}
-
 function formatWeekdayAmounts(step: TimedStep, quantitiesThousandths: number[]): string {
   const weekdays = listStepWeekdays(step);
   const amounts = weekdays.map((weekday) => {
@@ -59,7 +43,7 @@ function formatWeekdayAmounts(step: TimedStep, quantitiesThousandths: number[]):
       dayNames: weekdays.filter((_, index) => amounts[index] === amount).map(getWeekdayName),
     }))
     .sort((first, second) => first.dayNames.length - second.dayNames.length);
-  if (groups.length === 1) return groups.map(({ amount }) => amount).join('');
+  if (groups.length === 1) return amounts[0] ?? '';
   return groups
     .map(({ amount, dayNames }) => {
       const isMostOfWeek = weekdays.length === WEEKDAYS.length && dayNames.length > 3;
@@ -86,10 +70,7 @@ export function hasAmountPerTime(step: TimedStep): boolean {
 }
 
 export function formatStepAmount(step: DosingStep, clockStyle: ClockStyle): string {
-  if (step.kind === 'asNeeded') {
-    const { quantity, unit } = step;
-    return formatDoseAmount(quantity.kind === 'fixed' ? quantity.quantityThousandths : null, unit);
-  }
+  if (step.kind === 'asNeeded') return formatDoseAmount(findAsNeededQuantity(step), step.unit);
   const doses = listUsedDoseTimes(step).map((doseTime) => ({
     amount: formatDoseTimeAmount(step, doseTime),
     time: formatShortTime(doseTime.time, clockStyle),

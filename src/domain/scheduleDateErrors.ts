@@ -1,6 +1,6 @@
 import type { FieldErrors } from './scheduleDosingParser';
 import type { ScheduleValues } from './scheduleValues';
-import { compareLocalDateTimes, type LocalDate, type LocalDateTime } from './time';
+import { compareLocalDateTimes, MIDNIGHT, type LocalDate, type LocalDateTime } from './time';
 
 const PAST_DATE_MESSAGE = 'Choose today or a later date.';
 
@@ -27,7 +27,7 @@ export function getDateErrors(values: ScheduleValues, earliestDate: LocalDate): 
       errors[`suspensions.${index}.end`] = 'Choose a date after the pause begins.';
     }
   });
-  if (end && end.date <= earliestDate && end.time === '00:00') errors.end = PAST_DATE_MESSAGE;
+  if (end && end.date <= earliestDate && end.time === MIDNIGHT) errors.end = PAST_DATE_MESSAGE;
   if (end && !isAfter(end, dosing.start)) errors.end = 'Choose the start date or a later one.';
   return errors;
 }

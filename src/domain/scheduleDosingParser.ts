@@ -1,15 +1,11 @@
 import { type } from 'arktype';
 
 import { createNameRule } from './formRules';
+import { MAX_INTERVAL_DAYS, MAX_INTERVAL_MONTHS } from './limits';
 import { parseQuantity } from './quantity';
 import type { DoseQuantity, DoseTime } from './records/medication';
-import { isIntervalStep, WEEKDAYS, type DosingStep } from './schedule';
-import {
-  getIntervalCount,
-  listUsedDoses,
-  type DoseValues,
-  type DosingValues,
-} from './scheduleDosingValues';
+import { getIntervalCount, isIntervalStep, WEEKDAYS, type DosingStep } from './schedule';
+import { listUsedDoses, type DoseValues, type DosingValues } from './scheduleDosingValues';
 import { getNextSeriesDate } from './scheduleNextDose';
 import type { LocalDate } from './time';
 
@@ -19,7 +15,6 @@ export type FieldErrors = Record<string, string>;
 export type ParseDosingResult =
   { kind: 'valid'; step: DosingStep } | { kind: 'invalid'; errors: FieldErrors };
 
-const MAX_INTERVAL_COUNTS = { dayInterval: 366, monthInterval: 60 };
 const strengthRule = createNameRule();
 
 /** Lists the weekdays that have a quantity field. */
@@ -112,11 +107,11 @@ function parseStep(dosing: DosingValues, errors: FieldErrors): DosingStep {
       if (weekdays.length === 0) errors.weekdays = 'Choose at least one day.';
       return { ...base, kind, weekdays, doseTimes };
     case 'dayInterval': {
-      const { count, anchorDate } = parseInterval(dosing, MAX_INTERVAL_COUNTS[kind], errors);
+      const { count, anchorDate } = parseInterval(dosing, MAX_INTERVAL_DAYS, errors);
       return { ...base, kind, intervalDays: count, anchorDate, doseTimes };
     }
     case 'monthInterval': {
-      const { count, anchorDate } = parseInterval(dosing, MAX_INTERVAL_COUNTS[kind], errors);
+      const { count, anchorDate } = parseInterval(dosing, MAX_INTERVAL_MONTHS, errors);
       return { ...base, kind, intervalMonths: count, anchorDate, doseTimes };
     }
     case 'asNeeded': {

@@ -1,6 +1,7 @@
 import { formatQuantityNumber } from './quantity';
 import type { DoseQuantity, DoseUnit, MedicationForm } from './records/medication';
 import {
+  getIntervalCount,
   getStepStart,
   isIntervalStep,
   isTimedStep,
@@ -85,10 +86,6 @@ function getDoseValues(time: LocalTime, quantity: DoseQuantity): DoseValues {
         ? quantity.quantitiesThousandths.map(formatQuantityNumber)
         : WEEKDAYS.map(() => ''),
   };
-}
-
-export function getIntervalCount(step: IntervalStep): number {
-  return step.kind === 'dayInterval' ? step.intervalDays : step.intervalMonths;
 }
 
 export function getDosingValues(step: DosingStep, today: LocalDate): DosingValues {

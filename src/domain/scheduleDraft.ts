@@ -1,30 +1,19 @@
 import { compareStructural } from 'mobx';
 
 import type { Schedule } from './records/medication';
-import {
-  findStepAt,
-  getStepStart,
-  isDosingStep,
-  isIntervalStep,
-  isTimedStep,
-  listDoseOccurrences,
-  listDoseWeekdays,
-  type DosingStep,
-} from './schedule';
-import { listUsedDoseTimes } from './scheduleAmountText';
+import { compareStepStart, findStepAt, getStepStart, type DosingStep } from './schedule';
 import { getDateErrors } from './scheduleDateErrors';
 import { parseDosing, type FieldErrors } from './scheduleDosingParser';
-import { getIntervalCount } from './scheduleDosingValues';
-import { applyScheduleEdit, hasSameContent, moveStep } from './scheduleEdit';
+import { applyScheduleEdit, hasSameContent } from './scheduleEdit';
+import { applyEditStart } from './scheduleEditStart';
 import { getSchedulePlan, listPlanSteps } from './schedulePlan';
 import {
-  getMidnight,
   getScheduleValues,
   isLeftStopped,
   type EditStart,
   type ScheduleValues,
 } from './scheduleValues';
-import { addDays, compareLocalDateTimes, type LocalDateTime } from './time';
+import type { LocalDateTime } from './time';
 
 /** The schedule that the form was opened with. `schedule` is empty for a new medication. */
 export interface ScheduleBaseline {
@@ -47,41 +36,6 @@ export type ScheduleDraft =
 const NEVER_APPLIES_MESSAGE =
   'This dose would never apply. Check the pause, the last day and the other changes.';
 
-function getTiming(step: DosingStep): object | null {
-  if (!isTimedStep(step)) return null;
-  return {
-    series: isIntervalStep(step) && [step.kind, getIntervalCount(step), step.anchorDate],
-    times: listUsedDoseTimes(step).map((dose) => [dose.time, listDoseWeekdays(step, dose)]),
-  };
-}
-
-/** True when `step` drops one of today's doses and keeps the others exactly. */
-function onlyRemovesDoses(previous: DosingStep, step: DosingStep, today: string): boolean {
-  const listDoseKeys = (dosing: DosingStep) =>
-    listDoseOccurrences([moveStep(dosing, getMidnight(today))], today).map(
-      ({ time, quantityThousandths }) =>
-        `${time} ${quantityThousandths} ${dosing.unit} ${dosing.strength}`,
-    );
-  const previousKeys = listDoseKeys(previous);
-  const keys = listDoseKeys(step);
-  return (
-    isTimedStep(step) &&
-    keys.length < previousKeys.length &&
-    keys.every((key) => previousKeys.includes(key))
-  );
-}
-
-/** A change of times or days starts tomorrow, unless starting now cannot give today a dose twice. */
-function getDefaultEditStart(previous: DosingStep, step: DosingStep, today: string): EditStart {
-  if (compareStructural(getTiming(previous), getTiming(step))) return 'now';
-  const addsTodaysOnlyDose =
-    isIntervalStep(step) &&
-    step.anchorDate === today &&
-    isTimedStep(previous) &&
-    listDoseOccurrences([previous], today).length === 0;
-  return addsTodaysOnlyDose || onlyRemovesDoses(previous, step, today) ? 'now' : 'tomorrow';
-}
-
 function getDosingPath(index: number): string {
   return index === 0 ? 'dosing' : `laterDosings.${index - 1}`;
 }
@@ -98,22 +52,6 @@ function parseDosings({ dosing, laterDosings }: ScheduleValues) {
     }
   });
   return { steps, errors };
-}
-
-/** Gives an edit of the dosing in force its start, and keeps the previous dosing until then. */
-function applyEditStart(
-  step: DosingStep,
-  chosenStart: EditStart | null,
-  { schedule, openedAt }: ScheduleBaseline,
-  now: LocalDateTime,
-): { steps: DosingStep[]; editStart: EditStart | null } {
-  const previous = findStepAt(schedule, openedAt);
-  if (!previous || !isDosingStep(previous) || hasSameContent(step, previous)) {
-    return { steps: [step], editStart: null };
-  }
-  const editStart = chosenStart ?? getDefaultEditStart(previous, step, now.date);
-  const start = editStart === 'now' ? now : getMidnight(addDays(now.date, 1));
-  return { steps: [previous, moveStep(step, start)], editStart };
 }
 
 /**
@@ -141,8 +79,8 @@ export function createScheduleDraft(
 
   const { steps: firstSteps, editStart } = applyEditStart(
     firstStep,
+    findStepAt(baseline.schedule, baseline.openedAt),
     values.editStart,
-    baseline,
     now,
   );
   const { suspensions, end } = values;
@@ -159,11 +97,10 @@ export function createScheduleDraft(
     if (steps.some((planStep) => hasSameContent(step, planStep))) continue;
     const isStored = storedSteps.some(
       (stored) =>
-        hasSameContent(step, stored) &&
-        compareLocalDateTimes(getStepStart(step), getStepStart(stored)) === 0,
+        hasSameContent(step, stored) && compareStepStart(step, getStepStart(stored)) === 0,
     );
     if (!isStored) errors[`${getDosingPath(index)}.start`] = NEVER_APPLIES_MESSAGE;
-    else if (compareLocalDateTimes(getStepStart(step), now) > 0) hasDiscardedChange = true;
+    else if (compareStepStart(step, now) > 0) hasDiscardedChange = true;
   }
   if (Object.keys(errors).length > 0) return { kind: 'invalid', errors };
 

@@ -120,13 +120,18 @@ describe('quantities', () => {
     expect(listDoseSummaries(schedule, NOW.date)).toEqual([`01-12 08:00 ${expected}`]);
   });
 
-  test('stores a variable injection in units, with no fixed quantity', () => {
+  test('stores a variable injection in units', () => {
     const { schedule } = createNewDraft((values) => ({
       ...values,
       dosing: setQuantityKind(setUnit(values.dosing, 'injection'), 'variable'),
     }));
 
     expect(schedule[0].unit).toBe('unit');
+  });
+
+  test('stores a variable dose without its typed quantity', () => {
+    const { schedule } = createNewDraft(editFirstDose({ quantityKind: 'variable' }));
+
     expect(schedule[0].doseTimes).toEqual([{ time: '08:00', quantity: { kind: 'variable' } }]);
   });
 

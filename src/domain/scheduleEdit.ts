@@ -2,6 +2,7 @@ import { compareStructural } from 'mobx';
 
 import type { Schedule, ScheduleStep } from './records/medication';
 import {
+  compareStepStart,
   findDosingStep,
   findStepAt,
   getDisplayedStep,
@@ -9,14 +10,21 @@ import {
   isDosingStep,
   isIntervalStep,
   isTimedStep,
+  listDoseOccurrences,
   listStepsAfter,
+  type DoseOccurrence,
   type InactiveStep,
 } from './schedule';
-import { sortDoseTimes } from './scheduleAmountText';
-import { compareLocalDateTimes, type LocalDateTime } from './time';
+import { sortDoseTimes } from './scheduleDoseTimes';
+import { MIDNIGHT, type LocalDate, type LocalDateTime } from './time';
 
 export function moveStep<Step extends ScheduleStep>(step: Step, start: LocalDateTime): Step {
   return { ...step, startDate: start.date, startTime: start.time };
+}
+
+/** Lists the doses that `date` would have if `step` were in force all day. */
+export function listWholeDayDoses(step: ScheduleStep, date: LocalDate): DoseOccurrence[] {
+  return listDoseOccurrences([moveStep(step, { date, time: MIDNIGHT })], date);
 }
 
 export function createInactiveStep(
@@ -39,8 +47,9 @@ function getStepContent(step: ScheduleStep): object {
 }
 
 /** Compares two steps, ignoring their starts and the order of their times and weekdays. */
-export function hasSameContent(first: ScheduleStep, second: ScheduleStep | undefined): boolean {
-  return second !== undefined && compareStructural(getStepContent(first), getStepContent(second));
+export function hasSameContent(first: ScheduleStep, second?: ScheduleStep | null): boolean {
+  if (!second) return false;
+  return compareStructural(getStepContent(first), getStepContent(second));
 }
 
 /**
@@ -52,9 +61,9 @@ export function applyScheduleEdit(
   start: LocalDateTime,
   steps: readonly ScheduleStep[],
 ): Schedule {
-  const result = schedule.filter((step) => compareLocalDateTimes(getStepStart(step), start) < 0);
+  const result = schedule.filter((step) => compareStepStart(step, start) < 0);
   for (const step of steps) {
-    if (compareLocalDateTimes(getStepStart(step), start) < 0) {
+    if (compareStepStart(step, start) < 0) {
       throw new RangeError(
         `steps must not start before ${start.date} ${start.time}, received ${step.startDate} ${step.startTime}`,
       );
@@ -72,10 +81,9 @@ export function stopSchedule(schedule: Schedule, now: LocalDateTime): Schedule {
 /** Pauses with no resume date. Replaces the coming changes except a final stop. */
 export function pauseSchedule(schedule: Schedule, now: LocalDateTime): Schedule {
   const pausedStep = createInactiveStep('paused', now, getDisplayedStep(schedule, now));
-  const finalStop = listStepsAfter(schedule, now)
-    .slice(-1)
-    .filter((step) => step.kind === 'stopped');
-  return applyScheduleEdit(schedule, now, [pausedStep, ...finalStop]);
+  const lastStep = listStepsAfter(schedule, now).at(-1);
+  const steps = lastStep?.kind === 'stopped' ? [pausedStep, lastStep] : [pausedStep];
+  return applyScheduleEdit(schedule, now, steps);
 }
 
 /**
@@ -88,7 +96,7 @@ export function restartSchedule(schedule: Schedule, now: LocalDateTime): Schedul
   return applyScheduleEdit(schedule, now, [moveStep(step, now), ...listStepsAfter(schedule, now)]);
 }
 
-/** An interval needs its next dose date, and a taper may have outgrown its last dosing. */
+/** An interval needs its next dose date, and the last dosing of a taper may be out of date. */
 export function needsRestartForm(restartedSchedule: Schedule, now: LocalDateTime): boolean {
   return (
     isIntervalStep(getDisplayedStep(restartedSchedule, now)) ||
@@ -103,8 +111,7 @@ export function rebaseSchedule(
   earlierNow: LocalDateTime,
 ): Schedule {
   const step = findStepAt(schedule, now);
-  const isAffected =
-    step && step.startTime !== '00:00' && compareLocalDateTimes(getStepStart(step), earlierNow) > 0;
+  const isAffected = step && step.startTime !== MIDNIGHT && compareStepStart(step, earlierNow) > 0;
   if (!isAffected) return schedule;
   return applyScheduleEdit(schedule, earlierNow, [
     moveStep(step, earlierNow),
@@ -119,6 +126,6 @@ export function listReplacedSteps(
   now: LocalDateTime,
 ): ScheduleStep[] {
   return listStepsAfter(schedule, now).filter(
-    (step) => !hasSameContent(step, findStepAt(editedSchedule, getStepStart(step)) ?? undefined),
+    (step) => !hasSameContent(step, findStepAt(editedSchedule, getStepStart(step))),
   );
 }

@@ -35,7 +35,8 @@ export interface SchedulePlan {
 export function getSchedulePlan(schedule: Schedule, now: LocalDateTime): SchedulePlan {
   const currentStep = getDisplayedStep(schedule, now);
   const laterSteps = listStepsAfter(schedule, getStepStart(currentStep));
-  const finalStop = laterSteps.slice(-1).find((step) => step.kind === 'stopped');
+  const lastStep = laterSteps.at(-1);
+  const finalStop = lastStep?.kind === 'stopped' ? lastStep : null;
   const steps = [currentStep, ...laterSteps].filter((step) => step !== finalStop);
   const dosingSteps = [findDosingStep(schedule, now), ...laterSteps.filter(isDosingStep)]
     .filter((step) => step !== null)
@@ -65,10 +66,10 @@ export function listPlanSteps(plan: SchedulePlan, from: LocalDateTime): Schedule
     ...plan.suspensions.flatMap(({ start, end }) => [start, end]),
   ]
     .filter((boundary) => boundary !== null)
-    .filter((boundary) => hasPassed(from, boundary))
+    .filter((boundary) => compareLocalDateTimes(boundary, from) >= 0)
     .sort(compareLocalDateTimes);
 
-  return boundaries.flatMap((boundary) => {
+  return boundaries.flatMap((boundary): ScheduleStep[] => {
     const dosingStep = findStepAt(dosingSteps, boundary);
     const inactiveKind = hasPassed(plan.end, boundary)
       ? 'stopped'

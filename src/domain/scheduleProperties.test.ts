@@ -8,7 +8,8 @@ import {
   scheduleArbitrary,
 } from '../../test/support/scheduleFixtures';
 import { scheduleSchema } from './records/medication';
-import { isDosingStep, isTimedStep, listDoseOccurrences, listDoseWeekdays } from './schedule';
+import { isDosingStep, isTimedStep, listDoseOccurrences } from './schedule';
+import { listDoseWeekdays } from './scheduleDoseTimes';
 import { getDosingValues } from './scheduleDosingValues';
 import { pauseSchedule, restartSchedule, stopSchedule } from './scheduleEdit';
 import { findNextDoseDate } from './scheduleNextDose';

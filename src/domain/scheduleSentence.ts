@@ -8,10 +8,11 @@ import {
 } from './schedule';
 import { formatDoseAmount, hasAmountPerTime } from './scheduleAmountText';
 import { listReplacedSteps } from './scheduleEdit';
-import { describeSchedule, describeStep, formatNextDose, formatStepChange } from './scheduleText';
-import { getMidnight, type EditStart } from './scheduleValues';
+import { resolveEditStart } from './scheduleEditStart';
+import { describeSchedule, describeStep, formatNextDose, formatStepChanges } from './scheduleText';
+import type { EditStart } from './scheduleValues';
 import { formatList } from './text';
-import { addDays, type LocalDateTime } from './time';
+import type { LocalDateTime } from './time';
 import { formatShortTime, type TimeDisplay } from './timeFormat';
 
 /** `1 tablet, daily at 8 AM and 6 PM.` */
@@ -58,8 +59,7 @@ export function describeForReadback(
   editStart: EditStart | null,
   display: TimeDisplay,
 ): ScheduleReadback {
-  const startsTomorrow = editStart === 'tomorrow';
-  const start = startsTomorrow ? getMidnight(addDays(now.date, 1)) : now;
+  const start = resolveEditStart(editStart, now);
   const { step, frequency, isDaily, statusNote, comingChanges } = describeSchedule(
     schedule,
     start,
@@ -72,7 +72,7 @@ export function describeForReadback(
   ];
   const sentence = isDosingStep(step) ? formatStepSentence(step, display) : `${frequency}.`;
   return {
-    sentence: startsTomorrow ? `From tomorrow: ${sentence}` : sentence,
+    sentence: editStart === 'tomorrow' ? `From tomorrow: ${sentence}` : sentence,
     notes: notes.filter((note) => note !== null),
     comingChanges,
   };
@@ -85,7 +85,5 @@ export function listReplacedChanges(
   now: LocalDateTime,
   display: TimeDisplay,
 ): string[] {
-  return listReplacedSteps(schedule, editedSchedule, now).map((step) =>
-    formatStepChange(step, schedule[schedule.indexOf(step) - 1], display),
-  );
+  return formatStepChanges(listReplacedSteps(schedule, editedSchedule, now), schedule, display);
 }

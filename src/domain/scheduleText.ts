@@ -3,6 +3,7 @@ import {
   findDosingStep,
   findStepAt,
   getDisplayedStep,
+  getIntervalCount,
   isDosingStep,
   isIntervalStep,
   isTimedStep,
@@ -10,18 +11,12 @@ import {
   WEEKDAYS,
   type TimedStep,
 } from './schedule';
-import {
-  formatStepAmount,
-  getWeekdayName,
-  hasAmountPerTime,
-  listStepWeekdays,
-  listUsedDoseTimes,
-  type ClockStyle,
-} from './scheduleAmountText';
+import { formatStepAmount, getWeekdayName, hasAmountPerTime } from './scheduleAmountText';
+import { listStepWeekdays, listUsedDoseTimes } from './scheduleDoseTimes';
 import { findNextDoseDate } from './scheduleNextDose';
 import { capitalizeFirst, formatList, joinDetails } from './text';
-import { addDays, type LocalDateTime } from './time';
-import { formatShortDate, formatShortTime, type TimeDisplay } from './timeFormat';
+import { addDays, MIDNIGHT, type LocalDateTime } from './time';
+import { formatShortDate, formatShortTime, type ClockStyle, type TimeDisplay } from './timeFormat';
 
 const DAILY_TEXT = 'Daily';
 
@@ -67,8 +62,8 @@ function formatFrequency(step: ScheduleStep): string {
   if (!isIntervalStep(step) || (step.kind === 'dayInterval' && step.intervalDays === 1)) {
     return weekdayText;
   }
-  const [count, unitName] =
-    step.kind === 'dayInterval' ? [step.intervalDays, 'day'] : [step.intervalMonths, 'month'];
+  const count = getIntervalCount(step);
+  const unitName = step.kind === 'dayInterval' ? 'day' : 'month';
   const intervalText = count === 1 ? `Every ${unitName}` : `Every ${count} ${unitName}s`;
   return weekdayText === DAILY_TEXT ? intervalText : `${intervalText}, ${weekdayText}`;
 }
@@ -91,7 +86,7 @@ export function describeStep(step: ScheduleStep, clockStyle: ClockStyle): StepTe
 /** `Jan 14`, or `Jan 14, 9:30 AM` for a step that starts during a day. */
 export function formatStepStart(step: ScheduleStep, display: TimeDisplay): string {
   const dateText = formatShortDate(step.startDate, display);
-  return step.startTime === '00:00'
+  return step.startTime === MIDNIGHT
     ? dateText
     : `${dateText}, ${formatShortTime(step.startTime, display)}`;
 }
@@ -105,7 +100,7 @@ export function formatStepChange(
   const start = formatStepStart(step, display);
   if (step.kind === 'paused') return `Paused from ${start}`;
   if (step.kind === 'stopped') {
-    return step.startTime === '00:00'
+    return step.startTime === MIDNIGHT
       ? `Last day ${formatShortDate(addDays(step.startDate, -1), display)}`
       : `Stops ${start}`;
   }
@@ -117,6 +112,15 @@ export function formatStepChange(
   ]);
   const isResuming = previousStep !== undefined && !isDosingStep(previousStep);
   return `${isResuming ? 'Resumes' : 'From'} ${start}: ${details}`;
+}
+
+/** Describes each of `steps` as a change from the step that precedes it in `schedule`. */
+export function formatStepChanges(
+  steps: readonly ScheduleStep[],
+  schedule: Schedule,
+  display: TimeDisplay,
+): string[] {
+  return steps.map((step) => formatStepChange(step, schedule[schedule.indexOf(step) - 1], display));
 }
 
 /** `Next dose Jan 15`, or `Due Jan 12, then Jan 15` when `display.today` has a dose. */
@@ -131,7 +135,7 @@ export function formatNextDose(schedule: Schedule, display: TimeDisplay): string
     : `Due ${dateText}, then ${formatShortDate(followingDate, display)}`;
 }
 
-function getStatus(schedule: Schedule, now: LocalDateTime): ScheduleText['status'] {
+function getScheduleStatus(schedule: Schedule, now: LocalDateTime): ScheduleText['status'] {
   const step = getDisplayedStep(schedule, now);
   if (!isDosingStep(step)) return step.kind;
   return findStepAt(schedule, now) ? 'active' : 'notStarted';
@@ -143,7 +147,7 @@ export function describeSchedule(
   display: TimeDisplay,
 ): ScheduleText {
   const step = getDisplayedStep(schedule, now);
-  const status = getStatus(schedule, now);
+  const status = getScheduleStatus(schedule, now);
   const startDate = formatShortDate(step.startDate, display);
   const statusNote = {
     notStarted: `Starts ${formatStepStart(step, display)}`,
@@ -152,11 +156,8 @@ export function describeSchedule(
     stopped: `Stopped ${startDate}`,
   }[status];
   const nextDoseNote = isIntervalStep(step) ? formatNextDose(schedule, display) : null;
-  const comingChanges = listStepsAfter(schedule, now)
-    .filter((laterStep) => laterStep !== step)
-    .map((laterStep) =>
-      formatStepChange(laterStep, schedule[schedule.indexOf(laterStep) - 1], display),
-    );
+  const laterSteps = listStepsAfter(schedule, now).filter((laterStep) => laterStep !== step);
+  const comingChanges = formatStepChanges(laterSteps, schedule, display);
   return {
     ...describeStep(step, display),
     step,

@@ -10,6 +10,7 @@ import {
   addDays,
   compareLocalDateTimes,
   countDaysBetween,
+  MIDNIGHT,
   type LocalDate,
   type LocalDateTime,
 } from './time';
@@ -40,7 +41,7 @@ export interface ScheduleValues {
 }
 
 export function getMidnight(date: LocalDate): LocalDateTime {
-  return { date, time: '00:00' };
+  return { date, time: MIDNIGHT };
 }
 
 /** Pass an empty `schedule` for a new medication. */
@@ -130,7 +131,7 @@ export function endSuspension(values: ScheduleValues, today: LocalDate): Schedul
 
 export function getLastDay({ end }: ScheduleValues): LocalDate | null {
   if (end === null) return null;
-  return end.time === '00:00' ? addDays(end.date, -1) : end.date;
+  return end.time === MIDNIGHT ? addDays(end.date, -1) : end.date;
 }
 
 export function setLastDay(values: ScheduleValues, lastDay: LocalDate | null): ScheduleValues {

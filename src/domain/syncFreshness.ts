@@ -2,7 +2,7 @@ import type { Member } from './records';
 import { MINUTE_MS } from './time';
 
 /** An open app syncs twice a minute, so this age means that syncing has been failing. */
-export const STALE_SYNC_THRESHOLD_MS = 15 * MINUTE_MS;
+const STALE_SYNC_THRESHOLD_MS = 15 * MINUTE_MS;
 
 export function isSyncStale(lastSyncedAt: number | null, nowMs: number): boolean {
   return lastSyncedAt !== null && nowMs - lastSyncedAt > STALE_SYNC_THRESHOLD_MS;

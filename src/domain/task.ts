@@ -1,9 +1,7 @@
 import type { Task } from './records';
 import { compareNames } from './text';
-import type { LocalDate } from './time';
+import { MAX_DATE, type LocalDate } from './time';
 import { formatRelativeDate, type TimeDisplay } from './timeFormat';
-
-const LAST_DATE: LocalDate = '9999-12-31';
 
 export function isTaskOverdue({ completion, dueDate }: Task, today: LocalDate): boolean {
   return completion === null && dueDate !== null && dueDate < today;
@@ -16,14 +14,14 @@ export function formatDueDate(dueDate: LocalDate, display: TimeDisplay): string 
 
 /** Earliest due date first and undated tasks last, then oldest first. */
 export function compareOpenTasks(first: Task, second: Task): number {
-  const firstDate = first.dueDate ?? LAST_DATE;
-  const secondDate = second.dueDate ?? LAST_DATE;
+  const firstDate = first.dueDate ?? MAX_DATE;
+  const secondDate = second.dueDate ?? MAX_DATE;
   if (firstDate !== secondDate) return firstDate < secondDate ? -1 : 1;
   return first.createdAt - second.createdAt || compareNames(first.title, second.title);
 }
 
 /** Most recently completed first, then by descending ID, as the store returns them. */
-export function compareDoneTasks(first: Task, second: Task): number {
+function compareDoneTasks(first: Task, second: Task): number {
   const difference = (second.completion?.doneAt ?? 0) - (first.completion?.doneAt ?? 0);
   return difference || (first.id < second.id ? 1 : -1);
 }

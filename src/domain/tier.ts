@@ -10,7 +10,7 @@ export const FREE_TIER_COUNTS = { binders: 1, members: 2, documents: 5 } as cons
 
 export const ENTITLEMENT_GRACE_PERIOD_MS = 7 * DAY_MS;
 
-/** The owner's tier as other members see it. The grace period covers an unsynced renewal. */
+/** The owner's tier on other members' devices. The grace period covers an unsynced renewal. */
 export function getPublishedTier(entitlement: Binder['entitlement'], nowMs: number): Tier {
   return entitlement && nowMs <= entitlement.expiresAt + ENTITLEMENT_GRACE_PERIOD_MS
     ? entitlement.tier

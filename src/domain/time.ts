@@ -13,6 +13,9 @@ export interface LocalDateTime {
   time: LocalTime;
 }
 
+export const MIDNIGHT: LocalTime = '00:00';
+export const MAX_DATE: LocalDate = '9999-12-31';
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -47,7 +50,7 @@ export function isValidTimeZone(timeZone: string): boolean {
   return !Number.isNaN(getUtcMidnightOffsetMinutes(timeZone, 0));
 }
 
-function parseUtc(date: LocalDate, time: LocalTime = '00:00'): number {
+function parseUtc(date: LocalDate, time: LocalTime = MIDNIGHT): number {
   return Date.parse(`${date}T${time}:00Z`);
 }
 
@@ -87,7 +90,7 @@ export function getLocalDate(instant: number, timeZone: string): LocalDate {
 }
 
 export function getStartOfDay(date: LocalDate, timeZone: string): number {
-  return resolveInstant(date, '00:00', timeZone);
+  return resolveInstant(date, MIDNIGHT, timeZone);
 }
 
 export function compareLocalDateTimes(first: LocalDateTime, second: LocalDateTime): number {
@@ -122,6 +125,11 @@ export function countMonthsBetween(startDate: LocalDate, endDate: LocalDate): nu
 export function listDates(firstDate: LocalDate, lastDate: LocalDate): LocalDate[] {
   const length = Math.max(0, countDaysBetween(firstDate, lastDate) + 1);
   return Array.from({ length }, (_, index) => addDays(firstDate, index));
+}
+
+/** Lists `dayCount` consecutive dates in ascending order. */
+export function listDatesEndingOn(lastDate: LocalDate, dayCount: number): LocalDate[] {
+  return listDates(addDays(lastDate, 1 - dayCount), lastDate);
 }
 
 /** Returns 0 for Sunday through 6 for Saturday. */

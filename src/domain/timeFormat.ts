@@ -13,7 +13,7 @@ export interface TimeDisplay {
   uses24HourClock: boolean;
 }
 
-type ClockStyle = Pick<TimeDisplay, 'uses24HourClock'>;
+export type ClockStyle = Pick<TimeDisplay, 'uses24HourClock'>;
 
 /** `8:00 AM` or `08:00`. */
 export function formatTime(time: LocalTime, { uses24HourClock }: ClockStyle): string {

@@ -14,9 +14,12 @@ test.each([
   expect(listMatches(query)).toEqual([timeZone]);
 });
 
-test('lists the preferred time zones first and once, including an unlisted one', () => {
+test('lists the preferred time zones first, including an unlisted one', () => {
   const timeZones = listMatches('', ['Europe/Paris', 'America/Boise']);
 
   expect(timeZones.slice(0, 3)).toEqual(['Europe/Paris', 'America/Boise', 'Africa/Accra']);
-  expect(timeZones.lastIndexOf('Europe/Paris')).toBe(0);
+});
+
+test('lists a preferred time zone once', () => {
+  expect(listMatches('', ['Europe/Paris']).lastIndexOf('Europe/Paris')).toBe(0);
 });

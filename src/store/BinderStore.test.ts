@@ -60,14 +60,22 @@ describe('write', () => {
     expect(binderStore.listRecords('condition')).toEqual([]);
   });
 
-  test('reports a full disk and keeps the saved records', () => {
+  test('reports a full disk', () => {
     const { binderStore, store } = createBinderFixture();
-    const savedEntry = addRecord(binderStore, 'logEntry');
     store.database.getAll('PRAGMA max_page_count = 1');
 
     const result = writeRecord(binderStore, 'logEntry', { text: 'x'.repeat(10_000) });
 
     expect(result).toEqual({ kind: 'diskFull' });
+  });
+
+  test('keeps the saved records when the disk is full', () => {
+    const { binderStore, store } = createBinderFixture();
+    const savedEntry = addRecord(binderStore, 'logEntry');
+    store.database.getAll('PRAGMA max_page_count = 1');
+
+    writeRecord(binderStore, 'logEntry', { text: 'x'.repeat(10_000) });
+
     expect(binderStore.queryRecords('logEntry', {})).toEqual([savedEntry]);
   });
 
@@ -190,12 +198,21 @@ describe('reads', () => {
   });
 });
 
-test('removing a binder deletes its rows and files', async () => {
-  const { binderStore, store, files } = createBinderFixture();
-  await files.writeBytes(binderStore.getAssetUri('page'), new Uint8Array([1]));
+describe('removing a binder', () => {
+  test('deletes its rows', async () => {
+    const { binderStore, store } = createBinderFixture();
 
-  await store.removeBinder(binderStore);
+    await store.removeBinder(binderStore);
 
-  expect(store.database.getAll('SELECT id FROM records')).toHaveLength(0);
-  expect(files.contents.size).toBe(0);
+    expect(store.database.getAll('SELECT id FROM records')).toHaveLength(0);
+  });
+
+  test('deletes its files', async () => {
+    const { binderStore, store, files } = createBinderFixture();
+    await files.writeBytes(binderStore.getAssetUri('page'), new Uint8Array([1]));
+
+    await store.removeBinder(binderStore);
+
+    expect(files.contents.size).toBe(0);
+  });
 });

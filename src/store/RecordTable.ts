@@ -4,7 +4,7 @@ import type { ObservableDatabase } from './ObservableDatabase';
 import { getRecordIndex } from './recordIndex';
 import { buildRecordQuery, type RecordQuery } from './recordQuery';
 
-/** `missing` is not downloaded yet, `local` is not uploaded yet, and `synced` is in both places. */
+/** `missing` is not downloaded yet, `local` is not uploaded yet, and `synced` is on both sides. */
 export type AssetState = 'missing' | 'local' | 'synced';
 
 /** A record's JSON with its sync state. */

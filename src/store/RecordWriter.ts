@@ -71,20 +71,20 @@ export class RecordWriter {
     fields: Partial<RecordFields<Type>>,
   ): RecordOf<Type> {
     if (!this.binderStore.findRecord(type, id)) throw new WriteRejection({ kind: 'notFound' });
-    return this.changeFields(type, id, fields);
+    return this.writeChangedFields(type, id, fields);
   }
 
   deleteRecord(type: RecordType, id: string): void {
     if (this.binderStore.findRecord(type, id))
-      this.changeFields(type, id, { deletedAt: this.nowMs });
+      this.writeChangedFields(type, id, { deletedAt: this.nowMs });
   }
 
   /** Tier limits do not apply, so undoing a deletion after a downgrade loses nothing. */
   restoreRecord(type: RecordType, id: string): void {
-    this.changeFields(type, id, { deletedAt: null });
+    this.writeChangedFields(type, id, { deletedAt: null });
   }
 
-  private changeFields<Type extends RecordType>(
+  private writeChangedFields<Type extends RecordType>(
     type: Type,
     id: string,
     fields: object,

@@ -13,12 +13,12 @@ import { SYNC_PROGRESS_KEY } from './syncProgress';
 import { captureWriteResult } from './writeResult';
 
 export const MAX_ACTIVITY_DAY_COUNT = 14;
-/** Notes and appointments are indexed by when they occurred, and can be written up this much later. */
+/** Notes and appointments are indexed by when they occurred, and can be entered this much later. */
 const MAX_NOTE_DELAY_MS = 30 * DAY_MS;
 /** The record types that `loadChanges` reads. */
 const CHANGE_TYPES = ['appointment', 'awayPeriod', 'logEntry', 'medication', 'task'];
 
-/** What this device held when its member last caught up. */
+/** The activity that this device held when its member last viewed the feed. */
 export interface ActivityCursor {
   lastViewedAt: number;
   /** Doses that were already missed at this instant have been reported. */

@@ -5,7 +5,10 @@ import type { RecordWriter } from './RecordWriter';
 import type { WriteResult } from './writeResult';
 
 /** IDs of asset files whose records may not exist, because a write is in progress or was killed. */
-const UNCOMMITTED_ASSET_IDS: LocalKey<string[]> = { name: 'uncommittedAssetIds', defaultValue: [] };
+const UNCOMMITTED_ASSET_IDS_KEY: LocalKey<string[]> = {
+  name: 'uncommittedAssetIds',
+  defaultValue: [],
+};
 
 export interface StagedAsset {
   /** The ID of the record that will own the file. */
@@ -26,8 +29,8 @@ export async function writeWithAssets<Value>(
   const movedAssets: StagedAsset[] = [];
   let result: WriteResult<Value> | undefined;
   try {
-    const previousIds = localValues.get(UNCOMMITTED_ASSET_IDS);
-    localValues.set(UNCOMMITTED_ASSET_IDS, [...previousIds, ...assets.map(({ id }) => id)]);
+    const previousIds = localValues.get(UNCOMMITTED_ASSET_IDS_KEY);
+    localValues.set(UNCOMMITTED_ASSET_IDS_KEY, [...previousIds, ...assets.map(({ id }) => id)]);
     for (const asset of assets) {
       await store.files.move(asset.uri, binderStore.getAssetUri(asset.id));
       movedAssets.push(asset);
@@ -48,10 +51,13 @@ export async function writeWithAssets<Value>(
 /** Deletes the files that an interrupted `writeWithAssets` left without a record. Run at launch. */
 export async function deleteUncommittedAssets(binderStore: BinderStore): Promise<void> {
   const { localValues, store, table } = binderStore;
-  const ids = localValues.get(UNCOMMITTED_ASSET_IDS);
+  const ids = localValues.get(UNCOMMITTED_ASSET_IDS_KEY);
   if (ids.length === 0) return;
   for (const id of ids) {
     if (!table.findRow(id)) await store.files.delete(binderStore.getAssetUri(id));
   }
-  localValues.set(UNCOMMITTED_ASSET_IDS, localValues.get(UNCOMMITTED_ASSET_IDS).slice(ids.length));
+  localValues.set(
+    UNCOMMITTED_ASSET_IDS_KEY,
+    localValues.get(UNCOMMITTED_ASSET_IDS_KEY).slice(ids.length),
+  );
 }

@@ -73,7 +73,7 @@ test.each(['doseEvent', 'inventoryAdjustment', 'member', 'awayPeriod'])(
   },
 );
 
-test('lists a question only once its appointment is back', () => {
+test('lists a question only after its appointment is restored', () => {
   const fixture = createBinderFixture();
   const appointment = addDeletedRecord(fixture.binderStore, 'appointment');
   addDeletedRecord(fixture.binderStore, 'question', { appointmentId: appointment.id });
@@ -84,7 +84,7 @@ test('lists a question only once its appointment is back', () => {
   expect(listTypes(fixture)).toEqual(['question']);
 });
 
-test('restoring an allergy withdraws "no known allergies"', () => {
+test('restoring an allergy resets hasNoKnownAllergies', () => {
   const { binderStore } = createBinderFixture();
   const allergy = addDeletedRecord(binderStore, 'allergy');
   updateRecord(binderStore, 'profile', 'profile', { hasNoKnownAllergies: true });
@@ -104,7 +104,7 @@ test('restores a document outside a packet that is full', () => {
   expect(binderStore.findRecord('document', document.id).isInPacket).toBe(false);
 });
 
-test('refuses a restore by a viewer', () => {
+test('rejects a restore by a viewer', () => {
   const { binderStore } = createBinderFixture();
   const task = addDeletedRecord(binderStore, 'task');
   setRole(binderStore, 'viewer');

@@ -48,7 +48,7 @@ function isRestorable(binderStore: BinderStore, record: RestorableRecord, nowMs:
     case 'question':
       return binderStore.findRecord('appointment', record.appointmentId) !== null;
     case 'awayPeriod':
-      // Restoring a period that has not ended would silence every member's dose reminders.
+      // Restoring a period that has not ended would suppress every member's dose reminders.
       return record.endsAt !== null && record.endsAt <= nowMs;
     default:
       return true;
@@ -73,7 +73,7 @@ export function listDeletedItems(binderStore: BinderStore, nowMs: number): Delet
     .sort((first, second) => second.deletedAt - first.deletedAt);
 }
 
-/** A restored allergy withdraws "no known allergies", as a new one does. */
+/** A restored allergy resets `hasNoKnownAllergies`, as a new one does. */
 export function restoreDeletedItem(
   binderStore: BinderStore,
   { type, id }: Pick<RestorableRecord, 'type' | 'id'>,

@@ -17,7 +17,7 @@ function createPacketFixture(pageCountsByTitle) {
   return { binderStore, documents, listTitles };
 }
 
-test('appends a document that joins the packet', () => {
+test('appends a document that is added to the packet', () => {
   const { binderStore, documents, listTitles } = createPacketFixture({ A: 1, B: 1 });
   updateDocument(binderStore, documents[0].id, { isInPacket: false });
 
@@ -36,7 +36,7 @@ test.each([
   expect(updateDocument(binderStore, id, { isInPacket: true }).kind).toBe(expectedKind);
 });
 
-test('refuses a new document that would pass the packet limit', async () => {
+test('rejects a new document that would exceed the packet limit', async () => {
   const { binderStore } = createPacketFixture({ A: 50, B: 10 });
   const page = { id: 'page', uri: 'file:///cache/page.jpg', widthPx: 1, heightPx: 1 };
 

@@ -29,7 +29,7 @@ export async function createDocument(
   });
 }
 
-/** A document that joins the packet prints last. */
+/** A document that is added to the packet prints last. */
 export function updateDocument(
   binderStore: BinderStore,
   documentId: string,
@@ -37,10 +37,10 @@ export function updateDocument(
 ): DocumentWriteResult {
   const document = binderStore.findRecord('document', documentId);
   if (!document) return { kind: 'notFound' };
-  const isJoining = fields.isInPacket && !document.isInPacket;
-  if (isJoining && !hasPacketCapacity(binderStore, document.pageCount))
+  const isAddedToPacket = fields.isInPacket && !document.isInPacket;
+  if (isAddedToPacket && !hasPacketCapacity(binderStore, document.pageCount))
     return { kind: 'packetFull' };
-  const packetOrder = isJoining ? getNextPacketOrder(binderStore) : document.packetOrder;
+  const packetOrder = isAddedToPacket ? getNextPacketOrder(binderStore) : document.packetOrder;
   return binderStore.write((writer) =>
     writer.updateRecord('document', documentId, { ...fields, packetOrder }),
   );

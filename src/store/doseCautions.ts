@@ -27,7 +27,7 @@ export function isListedTwice(binderStore: BinderStore, dose: DayDose): boolean 
   );
 }
 
-/** True when an open dose is recorded through the form, which shows its warnings and asks its amount. */
+/** True when an open dose has a warning or a variable quantity, which only the form handles. */
 export function needsDoseForm(binderStore: BinderStore, dose: DayDose): boolean {
   return (
     dose.quantityThousandths === null ||

@@ -18,11 +18,11 @@ export interface DuplicateCheckOff {
   ownEvent: DoseEvent;
 }
 
-const REPEATED_EVENT_COUNT = `count(*) - count(DISTINCT parent_id || ifnull(json ->> 'doseTime', ''))`;
+const REPEATED_EVENT_COUNT_SQL = `count(*) - count(DISTINCT parent_id || ifnull(json ->> 'doseTime', ''))`;
 
 /** Most days have one event for each medication and time, and so need not be parsed. */
 function hasRepeatedEvents({ table }: BinderStore, date: LocalDate): boolean {
-  const columns = `${REPEATED_EVENT_COUNT} AS count`;
+  const columns = `${REPEATED_EVENT_COUNT_SQL} AS count`;
   return (
     table.selectRows<{ count: number }>(columns, 'doseEvent', { groupKey: date })[0]?.count !== 0
   );

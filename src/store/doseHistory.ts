@@ -2,7 +2,7 @@ import { canUndoDose } from '../domain/doseOutcome';
 import type { DayDose } from '../domain/doseStatus';
 import type { DoseEvent, InventoryAdjustment, Medication } from '../domain/records';
 import type { ScheduleStep } from '../domain/records/medication';
-import { addDays, getLocalDate, listDates, resolveInstant, type LocalDate } from '../domain/time';
+import { getLocalDate, listDatesEndingOn, resolveInstant, type LocalDate } from '../domain/time';
 import type { BinderStore } from './BinderStore';
 import { getEventOutcome } from './doseEvents';
 import { listAsNeededDoses, listMedicationDoses } from './doses';
@@ -89,7 +89,7 @@ export function listRecentDays(
   nowMs: number,
 ): RecentDay[] {
   const today = getLocalDate(nowMs, binderStore.timeZone);
-  return listDates(addDays(today, 1 - RECENT_DAY_COUNT), today).map((date) => ({
+  return listDatesEndingOn(today, RECENT_DAY_COUNT).map((date) => ({
     date,
     doses: listMedicationDoses(binderStore, medication, date, nowMs),
     asNeededCount: listAsNeededDoses(binderStore, date).filter(

@@ -100,3 +100,9 @@ test('the week counts given doses and not skipped ones', () => {
 
   expect(tallies.map(({ givenCount }) => givenCount)).toEqual([1, 0, 0, 0, 0, 0, 0]);
 });
+
+test('a paused day has no missed dose', () => {
+  const schedule = [createStep(), createStep({ kind: 'paused', startDate: TODAY })];
+
+  expect(listSummaries(createMedicationFixture({ now: `${TODAY} 15:00`, schedule }))).toEqual([]);
+});

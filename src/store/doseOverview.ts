@@ -4,7 +4,13 @@ import type { Medication } from '../domain/records';
 import { findStepAt } from '../domain/schedule';
 import { findNextDoseDate } from '../domain/scheduleNextDose';
 import { compareNames } from '../domain/text';
-import { addDays, getLocalDate, getLocalDateTime, listDates, type LocalDate } from '../domain/time';
+import {
+  addDays,
+  getLocalDate,
+  getLocalDateTime,
+  listDatesEndingOn,
+  type LocalDate,
+} from '../domain/time';
 import type { BinderStore } from './BinderStore';
 import { findDayDose, listDayDoses } from './doses';
 import { listMedicationsSince } from './medications';
@@ -17,7 +23,7 @@ function listCarriedOverDoses(binderStore: BinderStore, nowMs: number): DayDose[
   const today = getLocalDate(nowMs, timeZone);
   // Whoever cared for the person during a later stay may have given the dose.
   const lastStayStartsAt = binderStore.listRecords('awayPeriod').at(-1)?.startsAt ?? 0;
-  // A dose that was recorded today stays, so that its row does not vanish when it is checked off.
+  // A dose that was recorded today stays, so that recording it does not remove its row.
   const isListed = ({ outcome, status, scheduledAt }: DayDose) =>
     outcome
       ? getLocalDate(outcome.givenAt, timeZone) === today
@@ -44,7 +50,7 @@ export interface DayTally extends DoseTally {
 /** The seven days that end with the current date. */
 export function listWeekTallies(binderStore: BinderStore, nowMs: number): DayTally[] {
   const today = getLocalDate(nowMs, binderStore.timeZone);
-  return listDates(addDays(today, 1 - WEEK_DAY_COUNT), today).map((date) => ({
+  return listDatesEndingOn(today, WEEK_DAY_COUNT).map((date) => ({
     date,
     ...tallyDoses(listDayDoses(binderStore, date, nowMs)),
   }));
@@ -57,7 +63,7 @@ export function listAsNeededMedications(binderStore: BinderStore, nowMs: number)
     .sort((first, second) => compareNames(first.name, second.name));
 }
 
-function isPending({ status }: DayDose): boolean {
+function isDueOrUpcoming({ status }: DayDose): boolean {
   return status === 'due' || status === 'upcoming';
 }
 
@@ -71,8 +77,10 @@ function listNextDayDoses(binderStore: BinderStore, nowMs: number): DayDose[] {
 
 /** The open doses of the earliest time that is due or upcoming. */
 export function listNextDoses(binderStore: BinderStore, nowMs: number): DayDose[] {
-  const todayDoses = listTodayDoses(binderStore, nowMs).filter(isPending);
+  const todayDoses = listTodayDoses(binderStore, nowMs).filter(isDueOrUpcoming);
   const doses =
-    todayDoses.length > 0 ? todayDoses : listNextDayDoses(binderStore, nowMs).filter(isPending);
+    todayDoses.length > 0
+      ? todayDoses
+      : listNextDayDoses(binderStore, nowMs).filter(isDueOrUpcoming);
   return doses.filter(({ scheduledAt }) => scheduledAt === doses[0]?.scheduledAt);
 }

@@ -19,14 +19,21 @@ function listHistoryEvents({ binderStore, medication, clock }, limit = 40) {
   );
 }
 
-test('a repeated check-off stores one event and subtracts once', () => {
-  const fixture = createMedicationFixture({ quantity: 10 });
-  const dose = getDose(fixture);
+describe('a repeated check-off', () => {
+  function createRepeatedDoseFixture() {
+    const fixture = createMedicationFixture({ quantity: 10 });
+    const dose = getDose(fixture);
+    [1, 2, 3].forEach(() => recordDose(fixture.binderStore, dose));
+    return fixture;
+  }
 
-  [1, 2, 3].forEach(() => recordDose(fixture.binderStore, dose));
+  test('stores one event', () => {
+    expect(createRepeatedDoseFixture().binderStore.countRecords('doseEvent')).toBe(1);
+  });
 
-  expect(fixture.binderStore.countRecords('doseEvent')).toBe(1);
-  expect(getQuantity(fixture)).toBe(9);
+  test('subtracts its quantity once', () => {
+    expect(getQuantity(createRepeatedDoseFixture())).toBe(9);
+  });
 });
 
 test('a check-off after that of another member is kept as a duplicate', () => {
@@ -80,7 +87,7 @@ test('recordDoses stores nothing when one dose is rejected', () => {
 });
 
 describe('an as-needed dose', () => {
-  function recordAt(dateTime) {
+  function recordAsNeededDoseAt(dateTime) {
     const fixture = createMedicationFixture({ schedule: [createStep({ kind: 'asNeeded' })] });
     const details = { givenAt: parseInstant(dateTime) };
     return {
@@ -90,18 +97,18 @@ describe('an as-needed dose', () => {
   }
 
   test('entered for last night is stored under yesterday', () => {
-    expect(recordAt('2027-01-11 23:30').result.value.doseDate).toBe('2027-01-11');
+    expect(recordAsNeededDoseAt('2027-01-11 23:30').result.value.doseDate).toBe('2027-01-11');
   });
 
   test('entered for tomorrow is rejected', () => {
-    expect(recordAt('2027-01-13 08:00').result).toEqual({
+    expect(recordAsNeededDoseAt('2027-01-13 08:00').result).toEqual({
       kind: 'invalid',
       fieldNames: ['givenAt'],
     });
   });
 
   test('moves to the date of its corrected time', () => {
-    const { binderStore, result } = recordAt(`${TODAY} 08:00`);
+    const { binderStore, result } = recordAsNeededDoseAt(`${TODAY} 08:00`);
 
     const corrected = correctDose(binderStore, result.value.id, {
       givenAt: parseInstant('2027-01-11 22:00'),

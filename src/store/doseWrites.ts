@@ -43,10 +43,10 @@ function writeDose(
 ): RecordDoseResult {
   const events = listDoseEvents(binderStore, dose);
   const outcome = findOutcome(events);
-  const hasOwnCheckOff = events.some(
+  const hasOwnGivenEvent = events.some(
     ({ status, createdBy }) => status === 'given' && createdBy === writer.memberId,
   );
-  if (outcome && (hasOwnCheckOff || details.status === 'skipped')) {
+  if (outcome && (hasOwnGivenEvent || details.status === 'skipped')) {
     const kind = outcome.status === 'given' ? 'alreadyGiven' : 'alreadySkipped';
     return { kind, doseEvent: outcome };
   }

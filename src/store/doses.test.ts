@@ -180,7 +180,7 @@ describe('two check-offs of one dose', () => {
   });
 });
 
-test('findLastGivenDose looks past a long run of skips', () => {
+test('findLastGivenDose reads beyond a page of skips', () => {
   const fixture = createMedicationFixture({ now: '2027-01-01 08:00' });
   const givenEvent = recordDoseAt(fixture, '2027-01-01 08:00');
   for (let day = 10; day < 25; day += 1) {

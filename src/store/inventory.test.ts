@@ -58,12 +58,19 @@ test('is never negative', () => {
   expect(getQuantity(fixture)).toBe(0);
 });
 
-test('is replaced by a recount, which creates no dose event', () => {
+test('is replaced by a recount', () => {
   const fixture = createMedicationFixture({ quantity: 33 });
 
   countMedication(fixture.binderStore, fixture.medication, 3);
 
   expect(getQuantity(fixture)).toBe(3);
+});
+
+test('a recount creates no dose event', () => {
+  const fixture = createMedicationFixture({ quantity: 33 });
+
+  countMedication(fixture.binderStore, fixture.medication, 3);
+
   expect(fixture.binderStore.countRecords('doseEvent')).toBe(0);
 });
 
@@ -116,4 +123,20 @@ test('has no refill warning in an archived binder', () => {
   updateRecord(binderStore, 'binder', 'binder', { archivedAt: clock.getNow() });
 
   expect(getRefillStatus(binderStore, medication, clock.getNow()).isLow).toBe(false);
+});
+
+test('subtracts quantities that differ by weekday from one count', () => {
+  const quantity = {
+    kind: 'byWeekday',
+    quantitiesThousandths: [500, 1000, 500, 500, 500, 1000, 500],
+  };
+  const fixture = createMedicationFixture({
+    quantity: 20,
+    schedule: [createStep({ doseTimes: [{ time: '08:00', quantity }] })],
+  });
+
+  recordDoseAt(fixture, '2027-01-11 08:00');
+  recordDoseAt(fixture, '2027-01-12 08:00');
+
+  expect(getQuantity(fixture)).toBe(18.5);
 });

@@ -15,10 +15,10 @@ interface MonthTotal {
   total: number;
 }
 
-const LAST_MONTH = '9999-99';
+const MAX_MONTH = '9999-99';
 const REFRESH_BATCH_MONTH_COUNT = 6;
 
-const MONTHS_SINCE_COUNT = `FROM dose_totals
+const MONTHS_SINCE_COUNT_SQL = `FROM dose_totals
   WHERE binder_key = ? AND medication_id = ? AND last_given_at >= ?`;
 
 /** A full disk leaves the cache stale and must not fail the read that tried to refresh it. */
@@ -85,13 +85,13 @@ function sumStaleMonths(
   binderStore: BinderStore,
   medicationId: string,
   baseline: InventoryBaseline,
-  { beforeMonth, limit } = { beforeMonth: LAST_MONTH, limit: -1 },
+  { beforeMonth, limit } = { beforeMonth: MAX_MONTH, limit: -1 },
 ): MonthTotal[] {
   const { database, binderKey } = binderStore.table;
   return database
     .getAll<StaleMonth>(
       `SELECT month, first_given_at AS firstGivenAt, last_given_at AS lastGivenAt
-       ${MONTHS_SINCE_COUNT} AND baseline_key IS NOT ? AND month < ? ORDER BY month LIMIT ?`,
+       ${MONTHS_SINCE_COUNT_SQL} AND baseline_key IS NOT ? AND month < ? ORDER BY month LIMIT ?`,
       [binderKey, medicationId, baseline.countedAt, getBaselineKey(baseline), beforeMonth, limit],
     )
     .map((row) => ({
@@ -131,7 +131,7 @@ function loadGivenQuantity(
 ): number {
   const { database, binderKey } = binderStore.table;
   const [cached] = database.getAll<{ total: number }>(
-    `SELECT total(given_thousandths) AS total ${MONTHS_SINCE_COUNT} AND baseline_key = ?`,
+    `SELECT total(given_thousandths) AS total ${MONTHS_SINCE_COUNT_SQL} AND baseline_key = ?`,
     [binderKey, medicationId, baseline.countedAt, getBaselineKey(baseline)],
   );
   const monthTotals = sumStaleMonths(binderStore, medicationId, baseline);

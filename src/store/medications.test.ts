@@ -1,6 +1,6 @@
 import { addRecord, createStep } from '../../test/support/recordFixtures';
 import { createBinderFixture } from '../../test/support/storeFixtures';
-import { listCurrentMedications, listStoppedMedications } from './medications';
+import { getMedicationGroups, listCurrentMedications } from './medications';
 
 function createFixture() {
   const { binderStore, clock } = createBinderFixture();
@@ -28,7 +28,7 @@ test('lists scheduled, as-needed and paused medications as current, by name', ()
 test('lists a stopped medication separately', () => {
   const { binderStore, nowMs } = createFixture();
 
-  const entries = listStoppedMedications(binderStore, nowMs);
+  const { stopped } = getMedicationGroups(binderStore, nowMs);
 
-  expect(entries.map(({ medication }) => medication.name)).toEqual(['Warfarin']);
+  expect(stopped.map(({ name }) => name)).toEqual(['Warfarin']);
 });

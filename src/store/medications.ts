@@ -2,11 +2,9 @@ import type { Medication } from '../domain/records';
 import type { ScheduleStep } from '../domain/records/medication';
 import { findDosingStep, getDisplayedStep, isStoppedAt } from '../domain/schedule';
 import { compareNames } from '../domain/text';
-import { getLocalDateTime, type LocalDate } from '../domain/time';
+import { getLocalDateTime, MAX_DATE, type LocalDate } from '../domain/time';
 import type { BinderStore } from './BinderStore';
 import { ONGOING_MEDICATION_GROUP } from './recordIndex';
-
-const LAST_DATE: LocalDate = '9999-12-31';
 
 export interface MedicationWithStep {
   medication: Medication;
@@ -18,23 +16,12 @@ export interface MedicationWithStep {
 export function listMedicationsSince(binderStore: BinderStore, date: LocalDate): Medication[] {
   return [
     ...binderStore.listRecords('medication', { groupKey: ONGOING_MEDICATION_GROUP }),
-    ...binderStore.listRecords('medication', { groupKeyRange: [date, LAST_DATE] }),
+    ...binderStore.listRecords('medication', { groupKeyRange: [date, MAX_DATE] }),
   ];
 }
 
-function listMedications(
-  binderStore: BinderStore,
-  nowMs: number,
-  isStopped: boolean,
-): MedicationWithStep[] {
-  const now = getLocalDateTime(nowMs, binderStore.timeZone);
-  const medications = isStopped
-    ? binderStore.listRecords('medication')
-    : listMedicationsSince(binderStore, now.date);
-  return medications
-    .filter(({ schedule }) => isStoppedAt(schedule, now) === isStopped)
-    .sort((first, second) => compareNames(first.name, second.name))
-    .map((medication) => ({ medication, step: getDisplayedStep(medication.schedule, now) }));
+function compareMedications(first: Medication, second: Medication): number {
+  return compareNames(first.name, second.name);
 }
 
 /** Sorted by name. Includes paused medications and those that start or restart later. */
@@ -42,15 +29,11 @@ export function listCurrentMedications(
   binderStore: BinderStore,
   nowMs: number,
 ): MedicationWithStep[] {
-  return listMedications(binderStore, nowMs, false);
-}
-
-/** Sorted by name. */
-export function listStoppedMedications(
-  binderStore: BinderStore,
-  nowMs: number,
-): MedicationWithStep[] {
-  return listMedications(binderStore, nowMs, true);
+  const now = getLocalDateTime(nowMs, binderStore.timeZone);
+  return listMedicationsSince(binderStore, now.date)
+    .filter(({ schedule }) => !isStoppedAt(schedule, now))
+    .sort(compareMedications)
+    .map((medication) => ({ medication, step: getDisplayedStep(medication.schedule, now) }));
 }
 
 export interface MedicationGroups {
@@ -69,7 +52,10 @@ export function getMedicationGroups(binderStore: BinderStore, nowMs: number): Me
   return {
     scheduled: current.filter((medication) => !isAsNeeded(medication)),
     asNeeded: current.filter(isAsNeeded),
-    stopped: listStoppedMedications(binderStore, nowMs).map(({ medication }) => medication),
+    stopped: binderStore
+      .listRecords('medication')
+      .filter(({ schedule }) => isStoppedAt(schedule, now))
+      .sort(compareMedications),
   };
 }
 

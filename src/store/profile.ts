@@ -17,12 +17,12 @@ export function markProfileReviewed(binderStore: BinderStore): WriteResult<unkno
   return updateProfile(binderStore, { reviewedAt: binderStore.store.clock.getNow() });
 }
 
-function withdrawNoKnownAllergies(binderStore: BinderStore, writer: RecordWriter): void {
+function resetNoKnownAllergies(binderStore: BinderStore, writer: RecordWriter): void {
   if (!binderStore.profile.hasNoKnownAllergies) return;
   writer.updateRecord('profile', PROFILE_RECORD_ID, { hasNoKnownAllergies: false });
 }
 
-/** An allergy withdraws "no known allergies", so deleting it later leaves "not recorded". */
+/** An allergy resets `hasNoKnownAllergies`, so deleting it later leaves "not recorded". */
 export function addProfileItem<Type extends ProfileItemType>(
   binderStore: BinderStore,
   type: Type,
@@ -30,11 +30,11 @@ export function addProfileItem<Type extends ProfileItemType>(
 ): WriteResult {
   return binderStore.write((writer) => {
     writer.createRecord(type, fields);
-    if (type === 'allergy') withdrawNoKnownAllergies(binderStore, writer);
+    if (type === 'allergy') resetNoKnownAllergies(binderStore, writer);
   });
 }
 
 /** Call before deleting an allergy: a sync or a restore can leave one beside an older statement. */
 export function clearNoKnownAllergies(binderStore: BinderStore): WriteResult {
-  return binderStore.write((writer) => withdrawNoKnownAllergies(binderStore, writer));
+  return binderStore.write((writer) => resetNoKnownAllergies(binderStore, writer));
 }

@@ -11,7 +11,7 @@ const CHILD_TYPES = [
   ['document', 'documentPage'],
   ['medication', 'doseEvent'],
   ['medication', 'inventoryAdjustment'],
-];
+] as const;
 
 /** Lists deleted records that the server last saved at or before `serverTime`. */
 export function listExpiredRows(
@@ -31,7 +31,7 @@ export function listExpiredRows(
 /** Lists records that still hold content although their parent or conflict target is purged. */
 export function listOrphanedRows(table: RecordTable, limit: number): StoredRow[] {
   const { binderKey, database } = table;
-  const children = CHILD_TYPES.flatMap(([parentType = '', childType = '']) =>
+  const children = CHILD_TYPES.flatMap(([parentType, childType]) =>
     database.getAll<StoredRow>(
       `SELECT ${ROW_COLUMNS} FROM records INDEXED BY records_by_parent
        WHERE binder_key = ? AND type = ? AND is_pending = 0 AND parent_id IN (

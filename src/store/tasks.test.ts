@@ -1,6 +1,6 @@
 import { addRecord, updateRecord } from '../../test/support/recordFixtures';
 import { createBinderFixture } from '../../test/support/storeFixtures';
-import { applyTaskSnapshots, isTaskOverdue } from '../domain/task';
+import { applyTaskSnapshots } from '../domain/task';
 import { getTaskTally, listDoneTasks, listOpenTasks, saveTask, setTaskDone } from './tasks';
 
 const listTitles = (tasks) => tasks.map(({ title }) => title);
@@ -16,14 +16,6 @@ test('sorts open tasks by due date with undated tasks last', () => {
   addRecord(binderStore, 'task', { title: 'Overdue', dueDate: '2027-01-08' });
 
   expect(listTitles(listOpenTasks(binderStore))).toEqual(['Overdue', 'Later', 'Undated']);
-});
-
-test.each([
-  ['2027-01-11', true],
-  ['2027-01-12', false],
-  [null, false],
-])('on 2027-01-12, isTaskOverdue for dueDate %s is %s', (dueDate, expected) => {
-  expect(isTaskOverdue({ dueDate, completion: null }, '2027-01-12')).toBe(expected);
 });
 
 test('keeps a reopened task at its index among done tasks', () => {
@@ -49,7 +41,7 @@ test('keeps a completion that arrived while the form was open', () => {
   expect(result.value.completion).not.toBeNull();
 });
 
-describe('tally', () => {
+describe('counts of done tasks', () => {
   test('credits the member who completed the task rather than its assignee', () => {
     const { binderStore } = createBinderFixture();
     const task = addRecord(binderStore, 'task', {

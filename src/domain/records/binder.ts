@@ -24,7 +24,7 @@ export const binderSchema = type({
   archivedAt: instantSchema.or('null'),
 });
 
-export const roleSchema = type("'owner' | 'editor' | 'viewer'");
+const roleSchema = type("'owner' | 'editor' | 'viewer'");
 export type Role = typeof roleSchema.infer;
 
 export const memberSchema = type({

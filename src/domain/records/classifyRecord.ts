@@ -8,7 +8,7 @@ import {
 
 export type ClassifiedRecord =
   | { validity: 'valid'; record: BinderRecord }
-  /** `invalidFields` has a sound envelope, so it can still be merged and written back. */
+  /** `invalidFields` has a valid envelope, so it can still be merged and written back. */
   | { validity: 'purged' | 'unknownType' | 'invalidFields'; record: RecordEnvelope }
   | { validity: 'malformed'; record: null };
 

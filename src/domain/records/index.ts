@@ -70,11 +70,9 @@ export type RecordOf<Type extends RecordType> = RecordEnvelope & {
 } & RecordFields<Type>;
 export type BinderRecord = { [Type in RecordType]: RecordOf<Type> }[RecordType];
 
-export type Allergy = RecordOf<'allergy'>;
 export type Appointment = RecordOf<'appointment'>;
 export type AwayPeriod = RecordOf<'awayPeriod'>;
 export type Binder = RecordOf<'binder'>;
-export type Condition = RecordOf<'condition'>;
 export type Contact = RecordOf<'contact'>;
 export type Document = RecordOf<'document'>;
 export type DocumentPage = RecordOf<'documentPage'>;
@@ -85,7 +83,6 @@ export type InventoryAdjustment = RecordOf<'inventoryAdjustment'>;
 export type LogEntry = RecordOf<'logEntry'>;
 export type Medication = RecordOf<'medication'>;
 export type Member = RecordOf<'member'>;
-export type Profile = RecordOf<'profile'>;
 export type Question = RecordOf<'question'>;
 export type Task = RecordOf<'task'>;
 

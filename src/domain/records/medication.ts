@@ -1,6 +1,11 @@
 import { type } from 'arktype';
 
-import { MAX_DOSE_TIMES_PER_DAY } from '../limits';
+import {
+  MAX_DOSE_TIMES_PER_DAY,
+  MAX_INTERVAL_DAYS,
+  MAX_INTERVAL_MONTHS,
+  MAX_REFILL_WARNING_DAYS,
+} from '../limits';
 import {
   dateSchema,
   idSchema,
@@ -84,14 +89,14 @@ const scheduleStepSchema = type.or(
   }),
   stepBaseSchema.and({
     kind: "'dayInterval'",
-    intervalDays: '1 <= number.integer <= 366',
+    intervalDays: type('number.integer >= 1').atMost(MAX_INTERVAL_DAYS),
     /** The first dose date of the series. It may precede `startDate`. */
     anchorDate: dateSchema,
     doseTimes: doseTimesSchema,
   }),
   stepBaseSchema.and({
     kind: "'monthInterval'",
-    intervalMonths: '1 <= number.integer <= 60',
+    intervalMonths: type('number.integer >= 1').atMost(MAX_INTERVAL_MONTHS),
     anchorDate: dateSchema,
     doseTimes: doseTimesSchema,
   }),
@@ -127,7 +132,7 @@ export const medicationSchema = type({
   purpose: shortTextSchema,
   instructions: noteSchema,
   schedule: scheduleSchema,
-  refillWarningDays: '0 <= number.integer <= 365',
+  refillWarningDays: type('number.integer >= 0').atMost(MAX_REFILL_WARNING_DAYS),
   prescriberId: idSchema.or('null'),
   pharmacyId: idSchema.or('null'),
 });
