@@ -6,6 +6,7 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import type { PlatformServices } from './platform';
 import { AppServices } from './services/AppServices';
 import { EmptyState } from './ui/EmptyState';
+import { PlatformContext } from './ui/PlatformContext';
 import { Screen } from './ui/Screen';
 import { ThemeProvider } from './ui/theme';
 
@@ -24,19 +25,21 @@ function LaunchFailure({ platform, onRetry }: AppProps & { onRetry: () => void }
   const [deviceState, setDeviceState] = useState(() => device.getState());
   useEffect(() => device.onStateChange(() => setDeviceState(device.getState())), [device]);
   return (
-    <SafeAreaProvider>
-      <ThemeProvider {...deviceState}>
-        <Screen barLeft={null}>
-          <EmptyState
-            icon={LifeBuoy}
-            tone="warning"
-            title="Your binders didn’t open"
-            message="Nothing was erased. Check that this iPhone has free storage and that the app is up to date."
-            action={{ label: 'Try again', onPress: onRetry }}
-          />
-        </Screen>
-      </ThemeProvider>
-    </SafeAreaProvider>
+    <PlatformContext value={platform}>
+      <SafeAreaProvider>
+        <ThemeProvider {...deviceState}>
+          <Screen barLeft={null}>
+            <EmptyState
+              icon={LifeBuoy}
+              tone="warning"
+              title="Your binders didn’t open"
+              message="Nothing was erased. Check that this iPhone has free storage and that the app is up to date."
+              action={{ label: 'Try again', onPress: onRetry }}
+            />
+          </Screen>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </PlatformContext>
   );
 }
 

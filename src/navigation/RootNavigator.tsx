@@ -9,7 +9,12 @@ import {
 } from 'react';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
-import type { BinderParams, RouteParams, ScreenDefinition } from '../components/routes';
+import {
+  useAppNavigation,
+  type BinderParams,
+  type RouteParams,
+  type ScreenDefinition,
+} from '../components/routes';
 import { PreviousScreenNameContext } from '../ui/NavigationBar';
 import { useTheme } from '../ui/theme';
 import { BinderGuard } from './BinderGuard';
@@ -26,6 +31,18 @@ const SCREENS: ScreenDefinition[] = [
   ...FEATURES.flatMap(({ screens }) => screens),
 ];
 
+/** iOS presents every route above a sheet as a sheet, such as the packet from a quick action. */
+function hasSheetBelow(
+  routes: readonly { key: string; name: string }[],
+  routeKey: string,
+): boolean {
+  const routeIndex = routes.findIndex(({ key }) => key === routeKey);
+  const routeNames = routes.slice(0, routeIndex).map(({ name }) => name);
+  return SCREENS.some(
+    ({ name, presentation }) => presentation === 'sheet' && routeNames.includes(name),
+  );
+}
+
 interface ScreenLayoutProps {
   screen: ScreenDefinition;
   route: { key: string; params?: object };
@@ -38,6 +55,8 @@ function ScreenLayout({
 }: PropsWithChildren<ScreenLayoutProps>): ReactElement {
   const { binderId } = (route.params ?? {}) as Partial<BinderParams>;
   const previousScreenName = usePreviousScreenName(route.key);
+  const navigation = useAppNavigation();
+  const [isAboveSheet] = useState(() => hasSheetBelow(navigation.getState().routes, route.key));
   const content = (
     <ScreenBoundary binderId={binderId}>
       {binderId === undefined ? (
@@ -51,7 +70,11 @@ function ScreenLayout({
   );
   return (
     <PreviousScreenNameContext value={previousScreenName}>
-      {screen.presentation === 'sheet' ? <SheetLayout>{content}</SheetLayout> : content}
+      {screen.presentation === 'sheet' || isAboveSheet ? (
+        <SheetLayout>{content}</SheetLayout>
+      ) : (
+        content
+      )}
     </PreviousScreenNameContext>
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable as NativePressable, type StyleProp, type ViewStyle } from 'react-native';
 
+import { getErrorMessage } from './errorMessage';
+import { usePlatform } from './PlatformContext';
 import { MIN_TARGET_SIZE } from './tokens';
 
 export interface PressableProps {
@@ -33,6 +35,16 @@ export function Pressable({
   style,
   children,
 }: PressableProps): ReactElement {
+  const { toasts } = usePlatform();
+  // An exception in an event handler bypasses error boundaries and terminates a release build.
+  const handlePress = () => {
+    try {
+      onPress();
+    } catch (error) {
+      console.error(error);
+      toasts.show({ message: getErrorMessage(error), isError: true });
+    }
+  };
   return (
     <NativePressable
       aria-label={label}
@@ -43,7 +55,7 @@ export function Pressable({
       aria-expanded={isExpanded}
       aria-busy={isBusy}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={({ pressed }) => [
         { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
         style,

@@ -98,5 +98,6 @@ export function FormTextField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   input: { minHeight: 48, padding: SPACING.md, borderWidth: 1, borderRadius: RADII.field },
-  multiline: { minHeight: 104 },
+  // iOS does not scroll a growing field clear of the keyboard.
+  multiline: { minHeight: 104, maxHeight: 180 },
 });

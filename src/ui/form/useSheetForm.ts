@@ -1,7 +1,7 @@
 import { arktypeResolver } from '@hookform/resolvers/arktype';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { Type } from 'arktype';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -10,6 +10,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 
+import { getErrorMessage } from '../errorMessage';
 import { usePlatform } from '../PlatformContext';
 
 interface SheetFormOptions<Schema extends Type<object>> {
@@ -55,6 +56,9 @@ export function useSheetForm<Schema extends Type<object>>({
     defaultValues: defaultValues as DefaultValues<Input>,
   });
 
+  // The previous screen's toast would cover this form's footer.
+  useEffect(() => toasts.hide(), [toasts]);
+
   const confirmDiscard = async () => {
     const choice = await dialogs.showActionSheet({
       title: 'Discard your changes?',
@@ -85,7 +89,7 @@ export function useSheetForm<Schema extends Type<object>>({
       isSaved = await save(values);
     } catch (error) {
       console.error(error);
-      toasts.show({ message: 'That couldn’t be saved. Please try again.', isError: true });
+      toasts.show({ message: getErrorMessage(error), isError: true });
     }
     phase.current = isSaved ? 'finished' : 'editing';
     if (isSaved) (onSaved ?? close)();
