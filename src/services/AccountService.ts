@@ -1,4 +1,4 @@
-import { autorun, observable, runInAction } from 'mobx';
+import { observable, runInAction } from 'mobx';
 
 import type { Tier } from '../domain/tier';
 import type { PlatformServices } from '../platform';
@@ -6,6 +6,7 @@ import type { AccountStatus } from '../platform/cloud';
 import type { Unsubscribe } from '../platform/subscription';
 import type { LocalKey, LocalValues } from '../store/LocalValues';
 import { AccountSession } from './AccountSession';
+import { startForEachValue } from './startForEachValue';
 
 const ACCOUNT_NAME_KEY: LocalKey<string | null> = { name: 'accountName', defaultValue: null };
 const DEVICE_ID_KEY: LocalKey<string | null> = { name: 'deviceId', defaultValue: null };
@@ -64,16 +65,10 @@ export class AccountService {
   }
 
   start(): Unsubscribe {
-    let stopSession: Unsubscribe | undefined;
-    const dispose = autorun(() => {
-      const { session } = this;
-      stopSession?.();
-      stopSession = runInAction(() => session?.start(() => void this.signIn()));
-    });
-    return () => {
-      dispose();
-      stopSession?.();
-    };
+    return startForEachValue(
+      () => this.session,
+      (session) => session.start(() => void this.signIn()),
+    );
   }
 
   private recordSwitch(): void {

@@ -3,13 +3,13 @@ import { reaction } from 'mobx';
 import type { PlatformServices } from '../platform';
 import type { Unsubscribe } from '../platform/subscription';
 import type { LocalValues } from '../store/LocalValues';
-import type { Store } from '../store/Store';
 import { AccountService } from './AccountService';
 import { DeviceMonitor } from './DeviceMonitor';
 import { EntitlementService } from './EntitlementService';
 import { APPEARANCE_KEY, openPreferences } from './preferences';
 import { startPublishingEntitlement, withdrawEntitlement } from './publishedEntitlement';
 import { ReminderService } from './ReminderService';
+import { startForEachValue } from './startForEachValue';
 
 /** The state of one running app. Several instances can run in one process. */
 export class AppServices {
@@ -35,14 +35,15 @@ export class AppServices {
   }
 
   start(): Unsubscribe {
+    const getSession = () => this.account.session;
     const disposers = [
       this.device.start(),
       this.entitlement.start(),
       this.account.start(),
-      this.startForEachAccount((store) =>
+      startForEachValue(getSession, ({ store }) =>
         startPublishingEntitlement(store, () => this.entitlement.subscription),
       ),
-      this.startForEachAccount((store) => this.reminders.start(store)),
+      startForEachValue(getSession, ({ store }) => this.reminders.start(store)),
       reaction(
         () => this.preferences.get(APPEARANCE_KEY),
         (appearance) => this.platform.device.setAppearance(appearance),
@@ -50,22 +51,5 @@ export class AppServices {
       ),
     ];
     return () => disposers.forEach((dispose) => dispose());
-  }
-
-  /** Runs `startTask` for the open account, and restarts it when the account changes. */
-  private startForEachAccount(startTask: (store: Store) => Unsubscribe): Unsubscribe {
-    let stopTask: Unsubscribe | undefined;
-    const dispose = reaction(
-      () => this.account.session?.store,
-      (store) => {
-        stopTask?.();
-        stopTask = store && startTask(store);
-      },
-      { fireImmediately: true },
-    );
-    return () => {
-      dispose();
-      stopTask?.();
-    };
   }
 }

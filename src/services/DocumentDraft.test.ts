@@ -103,7 +103,7 @@ describe('import', () => {
     expect(listFileUris()).toEqual([draft.state.pages[0].uri]);
   });
 
-  test('keeps no page of a cancelled PDF', async () => {
+  test('keeps no page of a canceled PDF', async () => {
     const { images, draft, addPdf, listFileUris } = createDraftFixture();
     interceptPage(images, 1, () => draft.cancelImport());
 

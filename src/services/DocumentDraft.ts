@@ -10,6 +10,7 @@ import {
   type EditableDocumentFields,
 } from '../store/documentWrites';
 import type { Store } from '../store/Store';
+import { TaskQueue } from '../sync/TaskQueue';
 import {
   importPages,
   type ImportFailure,
@@ -38,43 +39,46 @@ export async function deleteAbandonedDrafts(store: Store): Promise<void> {
 
 /** The pages of a document that is not saved yet. */
 export class DocumentDraft {
-  private readonly observableState = observable.box<DraftState>(
+  private readonly stateBox = observable.box<DraftState>(
     { pages: [], progress: null, failure: null },
     { deep: false },
   );
   private readonly directoryUri: string;
-  private isImportCancelled = false;
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private isImportCanceled = false;
+  /** Operations share the staging directory, so they run one at a time. */
+  private readonly queue = new TaskQueue();
 
   constructor(private readonly platform: ImportPlatform) {
     this.directoryUri = `${getStagingRootUri(platform.files)}/${platform.generateId()}`;
   }
 
   get state(): DraftState {
-    return this.observableState.get();
+    return this.stateBox.get();
   }
 
   /** Appends all pages of `file` or none, and tells whether it appended them. */
   addFile(file: PickedFile): Promise<boolean> {
-    this.isImportCancelled = false;
-    return this.enqueueOperation(async () => {
+    this.isImportCanceled = false;
+    return this.queue.runTask(async () => {
       this.updateState({ progress: { pageIndex: 0, pageCount: 1 }, failure: null });
       const result = await importPages(this.platform, file, {
         stagingDirectoryUri: this.directoryUri,
         existingPageCount: this.state.pages.length,
-        isCancelled: () => this.isImportCancelled,
+        isCanceled: () => this.isImportCanceled,
         onProgress: (progress) => this.updateState({ progress }),
       }).finally(() => this.updateState({ progress: null }));
       if (result.kind === 'imported') {
         this.updateState({ pages: [...this.state.pages, ...result.pages] });
-      } else if (result.kind !== 'cancelled') this.updateState({ failure: result });
+      } else if (result.kind !== 'canceled') {
+        this.updateState({ failure: result });
+      }
       return result.kind === 'imported';
     });
   }
 
   /** Takes effect when the current page is finished. */
   cancelImport(): void {
-    this.isImportCancelled = true;
+    this.isImportCanceled = true;
   }
 
   /** The page's file stays until `discard`. */
@@ -84,23 +88,16 @@ export class DocumentDraft {
 
   /** Waits for a running import. After a failure, the draft is unchanged and can be saved again. */
   save(binderStore: BinderStore, fields: EditableDocumentFields): Promise<DocumentWriteResult> {
-    return this.enqueueOperation(() => createDocument(binderStore, fields, this.state.pages));
+    return this.queue.runTask(() => createDocument(binderStore, fields, this.state.pages));
   }
 
   /** Deletes every staged file. A saved document's pages have already left the staging directory. */
   discard(): Promise<void> {
     this.cancelImport();
-    return this.enqueueOperation(() => this.platform.files.delete(this.directoryUri));
-  }
-
-  /** Operations share the staging directory, so they run one at a time. */
-  private enqueueOperation<Value>(operation: () => Promise<Value>): Promise<Value> {
-    const result = this.lastOperation.then(operation, operation);
-    this.lastOperation = result;
-    return result;
+    return this.queue.runTask(() => this.platform.files.delete(this.directoryUri));
   }
 
   private updateState(changes: Partial<DraftState>): void {
-    runInAction(() => this.observableState.set({ ...this.state, ...changes }));
+    runInAction(() => this.stateBox.set({ ...this.state, ...changes }));
   }
 }

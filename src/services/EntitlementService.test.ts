@@ -19,7 +19,7 @@ describe('cached entitlement', () => {
     expect(services.entitlement.tier).toBe(expectedTier);
   });
 
-  test('survives an empty answer on an offline device', async () => {
+  test('is kept after an empty response on an offline device', async () => {
     const { platform, services } = await createDeviceWithBinder();
     services.device.start();
     platform.device.setState({ isOnline: false });
@@ -30,7 +30,7 @@ describe('cached entitlement', () => {
     expect(services.entitlement.tier).toBe('family');
   });
 
-  test('survives an empty answer when the App Store lists no plans either', async () => {
+  test('is kept after an empty response when the App Store lists no plans either', async () => {
     const { platform, services } = await createDeviceWithBinder();
     Object.assign(platform.purchases, { subscription: null, plans: [] });
 

@@ -10,6 +10,7 @@ import type {
 } from '../platform/purchases';
 import type { Unsubscribe } from '../platform/subscription';
 import type { LocalKey, LocalValues } from '../store/LocalValues';
+import { TaskQueue } from '../sync/TaskQueue';
 import type { DeviceMonitor } from './DeviceMonitor';
 
 const SUBSCRIPTION_KEY: LocalKey<ActiveSubscription | null> = {
@@ -22,7 +23,7 @@ export type RestoreResult = 'restored' | 'nothingToRestore' | 'restoreFailed';
 
 /** The subscription of this device's App Store account. */
 export class EntitlementService {
-  private refreshQueue: Promise<void> = Promise.resolve();
+  private readonly refreshQueue = new TaskQueue();
 
   constructor(
     private readonly platform: PlatformServices,
@@ -42,8 +43,7 @@ export class EntitlementService {
 
   /** Never rejects. Calls run in order, so an earlier answer cannot overwrite a purchase. */
   refresh(): Promise<void> {
-    this.refreshQueue = this.refreshQueue.then(() => this.updateCache()).catch(console.error);
-    return this.refreshQueue;
+    return this.refreshQueue.runTask(() => this.updateCache()).catch(console.error);
   }
 
   /** Returns an empty list when the App Store is unreachable. */

@@ -8,14 +8,15 @@ import type { NotificationPermission, NotificationRequest } from '../platform/no
 import type { Unsubscribe } from '../platform/subscription';
 import type { LocalValues } from '../store/LocalValues';
 import type { Store } from '../store/Store';
+import { TaskQueue } from '../sync/TaskQueue';
 import type { DeviceMonitor } from './DeviceMonitor';
 import { SHOWS_MEDICATION_NAMES_KEY } from './reminderSettings';
 import { listReminderSources } from './reminderSources';
 
-/** A reminder that has just come due stays in the plan, so it is not cancelled as iOS delivers it. */
+/** A reminder that has just come due stays in the plan, so it is not canceled as iOS delivers it. */
 const DELIVERY_MARGIN_MS = MINUTE_MS;
 
-interface Plan {
+interface ReminderPlan {
   requests: NotificationRequest[];
   isObsolete: (data: ReminderData) => boolean;
 }
@@ -28,7 +29,7 @@ function createRequest(reminder: Reminder): NotificationRequest {
 /** Keeps the device's local notifications equal to the plan for the open account. */
 export class ReminderService {
   private readonly permissionBox = observable.box<NotificationPermission | null>(null);
-  private taskQueue: Promise<void> = Promise.resolve();
+  private readonly queue = new TaskQueue();
 
   constructor(
     private readonly platform: Pick<PlatformServices, 'clock' | 'notifications'>,
@@ -54,7 +55,7 @@ export class ReminderService {
         currentHour.get();
         const plan = this.createPlan(store);
         this.enqueueTask(() => this.replaceRequests(plan.requests));
-        this.enqueueTask(() => this.dismissObsolete(plan));
+        this.enqueueTask(() => this.dismissObsoleteReminders(plan));
       },
       {
         // Changes that arrive before `run` share one plan, which never delays the write itself.
@@ -76,10 +77,10 @@ export class ReminderService {
   }
 
   private enqueueTask(task: () => Promise<void>): void {
-    this.taskQueue = this.taskQueue.then(task).catch(console.error);
+    this.queue.runTask(task).catch(console.error);
   }
 
-  private createPlan(store: Store): Plan {
+  private createPlan(store: Store): ReminderPlan {
     const nowMs = this.platform.clock.getNow();
     const { timeZone, uses24HourClock } = this.device.state;
     const options = {
@@ -110,7 +111,7 @@ export class ReminderService {
     );
   }
 
-  private async dismissObsolete({ isObsolete }: Plan): Promise<void> {
+  private async dismissObsoleteReminders({ isObsolete }: ReminderPlan): Promise<void> {
     const { notifications } = this.platform;
     for (const { id, data } of await notifications.listDelivered()) {
       if (isObsolete(data as ReminderData)) await notifications.dismissDelivered(id);

@@ -1,16 +1,15 @@
 import { CHANGE_CATEGORIES, type Activity, type ActivityCategory } from '../domain/activitySummary';
 import { formatAppointmentName } from '../domain/appointment';
 import { formatAwayStay } from '../domain/awayPeriod';
-import type { DayDose } from '../domain/doseStatus';
 import { listLogFlags, type LogFlag } from '../domain/labels';
-import { formatMedicationName } from '../domain/medicationName';
 import type { RecordChange } from '../domain/recordChanges';
-import type { DoseEvent, Medication, Task } from '../domain/records';
+import type { Medication, Task } from '../domain/records';
 import { getDisplayedStep, isDosingStep } from '../domain/schedule';
 import { describeStep, formatSchedule } from '../domain/scheduleText';
-import { compareNames, formatCount, formatList, joinDetails } from '../domain/text';
-import { getLocalDate, getLocalDateTime, resolveInstant, type LocalDate } from '../domain/time';
+import { joinDetails } from '../domain/text';
+import { getLocalDate, getLocalDateTime, type LocalDate } from '../domain/time';
 import { formatInstant, formatShortDate, type TimeDisplay } from '../domain/timeFormat';
+import { findProvider } from '../store/appointments';
 import { findStayByPeriodId } from '../store/awayStays';
 import type { BinderStore } from '../store/BinderStore';
 
@@ -34,7 +33,7 @@ export interface ActivityEntry {
 
 type EntryContent = Omit<ActivityEntry, 'id' | 'category'>;
 
-interface EntryContext {
+export interface EntryContext {
   binderStore: BinderStore;
   display: TimeDisplay;
   nowMs: number;
@@ -105,7 +104,7 @@ function describeChange(change: RecordChange, context: EntryContext): EntryConte
       return { title, attribution, text, target };
     }
     case 'appointment': {
-      const provider = binderStore.findRecordIncludingDeleted('contact', record.providerId);
+      const provider = findProvider(binderStore, record);
       const date = formatShortDate(getLocalDate(record.startsAt, display.timeZone), display);
       return {
         title: joinDetails([formatAppointmentName(record, provider), date]),
@@ -126,71 +125,10 @@ function describeChange(change: RecordChange, context: EntryContext): EntryConte
   }
 }
 
-function describeSkippedDose(event: DoseEvent, context: EntryContext): ActivityEntry {
-  const { binderStore, display } = context;
-  const { id, medicationId, doseDate, doseTime } = event;
-  const name = binderStore.findRecord('medication', medicationId)?.name ?? '';
-  const doseAt = doseTime ? resolveInstant(doseDate, doseTime, display.timeZone) : event.givenAt;
-  return {
-    id,
-    category: 'skippedDose',
-    title: formatMedicationName(name, event.strength),
-    attribution: joinDetails([
-      `Skipped by ${binderStore.getMemberName(event.givenBy)}`,
-      `${formatInstant(doseAt, display)} dose`,
-    ]),
-    text: event.note,
-    target: { kind: 'medication', medicationId },
-  };
-}
-
-/** One entry for each dose time, newest first. */
-function describeMissedDoses(doses: readonly DayDose[], display: TimeDisplay): ActivityEntry[] {
-  const scheduledTimes = [...new Set(doses.map(({ scheduledAt }) => scheduledAt))].reverse();
-  return scheduledTimes.map((scheduledAt) => {
-    const names = doses
-      .filter((dose) => dose.scheduledAt === scheduledAt)
-      .map(({ medication, strength }) => formatMedicationName(medication.name, strength));
-    const date = getLocalDate(scheduledAt, display.timeZone);
-    return {
-      id: `missed/${scheduledAt}`,
-      category: 'missedDose',
-      title: formatList(names),
-      attribution: joinDetails(['Not checked off', formatInstant(scheduledAt, display)]),
-      text: '',
-      target: date < display.today ? { kind: 'doseDay', date } : undefined,
-    };
-  });
-}
-
-function describeGivenDoses(
-  events: readonly DoseEvent[],
-  binderStore: BinderStore,
-): ActivityEntry[] {
-  const givenEvents = events.filter(({ status }) => status === 'given');
-  if (givenEvents.length === 0) return [];
-  const memberIds = [...new Set(givenEvents.map(({ givenBy }) => givenBy))];
-  const names = memberIds.map((id) => binderStore.getMemberName(id)).sort(compareNames);
-  const asNeededCount = givenEvents.filter(({ doseTime }) => doseTime === null).length;
-  const title = `${formatCount(givenEvents.length, 'dose')} given`;
-  const attribution = joinDetails([
-    `By ${formatList(names)}`,
-    asNeededCount > 0 && `Includes ${asNeededCount} as needed`,
-  ]);
-  return [{ id: 'givenDoses', category: 'givenDoses', title, attribution, text: '' }];
-}
-
-export function listActivityEntries(activity: Activity, context: EntryContext): ActivityEntry[] {
-  return [
-    ...activity.changes.map((change) => ({
-      id: change.id,
-      category: CHANGE_CATEGORIES[change.kind],
-      ...describeChange(change, context),
-    })),
-    ...activity.doseEvents
-      .filter(({ status }) => status === 'skipped')
-      .map((event) => describeSkippedDose(event, context)),
-    ...describeMissedDoses(activity.missedDoses, context.display),
-    ...describeGivenDoses(activity.doseEvents, context.binderStore),
-  ];
+export function listChangeEntries({ changes }: Activity, context: EntryContext): ActivityEntry[] {
+  return changes.map((change) => ({
+    id: change.id,
+    category: CHANGE_CATEGORIES[change.kind],
+    ...describeChange(change, context),
+  }));
 }

@@ -14,7 +14,8 @@ import {
   type ActivityCursor,
 } from '../store/activity';
 import type { BinderStore } from '../store/BinderStore';
-import { listActivityEntries, type ActivityEntry } from './activityEntries';
+import { listDoseEntries } from './activityDoseEntries';
+import { listChangeEntries, type ActivityEntry } from './activityEntries';
 
 export type ActivityScope =
   { kind: 'unviewed'; cursor: ActivityCursor } | { kind: 'recent'; dayCount: number };
@@ -36,7 +37,11 @@ export function readActivityFeed(
   nowMs: number,
 ): ActivityFeed {
   const listSections = (activity: Activity) => {
-    const entries = listActivityEntries(activity, { binderStore, display, nowMs });
+    const context = { binderStore, display, nowMs };
+    const entries = [
+      ...listChangeEntries(activity, context),
+      ...listDoseEntries(activity, context),
+    ];
     return ORDERED_ACTIVITY_CATEGORIES.map((category) => ({
       title: ACTIVITY_CATEGORIES[category].title,
       items: entries.filter((entry) => entry.category === category),

@@ -26,12 +26,12 @@ export interface ImportProgress {
 }
 
 export type ImportResult =
-  { kind: 'imported'; pages: StagedPage[] } | { kind: 'cancelled' } | ImportFailure;
+  { kind: 'imported'; pages: StagedPage[] } | { kind: 'canceled' } | ImportFailure;
 
 interface ImportOptions {
   stagingDirectoryUri: string;
   existingPageCount: number;
-  isCancelled: () => boolean;
+  isCanceled: () => boolean;
   onProgress: (progress: ImportProgress) => void;
 }
 
@@ -79,7 +79,7 @@ async function convertFile(
   platform: ImportPlatform,
   file: PickedFile,
   directoryUri: string,
-  { existingPageCount, isCancelled, onProgress }: ImportOptions,
+  { existingPageCount, isCanceled, onProgress }: ImportOptions,
 ): Promise<ImportResult> {
   const { files, images } = platform;
   if (file.byteCount > MAX_IMPORT_BYTE_COUNT) return { kind: 'oversized' };
@@ -100,7 +100,7 @@ async function convertFile(
   }
 
   const pages: StagedPage[] = [];
-  for (let pageIndex = 0; pageIndex < pageCount && !isCancelled(); pageIndex += 1) {
+  for (let pageIndex = 0; pageIndex < pageCount && !isCanceled(); pageIndex += 1) {
     onProgress({ pageIndex, pageCount });
     const page = await stagePage(platform, directoryUri, (jpegOptions) =>
       format === 'pdf'
@@ -111,7 +111,7 @@ async function convertFile(
     pages.push(page);
   }
   await files.delete(sourceUri);
-  return isCancelled() ? { kind: 'cancelled' } : { kind: 'imported', pages };
+  return isCanceled() ? { kind: 'canceled' } : { kind: 'imported', pages };
 }
 
 /** Converts `file` to JPEG pages and deletes it. Unless the result is `imported`, no file remains. */

@@ -12,7 +12,7 @@ import { PrintoutController } from './printoutController';
 import { startPrintoutCleanup } from './printoutFiles';
 import { createPacketPrintout } from './printoutPacket';
 
-function settlePromises() {
+function flushTasks() {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
@@ -24,7 +24,7 @@ async function startController(prepareDevice = () => undefined) {
   const printout = createPacketPrintout(binderStore, services.device);
   const controller = new PrintoutController(platform, binderStore, printout);
   const stopController = controller.start();
-  await settlePromises();
+  await flushTasks();
   return { ...device, printer: platform.printer, controller, stopController };
 }
 
@@ -87,7 +87,7 @@ test('does not render again when only the time passes', async () => {
   const { platform, printer } = await startController();
 
   platform.clock.advanceBy(30 * MINUTE_MS);
-  await settlePromises();
+  await flushTasks();
 
   expect(printer.renderRequests).toHaveLength(1);
 });
@@ -138,7 +138,7 @@ describe('generated files', () => {
     const { controller, binderStore, platform } = await startController();
 
     addPacketDocument(binderStore);
-    await settlePromises();
+    await flushTasks();
 
     expect(listCacheFiles(platform)).toEqual([controller.state.uri]);
   });
@@ -148,7 +148,7 @@ describe('generated files', () => {
     platform.clock.advanceBy(RENDER_TIMEOUT_MS);
 
     printer.resumeRendering();
-    await settlePromises();
+    await flushTasks();
 
     expect(listCacheFiles(platform)).toEqual([]);
   });

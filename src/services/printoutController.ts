@@ -10,12 +10,14 @@ import { PdfRenderer, RenderTimeoutError } from '../print/PdfRenderer';
 import type { Printout } from '../print/printout';
 import { listStampLines, type PrintoutContent } from '../print/printoutHeader';
 import type { BinderStore } from '../store/BinderStore';
-import { createPrintoutDirectoryUri, formatPrintoutFileName } from './printoutFiles';
+import { TaskQueue } from '../sync/TaskQueue';
+import { formatExportFileName } from './exportFileName';
+import { createPrintoutDirectoryUri } from './printoutFiles';
 
 /** An older PDF is rendered again before output, to renew its "Printed" time. */
 const MAX_PDF_AGE_MS = 5 * MINUTE_MS;
 /** A first download changes the content continuously, and must not postpone printing until it ends. */
-const MAX_RENDERS_PER_OUTPUT = 3;
+const MAX_RENDER_COUNT = 3;
 
 export type PrintoutFailure = 'timeout' | 'diskFull' | 'error';
 export type OutputKind = 'print' | 'share';
@@ -33,13 +35,13 @@ function classifyFailure(error: unknown): PrintoutFailure {
 }
 
 /**
- * Keeps one PDF in step with a printout's content, for preview, print and share. Its tasks run one
+ * Keeps one PDF up to date with a printout's content, for preview, print and share. Its tasks run one
  * at a time, so the file is never replaced or deleted while a system dialog reads it.
  */
 export class PrintoutController<Content extends PrintoutContent> {
   private readonly stateBox = observable.box(RENDERING_STATE, { deep: false });
   private lastRender: { content: Content; startedAt: number; directoryUri: string } | null = null;
-  private taskQueue: Promise<unknown> = Promise.resolve();
+  private readonly queue = new TaskQueue();
   private isUpdateQueued = false;
   private isActive = false;
 
@@ -65,20 +67,20 @@ export class PrintoutController<Content extends PrintoutContent> {
     return () => {
       dispose();
       this.isActive = false;
-      void this.enqueueTask(() => this.deletePdf());
+      void this.queue.runTask(() => this.deletePdf());
     };
   }
 
   retryRender(): void {
-    void this.enqueueTask(() => this.deletePdf());
+    void this.queue.runTask(() => this.deletePdf());
     this.requestUpdate();
   }
 
   /** Waits for a current PDF. The result is `unavailable` when rendering fails or is stopped. */
   outputPdf(kind: OutputKind): Promise<OutputResult | 'unavailable'> {
     if (this.state.kind === 'failed') this.retryRender();
-    return this.enqueueTask(async () => {
-      for (let count = 0; count < MAX_RENDERS_PER_OUTPUT && this.isRenderNeeded(); count += 1) {
+    return this.queue.runTask(async () => {
+      for (let count = 0; count < MAX_RENDER_COUNT && this.isRenderNeeded(); count += 1) {
         await this.renderPdf();
         if (this.state.kind === 'failed') break;
       }
@@ -91,16 +93,10 @@ export class PrintoutController<Content extends PrintoutContent> {
     });
   }
 
-  private enqueueTask<Value>(task: () => Promise<Value>): Promise<Value> {
-    const result = this.taskQueue.then(task);
-    this.taskQueue = Promise.allSettled([result]);
-    return result;
-  }
-
   private requestUpdate(): void {
     if (this.isUpdateQueued) return;
     this.isUpdateQueued = true;
-    void this.enqueueTask(async () => {
+    void this.queue.runTask(async () => {
       this.isUpdateQueued = false;
       if (this.isRenderNeeded()) await this.renderPdf();
     });
@@ -130,7 +126,7 @@ export class PrintoutController<Content extends PrintoutContent> {
         reportProgress: (progressFraction) =>
           this.setState({ kind: 'rendering', progressFraction }),
       });
-      const fileName = formatPrintoutFileName(printout.title, content.header);
+      const fileName = formatExportFileName(printout.title, content.header, 'pdf');
       const uri = `${directoryUri}/${encodeURIComponent(fileName)}`;
       await platform.files.move(pdf.uri, uri).finally(() => platform.files.delete(pdf.uri));
       this.setState({ kind: 'ready', uri, pageCount: pdf.pageCount });

@@ -43,7 +43,8 @@ export function startPublishingEntitlement(
 /** Removes a refunded subscription. One that reaches its expiry needs no write. */
 export function withdrawEntitlement(store: Store, { expiresAt }: ActiveSubscription): void {
   for (const binderStore of listOwnedBinders(store)) {
-    if (binderStore.binder.entitlement?.expiresAt === expiresAt)
+    if (binderStore.binder.entitlement?.expiresAt === expiresAt) {
       writeEntitlement(binderStore, null);
+    }
   }
 }

@@ -7,7 +7,7 @@ import type { Store } from '../store/Store';
 import { SYNC_PROGRESS_KEY } from '../store/syncProgress';
 import { getReminderSettings, hasAnyReminders } from './reminderSettings';
 
-export function getReminderSource(binderStore: BinderStore, nowMs: number): ReminderSource {
+function getReminderSource(binderStore: BinderStore, nowMs: number): ReminderSource {
   const { hasDoseReminders, hasRefillReminders } = getReminderSettings(binderStore);
   const medications = listCurrentMedications(binderStore, nowMs).map(
     ({ medication }) => medication,

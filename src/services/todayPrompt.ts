@@ -32,13 +32,13 @@ export function findTodayPrompt(binderStore: BinderStore, nowMs: number): TodayP
  * that, leaving the app moves the cursor only when no activity is waiting to be read.
  */
 export function trackBinderVisit(binderStore: BinderStore, device: DeviceMonitor): Unsubscribe {
-  const stopWaiting = when(
+  const disposeWhen = when(
     () => !binderStore.localValues.get(SYNC_PROGRESS_KEY).isFirstDownloadPending,
     () => {
       if (!findActivityCursor(binderStore)) markActivityViewed(binderStore);
     },
   );
-  const stopReaction = reaction(
+  const disposeReaction = reaction(
     () => device.state.isForeground,
     (isForeground) => {
       if (isForeground || findActivitySummary(binderStore, device.nowMs) !== null) return;
@@ -46,7 +46,7 @@ export function trackBinderVisit(binderStore: BinderStore, device: DeviceMonitor
     },
   );
   return () => {
-    stopWaiting();
-    stopReaction();
+    disposeWhen();
+    disposeReaction();
   };
 }

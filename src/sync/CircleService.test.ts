@@ -165,7 +165,7 @@ describe('removal', () => {
 });
 
 describe('leaving', () => {
-  test('sends the last changes and deletes the local copy', async () => {
+  test('sends the pending changes first', async () => {
     const { ownerDevice, memberDevice } = await createSharedBinderFixture();
     addRecord(memberDevice.binderStore, 'logEntry');
 
@@ -173,10 +173,17 @@ describe('leaving', () => {
     await ownerDevice.sync.syncNow();
 
     expect(ownerDevice.binderStore.countRecords('logEntry')).toBe(1);
+  });
+
+  test('deletes the local copy', async () => {
+    const { memberDevice } = await createSharedBinderFixture();
+
+    await memberDevice.sync.circle.leaveBinder(memberDevice.binderStore);
+
     expect(memberDevice.store.listBinders()).toEqual([]);
   });
 
-  test('makes the owner’s device take the member off the share', async () => {
+  test('makes the owner’s device remove the participant from the share', async () => {
     const fixture = await createSharedBinderFixture();
     const { ownerDevice, memberDevice } = fixture;
     await memberDevice.sync.circle.leaveBinder(memberDevice.binderStore);

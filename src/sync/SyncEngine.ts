@@ -1,12 +1,10 @@
 import { MINUTE_MS } from '../domain/time';
 import type { CloudScope } from '../platform/cloud';
-import { isDiskFullError } from '../platform/files';
 import type { BinderStore } from '../store/BinderStore';
 import type { Store } from '../store/Store';
 import { SYNC_PROGRESS_KEY } from '../store/syncProgress';
-import { WriteRejection } from '../store/writeResult';
+import { downloadAssets } from './assetDownload';
 import { deleteObsoleteAssets } from './assetFiles';
-import { downloadAssets } from './assets';
 import { BinderSync } from './BinderSync';
 import type { CloudConnection } from './CloudConnection';
 import { isAccessError, isTransientError, RequestFailure } from './cloudErrors';
@@ -15,6 +13,7 @@ import { handleLostZone } from './lostZone';
 import { pullChanges } from './pull';
 import { purgeDeletedRecords } from './purge';
 import { pushChanges } from './push';
+import { isStorageFailure } from './storageFailure';
 
 /**
  * `push` only sends. `poll` also pulls from the databases in which this device holds a binder.
@@ -29,12 +28,6 @@ export interface PassResult {
 }
 
 const QUOTA_RETRY_DELAY_MS = 5 * MINUTE_MS;
-
-export function isStorageFailure(error: unknown): boolean {
-  return error instanceof WriteRejection
-    ? error.failure.kind === 'diskFull'
-    : isDiskFullError(error);
-}
 
 /** Runs sync passes over every binder of one account. Passes must not overlap. */
 export class SyncEngine {
@@ -51,7 +44,7 @@ export class SyncEngine {
     return sync;
   }
 
-  /** Throws a `ConnectionFailure` when no binder can sync. One binder's error spares the rest. */
+  /** Throws a `ConnectionFailure` when no binder can sync. Other failures affect one binder. */
   async runPass(mode: SyncMode): Promise<PassResult> {
     const result = { hasMoreWork: false, needsRetry: false };
     const failedSyncs = new Set<BinderSync>();
@@ -65,7 +58,7 @@ export class SyncEngine {
     };
 
     for (const sync of this.listSyncs()) {
-      if (mode === 'full') sync.updateActivity({ stuckRecordIds: [] });
+      if (mode === 'full') sync.updateActivity({ refusedRecordIds: [] });
       if (mode === 'full' || mode === 'poll') sync.failedAssetIds.clear();
       if (!this.isWaitingForQuota(sync, mode)) await runStep(sync, () => pushChanges(sync));
     }
@@ -88,10 +81,10 @@ export class SyncEngine {
 
   private listScopes(mode: SyncMode): CloudScope[] {
     if (mode === 'push') return [];
-    const heldScopes = this.listSyncs().map(({ zone }) => zone.scope);
-    const isSearching = mode === 'full' || heldScopes.length === 0;
-    const otherScopes: CloudScope[] = isSearching ? ['private', 'shared'] : [];
-    return [...new Set([...heldScopes, ...otherScopes])];
+    const binderScopes = this.listSyncs().map(({ zone }) => zone.scope);
+    const shouldDiscoverAll = mode === 'full' || binderScopes.length === 0;
+    const otherScopes: CloudScope[] = shouldDiscoverAll ? ['private', 'shared'] : [];
+    return [...new Set([...binderScopes, ...otherScopes])];
   }
 
   private isWaitingForQuota({ activity }: BinderSync, mode: SyncMode): boolean {

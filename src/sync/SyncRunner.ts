@@ -7,7 +7,9 @@ import {
   RequestFailure,
   type ConnectionProblem,
 } from './cloudErrors';
-import { isStorageFailure, type PassResult, type SyncEngine, type SyncMode } from './SyncEngine';
+import { isStorageFailure } from './storageFailure';
+import type { PassResult, SyncEngine, SyncMode } from './SyncEngine';
+import { TaskQueue } from './TaskQueue';
 
 export type AccountProblem = ConnectionProblem | 'diskFull' | 'failed';
 
@@ -23,7 +25,7 @@ export function getAccountProblem(error: unknown): AccountProblem {
 export class SyncRunner {
   private readonly problemBox = observable.box<AccountProblem | null>(null);
   private readonly waitingPasses = new Map<SyncMode, Promise<PassResult>>();
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly queue = new TaskQueue();
 
   constructor(
     private readonly engine: SyncEngine,
@@ -38,11 +40,13 @@ export class SyncRunner {
   /** `operation` must not wait for another call of this method. */
   runExclusive<Value>(operation: () => Promise<Value>): Promise<Value> {
     const taskIdPromise = this.cloud.beginBackgroundTask();
-    const result = this.lastOperation
-      .then(operation)
-      .finally(async () => this.cloud.endBackgroundTask(await taskIdPromise));
-    this.lastOperation = result.catch(() => undefined);
-    return result;
+    return this.queue.runTask(async () => {
+      try {
+        return await operation();
+      } finally {
+        await this.cloud.endBackgroundTask(await taskIdPromise);
+      }
+    });
   }
 
   /** Resolves with whether a retry is needed, once no pass has more to download. */
@@ -68,7 +72,7 @@ export class SyncRunner {
     if (mode === 'full') this.engine.connection.invalidateAccount();
     try {
       const result = await this.engine.runPass(mode);
-      // A push with nothing to send makes no request, so it proves nothing about the connection.
+      // A push with nothing to send makes no request, so it does not test the connection.
       if (mode !== 'push') this.setProblem(null);
       return result;
     } catch (error) {

@@ -12,7 +12,7 @@ export const POLL_INTERVAL_MS = 30_000;
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
-export function getRetryDelayMs(failureCount: number): number {
+function getRetryDelayMs(failureCount: number): number {
   return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
 }
 
@@ -32,7 +32,7 @@ export class SyncScheduler {
   ) {}
 
   async runSync(requestedMode: SyncMode): Promise<void> {
-    const mode = this.widenMode(requestedMode);
+    const mode = this.escalateMode(requestedMode);
     let needsRetry = true;
     try {
       needsRetry = await this.runner.runSync(mode);
@@ -78,7 +78,7 @@ export class SyncScheduler {
   }
 
   /** After a failure, a write also pulls, which clears the problem as soon as iCloud answers. */
-  private widenMode(mode: SyncMode): SyncMode {
+  private escalateMode(mode: SyncMode): SyncMode {
     if (this.needsFullSync) return 'full';
     return mode === 'push' && this.runner.problem !== null ? 'poll' : mode;
   }

@@ -208,13 +208,20 @@ describe('accounts', () => {
     expect(ownerDevice.platform.cloud.requestLog).not.toContain('saveRecords');
   });
 
-  test('another account opens its own data and says what was left', async () => {
+  test('another account opens its own data', async () => {
+    const { ownerDevice } = await createUnsentChangeFixture();
+
+    await changeAccount(ownerDevice, 'available', '_sam');
+
+    expect(ownerDevice.services.account.session.store.listBinders()).toEqual([]);
+  });
+
+  test('the switch notice counts the first account’s binders and unsent changes', async () => {
     const { ownerDevice } = await createUnsentChangeFixture();
     const { account } = ownerDevice.services;
 
     await changeAccount(ownerDevice, 'available', '_sam');
 
-    expect(account.session.store.listBinders()).toEqual([]);
     expect(account.switchNotice).toEqual({ binderCount: 1, unsentChangeCount: 1 });
   });
 

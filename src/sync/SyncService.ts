@@ -15,7 +15,7 @@ import { getSyncStatus, type SyncStatus } from './syncStatus';
 
 export type SyncPlatform = Pick<PlatformServices, 'clock' | 'cloud' | 'device'>;
 
-/** Keeps the binders of one account in step with iCloud. */
+/** Synchronizes the binders of one account with iCloud. */
 export class SyncService {
   readonly circle: CircleService;
   readonly joining: JoinService;
@@ -55,7 +55,7 @@ export class SyncService {
     return this.scheduler.runSync('full');
   }
 
-  /** Answers the `zoneMissing` problem. The other members have to be invited again. */
+  /** Resolves the `zoneMissing` problem. The other members have to be invited again. */
   async uploadAgain(binderStore: BinderStore): Promise<void> {
     const sync = this.engine.getBinderSync(binderStore);
     await this.runner.runExclusive(async () => {

@@ -1,20 +1,15 @@
 import { idSchema } from '../domain/records/primitives';
 import type { CloudScope, CloudZone, DatabaseChanges } from '../platform/cloud';
-import type { BinderStore } from '../store/BinderStore';
 import type { LocalKey } from '../store/LocalValues';
 import { dismissRemovalNotice } from '../store/removalNotices';
 import type { Store } from '../store/Store';
 import { SYNC_PROGRESS_KEY } from '../store/syncProgress';
-import { ZONE_STATE_KEY, type ZoneState } from './BinderSync';
 import type { CloudConnection } from './CloudConnection';
 import { hasErrorCode, requireSuccess } from './cloudErrors';
+import { updateZoneState } from './zoneState';
 
 function getTokenKey(scope: CloudScope): LocalKey<string | null> {
   return { name: `databaseToken-${scope}`, defaultValue: null };
-}
-
-function updateZoneState({ localValues }: BinderStore, changes: Partial<ZoneState>): void {
-  localValues.set(ZONE_STATE_KEY, { ...localValues.get(ZONE_STATE_KEY), ...changes });
 }
 
 /** Marks the binder of `zone` for a pull, and first adds it to this device when it is unknown. */
@@ -67,7 +62,8 @@ export async function discoverChanges(
   connection: CloudConnection,
   scope: CloudScope,
 ): Promise<void> {
-  for (let hasMore = true; hasMore;) {
+  let hasMore = true;
+  while (hasMore) {
     const token = store.localValues.get(getTokenKey(scope));
     const result = await connection.tryRequest((cloud) => cloud.fetchDatabaseChanges(scope, token));
     if (token !== null && hasErrorCode(result, 'changeTokenExpired')) {

@@ -89,7 +89,7 @@ describe('concurrent edits', () => {
 
   test.each([
     ['equal values', { language: 'Polish' }, { language: 'Polish' }],
-    ['a bookkeeping field', { reviewedAt: 1 }, { reviewedAt: 2 }],
+    ['a conflict-free field', { reviewedAt: 1 }, { reviewedAt: 2 }],
   ])('raises no conflict for %s', async (_description, ownerFields, memberFields) => {
     const fixture = await createSharedBinderFixture();
     updateRecord(fixture.ownerDevice.binderStore, 'profile', 'profile', ownerFields);

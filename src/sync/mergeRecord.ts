@@ -7,7 +7,7 @@ import {
   isLaterTimestamp,
   listLaterFieldNames,
 } from './fieldTimestamps';
-import { isBookkeepingField, isWinningEdit } from './mergeRules';
+import { isConflictFreeField, isWinningEdit } from './mergeRules';
 
 export interface FieldEdit {
   fieldName: string;
@@ -52,7 +52,7 @@ function findContestedDeletion(type: string, edits: FieldEdit[], liveEdits: Fiel
   const deletion = edits.find(
     ({ fieldName, value }) => fieldName === 'deletedAt' && value !== null,
   );
-  const edit = liveEdits.find(({ fieldName }) => !isBookkeepingField(type, fieldName));
+  const edit = liveEdits.find(({ fieldName }) => !isConflictFreeField(type, fieldName));
   return deletion && edit ? { deletion, edit } : null;
 }
 
@@ -91,7 +91,7 @@ export function mergeRecord(
     } else if (!compareStructural(localEdit.value, serverEdit.value)) {
       const isLocalWinner = isWinningEdit(local, server, fieldName);
       if (isLocalWinner) record = applyEdit(record, localEdit);
-      if (fieldName !== 'deletedAt' && !isBookkeepingField(server.type, fieldName)) {
+      if (fieldName !== 'deletedAt' && !isConflictFreeField(server.type, fieldName)) {
         losingEdits.push(isLocalWinner ? serverEdit : localEdit);
       }
     }

@@ -2,9 +2,15 @@ import type { RecordEnvelope } from '../domain/records';
 import { scheduleSchema } from '../domain/records/medication';
 import { getFieldValue, isLaterTimestamp } from './fieldTimestamps';
 
-const BOOKKEEPING_TYPES = ['doseEvent', 'fieldConflict', 'inventoryAdjustment', 'member', 'photo'];
+const CONFLICT_FREE_TYPES = [
+  'doseEvent',
+  'fieldConflict',
+  'inventoryAdjustment',
+  'member',
+  'photo',
+];
 
-const BOOKKEEPING_FIELDS: Record<string, string[]> = {
+const CONFLICT_FREE_FIELDS: Record<string, string[]> = {
   awayPeriod: ['endsAt'],
   binder: ['entitlement', 'archivedAt', 'photoId'],
   document: ['packetOrder'],
@@ -14,8 +20,10 @@ const BOOKKEEPING_FIELDS: Record<string, string[]> = {
 };
 
 /** The later edit of such a field wins without a conflict, and does not undo a deletion. */
-export function isBookkeepingField(type: string, fieldName: string): boolean {
-  return BOOKKEEPING_TYPES.includes(type) || (BOOKKEEPING_FIELDS[type] ?? []).includes(fieldName);
+export function isConflictFreeField(type: string, fieldName: string): boolean {
+  return (
+    CONFLICT_FREE_TYPES.includes(type) || (CONFLICT_FREE_FIELDS[type] ?? []).includes(fieldName)
+  );
 }
 
 /** Returns the local date and time at which `schedule` ends, or null when it does not. */

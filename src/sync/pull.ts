@@ -4,7 +4,7 @@ import { matchMember, reconcileMembers, refreshRole } from './access';
 import { applyRecords } from './applyRecords';
 import type { BinderSync } from './BinderSync';
 import { hasErrorCode, RequestFailure, requireSuccess } from './cloudErrors';
-import { listSuccessfulRecords } from './saveRows';
+import { listSuccessfulRecords } from './saveRecords';
 
 /** A long download pauses after this many pages, so that new local writes are pushed meanwhile. */
 const MAX_PAGE_COUNT_PER_PASS = 10;
@@ -43,13 +43,12 @@ async function pullPage(sync: BinderSync): Promise<boolean> {
 }
 
 async function refetchFailedRecords(sync: BinderSync): Promise<void> {
-  const { binderStore, connection, zone } = sync;
   const recordNames = sync.state.failedRecordNames;
   const failedRecordNames: string[] = [];
   for (let index = 0; index < recordNames.length; index += FETCH_BATCH_SIZE) {
     const batch = recordNames.slice(index, index + FETCH_BATCH_SIZE);
-    const results = await connection.request((cloud) => cloud.fetchRecords(zone, batch));
-    await applyRecords(binderStore, listSuccessfulRecords(results));
+    const results = await sync.fetchRecords(batch);
+    await applyRecords(sync.binderStore, listSuccessfulRecords(results));
     failedRecordNames.push(...listFailedNames(results));
   }
   sync.updateState({ failedRecordNames });

@@ -117,7 +117,7 @@ test('keeps an undone dose of a live medication', async () => {
   expect(readCloudRecord(fixture, event).status).toBe('given');
 });
 
-test('spares a record that is restored between the pull and the purge', async () => {
+test('keeps a record that is restored between the pull and the purge', async () => {
   const fixture = await createDeletedDocumentFixture();
   const { ownerDevice, memberDevice, document, page } = fixture;
   advanceDays(fixture, 31);
@@ -133,7 +133,7 @@ test('spares a record that is restored between the pull and the purge', async ()
   expect(readCloudRecord(fixture, page).assetBase64).toBe('AQID');
 });
 
-test('brings back a document and its page that were restored offline before the purge', async () => {
+test('uploads a document and its page that were restored offline before the purge', async () => {
   const fixture = await createDeletedDocumentFixture();
   const { ownerDevice, memberDevice, document, page } = fixture;
   restoreRecord(memberDevice, document);
@@ -161,4 +161,37 @@ test('lists an offline edit of a purged record as rejected', async () => {
   expect(listRejectedChanges(memberDevice.binderStore)).toMatchObject([
     { reason: 'purged', record: { reaction: 'rash' } },
   ]);
+});
+
+test('lists an offline undo of a purged medication’s dose as rejected', async () => {
+  const fixture = await createSharedBinderFixture();
+  const { ownerDevice, memberDevice } = fixture;
+  const medication = addRecord(ownerDevice.binderStore, 'medication');
+  const event = await addSharedRecord(fixture, 'doseEvent', { medicationId: medication.id });
+  deleteRecord(memberDevice, event);
+  deleteRecord(ownerDevice, medication);
+  await ownerDevice.sync.syncNow();
+  advanceDays(fixture, 31);
+
+  await syncDevices([ownerDevice, memberDevice]);
+
+  expect(listRejectedChanges(memberDevice.binderStore)).toMatchObject([
+    { reason: 'purged', action: 'delete', record: { id: event.id } },
+  ]);
+});
+
+test('keeps a page purged when the restoring device does not hold its file', async () => {
+  const fixture = await createSharedBinderFixture();
+  const { ownerDevice, memberDevice } = fixture;
+  const { document, page } = addDocumentWithPage(ownerDevice.binderStore);
+  deleteRecord(ownerDevice, document);
+  memberDevice.platform.cloud.failNextRequest('downloadAsset', { code: 'assetNotAvailable' });
+  await syncBothDevices(fixture);
+  restoreRecord(memberDevice, document);
+  advanceDays(fixture, 31);
+
+  await syncDevices([ownerDevice, memberDevice]);
+
+  expect(readCloudRecord(fixture, document).deletedAt).toBeNull();
+  expect(readCloudRecord(fixture, page).isPurged).toBe(true);
 });

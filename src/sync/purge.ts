@@ -8,11 +8,11 @@ import type { StoredRow } from '../store/RecordTable';
 import { applyRecords } from './applyRecords';
 import type { BinderSync } from './BinderSync';
 import { SAVE_BATCH_SIZE } from './push';
-import { listSuccessfulRecords, saveRecords } from './saveRows';
+import { listSuccessfulRecords, saveRecords } from './saveRecords';
 import { lacksSystemFields } from './systemFields';
 import { createTombstone } from './tombstone';
 
-export const PURGE_DELAY_MS = 30 * DAY_MS;
+const PURGE_DELAY_MS = 30 * DAY_MS;
 
 const LAST_PURGE_KEY: LocalKey<number> = { name: 'lastPurgedAt', defaultValue: 0 };
 
@@ -43,9 +43,7 @@ function createTombstoneInput(row: StoredRow, parentRow: StoredRow | null): Clou
 async function fetchSystemFields(sync: BinderSync, rows: StoredRow[]): Promise<StoredRow[]> {
   const recordNames = rows.filter(lacksSystemFields).map(({ id }) => id);
   if (recordNames.length === 0) return rows;
-  const records = listSuccessfulRecords(
-    await sync.connection.request((cloud) => cloud.fetchRecords(sync.zone, recordNames)),
-  );
+  const records = listSuccessfulRecords(await sync.fetchRecords(recordNames));
   return rows.map((row) => {
     const record = records.find(({ recordName }) => recordName === row.id);
     return record?.changeTag === row.changeTag

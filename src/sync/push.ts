@@ -28,11 +28,11 @@ async function pushGroup(sync: BinderSync, group: UploadGroup, batchSize: number
     const lastRow = rows.at(-1);
     if (!lastRow) return sentCount;
     afterRowId = lastRow.rowId;
-    const heldIds = new Set([
-      ...sync.activity.stuckRecordIds,
+    const blockedIds = new Set([
+      ...sync.activity.refusedRecordIds,
       ...listUnsentConflictTargetIds(table),
     ]);
-    const sendableRows = rows.filter(({ id }) => !heldIds.has(id));
+    const sendableRows = rows.filter(({ id }) => !blockedIds.has(id));
     if (sendableRows.length > 0) await saveRows(sync, sendableRows);
     sentCount += sendableRows.length;
     await store.clock.yieldToEventLoop();
@@ -41,12 +41,13 @@ async function pushGroup(sync: BinderSync, group: UploadGroup, batchSize: number
 
 async function pushRound(sync: BinderSync): Promise<number> {
   let sentCount = 0;
-  for (const [group, batchSize] of BATCH_SIZES)
+  for (const [group, batchSize] of BATCH_SIZES) {
     sentCount += await pushGroup(sync, group, batchSize);
+  }
   return sentCount;
 }
 
-/** Creates the zone of a new binder, then sends every pending row that is not stuck. */
+/** Creates the zone of a new binder, then sends every pending row that is not refused. */
 export async function pushChanges(sync: BinderSync): Promise<void> {
   if (sync.state.status === 'missing') return;
   if (sync.state.status === 'new') {

@@ -33,7 +33,7 @@ export async function rollBackRecords(sync: BinderSync, recordNames: string[]): 
   if (zone.scope === 'shared') await refreshRole(sync);
   if (binderStore.access.role !== 'viewer') throw new RequestFailure({ code: 'permissionFailure' });
 
-  const results = await connection.request((cloud) => cloud.fetchRecords(zone, recordNames));
+  const results = await sync.fetchRecords(recordNames);
   const records = new Map(
     results.map(({ recordName, result }) => {
       if (result.kind === 'failure') connection.checkError(result.error);

@@ -31,7 +31,7 @@ function findProblem(sync: BinderSync, accountProblem: AccountProblem | null): S
     return { kind: 'quotaExceeded', ownerDisplayName };
   }
   if (activity.failure) return { kind: activity.failure };
-  const recordCount = activity.stuckRecordIds.length;
+  const recordCount = activity.refusedRecordIds.length;
   return recordCount > 0 ? { kind: 'stuckRecords', recordCount } : null;
 }
 

@@ -15,10 +15,17 @@ export function getDeletionTime(record: RecordEnvelope): number {
 
 export function createTombstone(record: RecordEnvelope, parent: RecordEnvelope | null): Tombstone {
   const { id, type, createdAt, createdBy, deletedAt, fieldTimestamps } = record;
-  return {
-    ...{ id, type, createdAt, createdBy, deletedAt, fieldTimestamps, isPurged: true },
-    ...(parent && { purgedParentId: parent.id, parentDeletionTime: getDeletionTime(parent) }),
+  const tombstone: Tombstone = {
+    id,
+    type,
+    createdAt,
+    createdBy,
+    deletedAt,
+    fieldTimestamps,
+    isPurged: true,
   };
+  if (!parent) return tombstone;
+  return { ...tombstone, purgedParentId: parent.id, parentDeletionTime: getDeletionTime(parent) };
 }
 
 /** True when `local` undoes the deletion that led to `tombstone` and has missed no other edit. */

@@ -1,5 +1,5 @@
 import type { Clock } from '../../platform/clock';
-import { isStorageFailure } from '../../sync/SyncEngine';
+import { isStorageFailure } from '../../sync/storageFailure';
 
 export type BackupFailure =
   | 'cancelled'
@@ -44,7 +44,7 @@ export interface TaskOptions {
   onProgress?: (fraction: number) => void;
 }
 
-/** Ends a synchronous block, and rejects once the task is cancelled. */
+/** Ends a synchronous block, and rejects once the task is canceled. */
 export type YieldControl = () => Promise<void>;
 
 /** The number of bytes that are checksummed or inflated in one synchronous block. */

@@ -8,7 +8,7 @@ import type { TimeDisplay } from '../../domain/timeFormat';
 import { readPrintoutHeader } from '../../print/printoutHeader';
 import type { BinderStore } from '../../store/BinderStore';
 import { RowSnapshot } from '../../store/RowSnapshot';
-import { formatPrintoutFileName } from '../printoutFiles';
+import { formatExportFileName } from '../exportFileName';
 import { findBackupBlocker, listImageRecordIds } from './backupContents';
 import { createBackupFile, type BackupFile } from './backupFiles';
 import {
@@ -101,8 +101,9 @@ export function createBackup(
   display: TimeDisplay,
   options: TaskOptions = {},
 ): Promise<BackupResult<BackupFile>> {
-  const pdfName = formatPrintoutFileName('Binder backup', readPrintoutHeader(binderStore, display));
-  return createBackupFile(binderStore.store, pdfName.replace(/pdf$/, 'zip'), (uri) =>
+  const header = readPrintoutHeader(binderStore, display);
+  const fileName = formatExportFileName('Binder backup', header, 'zip');
+  return createBackupFile(binderStore.store, fileName, (uri) =>
     writeBackup(binderStore, uri, options),
   );
 }
