@@ -97,6 +97,15 @@ describe('tapers', () => {
     });
   });
 
+  test('clears the quantity of an added step when its unit follows from mL to mg', () => {
+    const initialValues = editDosing({ unit: 'mL' })(getScheduleValues([], NOW));
+    const values = addLaterDosing(editFirstDose({ quantityText: '5' })(initialValues), NOW.date);
+
+    const { laterDosings } = setDosing(values, setUnit(values.dosing, 'mg'));
+
+    expect(laterDosings).toMatchObject([{ unit: 'mg', doses: [{ quantityText: '' }] }]);
+  });
+
   test('applies a strength that is typed later to the added steps', () => {
     const values = addLaterDosing(getScheduleValues([], NOW), NOW.date);
 

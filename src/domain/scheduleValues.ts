@@ -3,6 +3,7 @@ import {
   createDosingValues,
   getDosingValues,
   listUsedDoses,
+  setUnit,
   type DosingValues,
 } from './scheduleDosingValues';
 import { getSchedulePlan, type Suspension } from './schedulePlan';
@@ -80,11 +81,9 @@ export function hasVariableDose({ dosing, laterDosings }: ScheduleValues): boole
 export function setDosing(values: ScheduleValues, dosing: DosingValues): ScheduleValues {
   const laterDosings = values.laterDosings.map((later) => {
     if (later.isStored) return later;
-    return {
-      ...later,
-      strength: later.strength === values.dosing.strength ? dosing.strength : later.strength,
-      unit: later.unit === values.dosing.unit ? dosing.unit : later.unit,
-    };
+    const strength = later.strength === values.dosing.strength ? dosing.strength : later.strength;
+    const unit = later.unit === values.dosing.unit ? dosing.unit : later.unit;
+    return { ...later, ...setUnit(later, unit), strength };
   });
   return { ...values, dosing, laterDosings };
 }
