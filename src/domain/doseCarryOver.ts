@@ -4,18 +4,20 @@ import { findReplacingStep } from './doseReplacement';
 import type { Schedule, ScheduleStep } from './records/medication';
 import {
   findStepAt,
-  isDoseDate,
   isTimedStep,
   listDoseOccurrences,
+  WEEKDAYS,
   type DoseOccurrence,
   type TimedStep,
 } from './schedule';
+import { listStepWeekdays } from './scheduleDoseTimes';
 import {
   addCalendarMonths,
   addDays,
   getLocalDateTime,
+  getWeekday,
   HOUR_MS,
-  listDates,
+  listDatesEndingOn,
   resolveInstant,
   type LocalDate,
 } from './time';
@@ -27,7 +29,7 @@ const MAX_DAYS_PER_MONTH = 31;
 function getMaxGapDays(step: ScheduleStep | null): number {
   if (step?.kind === 'dayInterval') return step.intervalDays;
   if (step?.kind === 'monthInterval') return step.intervalMonths * MAX_DAYS_PER_MONTH;
-  return step && isTimedStep(step) ? 7 : 1;
+  return step && isTimedStep(step) ? WEEKDAYS.length : 1;
 }
 
 function findLastDoseBefore(schedule: Schedule, date: LocalDate, maxDayCount: number) {
@@ -68,14 +70,19 @@ export function findCarriedOverDose(
   return !nextDose && hasSameDosing ? dose : null;
 }
 
-/** The dose date before `date` in the pattern of `step`, even if the step started later. */
+/**
+ * The dose date before `date` in the pattern of `step`, even if the step started later. Null for a
+ * daily step that has a dose on every weekday.
+ */
 export function findPreviousDoseDate(step: ScheduleStep | null, date: LocalDate): LocalDate | null {
   switch (step?.kind) {
-    case 'weekdays':
-      return (
-        listDates(addDays(date, -7), addDays(date, -1)).findLast((day) => isDoseDate(step, day)) ??
-        null
-      );
+    case 'daily':
+    case 'weekdays': {
+      const weekdays = listStepWeekdays(step);
+      if (step.kind === 'daily' && weekdays.length === WEEKDAYS.length) return null;
+      const previousWeek = listDatesEndingOn(addDays(date, -1), WEEKDAYS.length);
+      return previousWeek.findLast((day) => weekdays.includes(getWeekday(day))) ?? null;
+    }
     case 'dayInterval':
       return addDays(date, -step.intervalDays);
     case 'monthInterval':

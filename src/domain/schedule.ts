@@ -98,7 +98,7 @@ export function isStoppedAt(schedule: Schedule, dateTime: LocalDateTime): boolea
   );
 }
 
-export function isDoseDate(step: TimedStep, date: LocalDate): boolean {
+function isDoseDate(step: TimedStep, date: LocalDate): boolean {
   switch (step.kind) {
     case 'daily':
       return true;

@@ -90,6 +90,16 @@ describe('a weekly dose', () => {
     expect(findRecentGivenDose(fixture.binderStore, getDose(fixture))).toEqual(lateEvent);
   });
 
+  test('reports a late previous dose when zero quantities make a daily step weekly', () => {
+    const quantity = { kind: 'byWeekday', quantitiesThousandths: [0, 0, 1000, 0, 0, 0, 0] };
+    const schedule = [createStep({ doseTimes: [{ time: '08:00', quantity }] })];
+    const fixture = createMedicationFixture({ now: '2027-01-11 21:00', schedule });
+    const lateEvent = recordDoseAt(fixture, '2027-01-05 08:00');
+    setNow(fixture, `${TODAY} 08:00`);
+
+    expect(findRecentGivenDose(fixture.binderStore, getDose(fixture))).toEqual(lateEvent);
+  });
+
   test('does not report the previous dose when that was given on its day', () => {
     const fixture = createMedicationFixture({ now: '2027-01-05 21:00', schedule: TUESDAYS });
     recordDoseAt(fixture, '2027-01-05 08:00');
