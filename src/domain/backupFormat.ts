@@ -79,7 +79,10 @@ export function exceedsBackupLimits(entries: readonly EntryChecksum[]): boolean 
 
 /** Two binders with one name could be mistaken for each other when a dose is checked off. */
 export function chooseRestoredName(binderName: string, existingNames: readonly string[]): string {
-  const suffix = ' (restored)';
-  if (!existingNames.includes(binderName)) return binderName;
-  return binderName.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
+  let name = binderName;
+  for (let copyNumber = 1; existingNames.includes(name); copyNumber += 1) {
+    const suffix = copyNumber === 1 ? ' (restored)' : ` (restored ${copyNumber})`;
+    name = binderName.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
+  }
+  return name;
 }
