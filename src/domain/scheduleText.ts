@@ -92,7 +92,7 @@ export function formatStepStart(step: ScheduleStep, display: TimeDisplay): strin
 }
 
 /** Describes the change from `previousStep` to `step`. Names the strength only when it changes. */
-export function formatStepChange(
+function formatStepChange(
   step: ScheduleStep,
   previousStep: ScheduleStep | undefined,
   display: TimeDisplay,
