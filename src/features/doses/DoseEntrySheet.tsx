@@ -54,19 +54,22 @@ export const DoseEntrySheet = observer(function DoseEntrySheet({
   const binderStore = useBinderStore();
   const { timeZone, today } = useTimeDisplay();
   const { device } = useServices();
+  const initialGivenBy = initialEntry.givenBy ?? binderStore.access.memberId ?? '';
   const initialQuantity = quantity?.quantityThousandths ?? null;
   const form = useSheetForm({
     schema,
     defaultValues: {
       status: initialEntry.status ?? 'given',
       givenAt: null,
-      givenBy: initialEntry.givenBy ?? binderStore.access.memberId ?? '',
+      givenBy: initialGivenBy,
       quantityText: initialQuantity === null ? '' : formatQuantityNumber(initialQuantity),
       note: initialEntry.note ?? '',
     },
     save: (values): boolean => {
       const quantityText = quantity && values.quantityText;
-      const result = parseDoseEntry({ ...values, quantityText }, device.nowMs, timeZone);
+      // A skip hides the "Given by" field, so a member chosen there does not apply.
+      const givenBy = values.status === 'skipped' ? initialGivenBy : values.givenBy;
+      const result = parseDoseEntry({ ...values, givenBy, quantityText }, device.nowMs, timeZone);
       if (result.kind === 'valid') return save(result.entry);
       form.setError(result.fieldName, { message: result.reason });
       return false;
