@@ -15,7 +15,8 @@ import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { RADII, SPACING } from '../ui/tokens';
 import { useBinderStore, useTimeDisplay } from './BinderContext';
-import { describeConflict, type VersionText } from './changeText';
+import { describeConflict, type VersionText } from './conflictText';
+import { requestConfirmation } from './requestConfirmation';
 import { useWriteFeedback } from './useWriteFeedback';
 
 /** Both values of one conflict. Only a member who can edit gets the buttons that settle it. */
@@ -32,15 +33,13 @@ export const ConflictCard = observer(function ConflictCard({
   const { title, versions } = describeConflict(binderStore, conflict, useTimeDisplay());
   const { canEdit } = binderStore;
 
-  const confirmChoice = async ({ value, actionLabel }: VersionText) => {
-    const answer = await dialogs.showAlert({
+  const confirmChoice = ({ value, actionLabel }: VersionText) =>
+    requestConfirmation(dialogs, {
       title: 'Settle this for everyone?',
       message: value,
-      actions: [{ value: 'confirm', label: actionLabel }],
+      confirmLabel: actionLabel,
       cancelLabel: 'Not now',
     });
-    return answer === 'confirm';
-  };
 
   const chooseVersion = async (version: VersionText) => {
     // An urgent conflict shows beside Today's check-offs, where a stray tap could change a dose.

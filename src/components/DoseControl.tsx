@@ -26,7 +26,7 @@ export function DoseControl({
   onPress,
 }: DoseControlProps): ReactElement | null {
   const { colors, isLargeText } = useTheme();
-  const checkOffLabel = `Check off ${doseLabel}`;
+  const recordLabel = `Check off ${doseLabel}`;
 
   if (isLargeText && (status === 'given' || status === 'skipped')) {
     if (!canUndo) return null;
@@ -40,7 +40,7 @@ export function DoseControl({
     );
   }
   if (isLargeText)
-    return <Button label="Check off" accessibilityLabel={checkOffLabel} onPress={onPress} />;
+    return <Button label="Check off" accessibilityLabel={recordLabel} onPress={onPress} />;
   if (status === 'skipped') {
     return (
       <Pressable label={`Edit skipped ${doseLabel}`} onPress={onPress} style={styles.control}>
@@ -52,7 +52,7 @@ export function DoseControl({
   }
   return (
     <CheckControl
-      label={checkOffLabel}
+      label={recordLabel}
       shape="round"
       isChecked={status === 'given'}
       onPress={onPress}

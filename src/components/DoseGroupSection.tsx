@@ -13,23 +13,23 @@ import { Section } from '../ui/Section';
 import { useBinderStore, useTimeDisplay } from './BinderContext';
 import { DoseRow } from './DoseRow';
 import { useServices } from './ServicesContext';
-import { useCheckOff } from './useCheckOff';
 import { useComputed } from './useComputed';
+import { useDoseRecording } from './useDoseRecording';
 
-interface CheckOffAllButtonProps {
+interface RecordGroupButtonProps {
   group: DoseGroup;
   title: string;
   isEarlierDay: boolean;
 }
 
-const CheckOffAllButton = observer(function CheckOffAllButton({
+const RecordGroupButton = observer(function RecordGroupButton({
   group,
   title,
   isEarlierDay,
-}: CheckOffAllButtonProps) {
+}: RecordGroupButtonProps) {
   const binderStore = useBinderStore();
   const { device } = useServices();
-  const { checkOff } = useCheckOff(isEarlierDay);
+  const { confirmAndRecordDoses } = useDoseRecording(isEarlierDay);
   const openDoses = useComputed(
     useCallback(() => {
       const { date, time, medicationIds } = group;
@@ -49,7 +49,7 @@ const CheckOffAllButton = observer(function CheckOffAllButton({
     <TextButton
       label="Check off all"
       accessibilityLabel={`Check off all, ${title}`}
-      onPress={() => checkOff(openDoses)}
+      onPress={() => confirmAndRecordDoses(openDoses)}
     />
   );
 });
@@ -70,7 +70,7 @@ export function DoseGroupSection({ group, listDate }: DoseGroupSectionProps): Re
       title={title}
       action={
         medicationIds.length > 1 && (
-          <CheckOffAllButton group={group} title={title} isEarlierDay={isEarlierDay} />
+          <RecordGroupButton group={group} title={title} isEarlierDay={isEarlierDay} />
         )
       }
     >

@@ -21,8 +21,8 @@ import { describeDoseRow } from './doseRowText';
 import { MedicationIcon } from './MedicationIcon';
 import { useAppNavigation } from './routes';
 import { useServices } from './ServicesContext';
-import { useCheckOff } from './useCheckOff';
 import { useComputed } from './useComputed';
+import { useDoseRecording } from './useDoseRecording';
 import { useWriteFeedback } from './useWriteFeedback';
 
 const MISSED_BADGE = { tone: 'warning', icon: Clock } as const;
@@ -53,7 +53,7 @@ export const DoseRow = observer(function DoseRow({
   const navigation = useAppNavigation();
   const { dialogs, toasts } = usePlatform();
   const reportWrite = useWriteFeedback();
-  const { checkOff, openDoseForm } = useCheckOff(isEarlierDay);
+  const { confirmAndRecordDoses, openDoseForm } = useDoseRecording(isEarlierDay);
   const state = useDoseRowState(doseKey);
   if (!state) return null;
 
@@ -90,7 +90,7 @@ export const DoseRow = observer(function DoseRow({
   };
 
   const handleControlPress = () => {
-    if (!outcome) checkOff([dose]);
+    if (!outcome) confirmAndRecordDoses([dose]);
     else if (canUndo) void offerUndo(outcome);
     else openDetails();
   };

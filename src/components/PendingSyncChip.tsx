@@ -9,7 +9,7 @@ import { useTheme } from '../ui/theme';
 import { BAR_MAX_SCALE } from '../ui/tokens';
 import { useBinderStore } from './BinderContext';
 import { useAppNavigation } from './routes';
-import { useOutlastsSync } from './useOutlastsSync';
+import { useSustainedCondition } from './useSustainedCondition';
 import { useSyncStatus } from './useSyncStatus';
 
 /** Above this scale, a 375 pt bar cannot hold the binder's name, the label and a button. */
@@ -25,7 +25,7 @@ export const PendingSyncChip = observer(function PendingSyncChip({
   const { fontScale } = useTheme();
   const { pendingChangeCount, problem } = useSyncStatus(binderStore);
   const isPending = pendingChangeCount > 0;
-  const isSlow = useOutlastsSync(isPending);
+  const isSlow = useSustainedCondition(isPending);
   if (!isPending || (problem === null && !isSlow)) return null;
 
   const isIconOnly = isBesideButton && fontScale > MAX_FONT_SCALE_BESIDE_BUTTON;

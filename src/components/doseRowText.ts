@@ -22,7 +22,7 @@ const OPEN_STATUS_LABELS: Partial<Record<DoseStatus, string>> = {
   replaced: 'Before the change',
 };
 
-export interface DoseRowText {
+interface DoseRowText {
   /** The outcome of a recorded dose, or the directions of an open one. */
   summary: string;
   statusLabel: string | null;

@@ -41,6 +41,8 @@ export type ScreenDefinition = {
   };
 }[keyof Routes];
 
+export const EDIT_SHEET_OPTIONS = { presentation: 'sheet', requiresEditAccess: true } as const;
+
 export interface Feature {
   screens: ScreenDefinition[];
   /** Renders nothing. Mounted while an account is open, once the navigator is ready. */

@@ -78,3 +78,7 @@ export function formatDownloadProgress(recordCount: number): string {
     ? 'Starting the download…'
     : `${recordCount.toLocaleString('en-US')} ${recordCount === 1 ? 'item' : 'items'} so far`;
 }
+
+export function formatImageCount(count: number): string {
+  return formatCount(count, 'page or photo', 'pages or photos');
+}

@@ -14,7 +14,9 @@ export function useAfterSheetCloses(): (action: () => void) => void {
   return (action) => {
     const unsubscribe = navigation.addListener('focus', () => {
       unsubscribe();
-      clock.startTimer(() => navigation.isFocused() && action(), SHEET_CLOSE_DURATION_MS);
+      clock.startTimer(() => {
+        if (navigation.isFocused()) action();
+      }, SHEET_CLOSE_DURATION_MS);
     });
   };
 }

@@ -1,7 +1,7 @@
 import { parsePhoneField } from '../domain/phone';
 import { usePlatform } from '../ui/PlatformContext';
 
-/** Returns a function that dials a phone field, and asks first when it can be read several ways. */
+/** Returns a function that dials a phone field, and asks first when the field is ambiguous. */
 export function useCallPhone(): (phone: string) => void {
   const { dialogs, links, toasts } = usePlatform();
   const showError = (message: string) => toasts.show({ message, isError: true });

@@ -4,7 +4,7 @@ import { useBinderStore } from './BinderContext';
 import { useWriteFeedback } from './useWriteFeedback';
 
 /**
- * Returns a function that deletes a record, shows `message` with Undo, and tells whether it was
+ * Returns a function that deletes a record, shows `message` with Undo, and returns whether it was
  * deleted. A record's children (pages, questions, dose events) are reached only through it and
  * are left unchanged, so restoring it restores them.
  */

@@ -27,7 +27,7 @@ export function toRecordDoseResults(
   return { kind: 'saved', value: [{ kind: 'recorded', doseEvent: result.value }] };
 }
 
-/** Returns a function that announces recorded doses and tells whether the write was saved. */
+/** Returns a function that announces recorded doses and returns whether the write was saved. */
 export function useDoseFeedback(): (result: WriteResult<RecordDoseResult[]>) => boolean {
   const binderStore = useBinderStore();
   const display = useTimeDisplay();
@@ -35,7 +35,7 @@ export function useDoseFeedback(): (result: WriteResult<RecordDoseResult[]>) => 
   const { haptics, toasts } = usePlatform();
   const reportWrite = useWriteFeedback();
 
-  const showRecorded = (events: DoseEvent[], firstEvent: DoseEvent) => {
+  const showRecordedToast = (events: DoseEvent[], firstEvent: DoseEvent) => {
     const subject =
       events.length > 1
         ? formatCount(events.length, 'dose')
@@ -44,17 +44,17 @@ export function useDoseFeedback(): (result: WriteResult<RecordDoseResult[]>) => 
     const exhaustedEvent = events.find((event) => isQuantityExhausted(binderStore, event));
     haptics.play('success');
     if (!exhaustedEvent) {
-      const undo = () =>
+      const undoEvents = () =>
         reportWrite(
           undoDoses(
             binderStore,
             events.map(({ id }) => id),
           ),
         );
-      toasts.show({ message, action: { label: 'Undo', onPress: undo } });
+      toasts.show({ message, action: { label: 'Undo', onPress: undoEvents } });
       return;
     }
-    const openRecount = () =>
+    const openCountForm = () =>
       navigation.navigate('InventoryForm', {
         binderId: binderStore.binderId,
         medicationId: exhaustedEvent.medicationId,
@@ -62,18 +62,18 @@ export function useDoseFeedback(): (result: WriteResult<RecordDoseResult[]>) => 
       });
     toasts.show({
       message: `${message} The count for ${getMedicationName(binderStore, exhaustedEvent)} is at 0.`,
-      action: { label: 'Recount', onPress: openRecount },
+      action: { label: 'Recount', onPress: openCountForm },
     });
   };
 
   const showEarlierOutcome = (outcome: DoseEvent) => {
     const name = binderStore.getMemberName(outcome.givenBy);
-    const fact =
+    const outcomeText =
       outcome.status === 'given'
         ? formatAlreadyGiven(outcome, name, display)
         : `Already skipped by ${name}`;
     haptics.play('warning');
-    toasts.show({ message: `${getMedicationName(binderStore, outcome)}: ${fact}.` });
+    toasts.show({ message: `${getMedicationName(binderStore, outcome)}: ${outcomeText}.` });
   };
 
   return (result) => {
@@ -81,7 +81,7 @@ export function useDoseFeedback(): (result: WriteResult<RecordDoseResult[]>) => 
     const earlierOutcome = result.value.find(({ kind }) => kind !== 'recorded')?.doseEvent;
     const events = result.value.map(({ doseEvent }) => doseEvent);
     if (earlierOutcome) showEarlierOutcome(earlierOutcome);
-    else if (events[0]) showRecorded(events, events[0]);
+    else if (events[0]) showRecordedToast(events, events[0]);
     return true;
   };
 }

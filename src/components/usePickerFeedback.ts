@@ -8,7 +8,7 @@ const SOURCE_NAMES = {
   contacts: 'your contacts',
 };
 
-export type PickerSource = keyof typeof SOURCE_NAMES;
+type PickerSource = keyof typeof SOURCE_NAMES;
 
 /** Returns a function that gives a picker's value, or null after explaining a denial or failure. */
 export function usePickerFeedback(): <Value>(

@@ -19,7 +19,7 @@ import { useBinderStore, useTimeDisplay } from './BinderContext';
 import { useAppNavigation } from './routes';
 import { useWriteFeedback } from './useWriteFeedback';
 
-export interface ScheduleActions {
+interface ScheduleActions {
   /** Each action asks for confirmation first. */
   stopMedication: () => Promise<void>;
   pauseMedication: () => Promise<void>;

@@ -4,7 +4,7 @@ import { useAppNavigation } from './routes';
 import { useSession } from './ServicesContext';
 import { useAfterSheetCloses } from './useAfterSheetCloses';
 
-export type TierGate =
+type TierGate =
   { limit: 'binders' } | { limit: Exclude<TierLimit, 'binders'>; binderStore: BinderStore };
 
 /** Returns a function that runs `action` at once, or opens the Paywall and runs it after a purchase. */

@@ -12,7 +12,7 @@ const FAILURE_MESSAGES: Record<WriteFailure['kind'], string> = {
 
 type ReportWrite = <Value>(result: WriteResult<Value>) => result is { kind: 'saved'; value: Value };
 
-/** Returns a function that shows a toast for a failed write and tells whether it was saved. */
+/** Returns a function that shows a toast for a failed write and returns whether it was saved. */
 export function useWriteFeedback(): ReportWrite {
   const { haptics, toasts } = usePlatform();
   return <Value>(result: WriteResult<Value>): result is { kind: 'saved'; value: Value } => {

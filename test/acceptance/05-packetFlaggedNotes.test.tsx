@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getPrintedText } from '../support/printoutFixtures';
 import { addRecord } from '../support/recordFixtures';
-import { pressButton, pressControl, renderApp } from '../support/renderApp';
+import { pressButton, pressControl, renderPacket } from '../support/renderApp';
 import { parseInstant } from '../support/storeFixtures';
 import { createDeviceWithBinder } from '../support/testDevice';
 
@@ -16,8 +16,7 @@ async function openPacketWithTwoFalls() {
     });
   addFall('Fell three days ago', '2027-01-09 09:41');
   addFall('Fell nine days ago', '2027-01-03 09:41');
-  await renderApp(device);
-  await pressButton('Emergency packet for Mom');
+  await renderPacket(device);
   return device;
 }
 

@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 
 import { addPacketDocument, getSharedHtml } from '../support/printoutFixtures';
-import { pressButton, renderApp } from '../support/renderApp';
+import { pressButton, renderPacket } from '../support/renderApp';
 import { createDeviceWithBinder } from '../support/testDevice';
 
 test('shares the summary followed by only the pages of the document that is in the packet', async () => {
@@ -9,8 +9,7 @@ test('shares the summary followed by only the pages of the document that is in t
   const willPages = [strToU8('will 1'), strToU8('will 2')];
   addPacketDocument(device.binderStore, { title: 'Living will' }, willPages);
   addPacketDocument(device.binderStore, { title: 'Lease', isInPacket: false }, [strToU8('lease')]);
-  await renderApp(device);
-  await pressButton('Emergency packet for Mom');
+  await renderPacket(device);
 
   await pressButton('Share');
 

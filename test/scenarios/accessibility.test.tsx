@@ -91,7 +91,7 @@ test('announces a field’s error with its label', async () => {
   );
 });
 
-test('withdraws the warning about invalid fields once the form is saved', async () => {
+test('hides the warning about invalid fields once the form is saved', async () => {
   await renderApp(await createSignedInDevice());
   await pressButton('Add binder');
   await pressButton('Save');

@@ -33,7 +33,7 @@ async function openTodayAfterFall(options = {}) {
   return fixture;
 }
 
-async function leaveAndReturn({ platform }) {
+async function backgroundAndResumeApp({ platform }) {
   await act(async () => platform.device.setState({ isForeground: false }));
   await act(async () => platform.device.setState({ isForeground: true }));
   await flushPromises();
@@ -46,10 +46,10 @@ describe('the Today card', () => {
     expect(screen.getByText('1 flagged note.')).toBeOnTheScreen();
   });
 
-  test('stays after the app is left with the card unread', async () => {
+  test('stays after the app is backgrounded with the card unread', async () => {
     const { memberDevice } = await openTodayAfterFall();
 
-    await leaveAndReturn(memberDevice);
+    await backgroundAndResumeApp(memberDevice);
 
     expect(queryActivityCard()).toBeOnTheScreen();
   });
@@ -146,7 +146,7 @@ describe('the feed', () => {
   test('starts from the last visit that left nothing unread', async () => {
     const { memberDevice } = await createViewedBinderFixture();
     await renderBinderTab(memberDevice, 'More');
-    await leaveAndReturn(memberDevice);
+    await backgroundAndResumeApp(memberDevice);
 
     await pressButton('Since you last looked');
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { addRecord, updateRecord } from '../support/recordFixtures';
+import { addRecord, deleteRecord, updateRecord } from '../support/recordFixtures';
 import {
   enterText,
   pressButton,
@@ -105,9 +105,7 @@ describe('detail', () => {
     const { binderStore, appointmentId } = await openDetail();
     await enterText('New question', 'Can she travel?');
 
-    await act(() =>
-      binderStore.write((writer) => writer.deleteRecord('appointment', appointmentId)),
-    );
+    await act(() => deleteRecord(binderStore, 'appointment', appointmentId));
 
     expect(screen.getByText('This appointment was deleted')).toBeOnTheScreen();
     expect(screen.getByLabelText('New question')).toHaveDisplayValue('Can she travel?');

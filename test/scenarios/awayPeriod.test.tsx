@@ -12,6 +12,7 @@ import {
   enterText,
   flushPromises,
   pressButton,
+  pressControl,
   renderBinderTab,
   renderMoreEntry,
 } from '../support/renderApp';
@@ -55,7 +56,7 @@ describe('starting and correcting', () => {
     expect(screen.getByText(/^Room 412/)).toBeOnTheScreen();
   });
 
-  test('refuses a start in the future', async () => {
+  test('rejects a start in the future', async () => {
     await renderMoreEntry(await createNoonDevice(), 'In hospital or away');
     await enterText('Since, time', '18:00');
 
@@ -119,16 +120,16 @@ describe.each([
       updateReminderSettings(binderStore, { hasDoseReminders: true });
       services.reminders.start(store);
     }
-    const listHasRequests = async () => {
+    const listReminderStates = async () => {
       await flushPromises();
       return devices.map(({ platform }) => platform.notifications.scheduledRequests.size > 0);
     };
-    expect(await listHasRequests()).toEqual([true, true]);
+    expect(await listReminderStates()).toEqual([true, true]);
 
     pauseBinder(fixture.ownerDevice.binderStore);
     await syncBothDevices(fixture);
 
-    expect(await listHasRequests()).toEqual([false, false]);
+    expect(await listReminderStates()).toEqual([false, false]);
   });
 
   test('keeps the medications on the packet', async () => {
@@ -145,7 +146,7 @@ describe.each([
   });
 });
 
-describe('coming back', () => {
+describe('ending a stay', () => {
   test('marks a dose after the entered return time as missed', async () => {
     await openTodayDuringStay();
     await pressButton('Back home');
@@ -177,6 +178,20 @@ describe('coming back', () => {
 
     expect(screen.getByText('Mom came home yesterday')).toBeOnTheScreen();
   });
+});
+
+test('the packet names a hospital stay that ended this week', async () => {
+  const device = await createDeviceWithMedications();
+  addRecord(device.binderStore, 'awayPeriod', {
+    startsAt: parseInstant('2027-01-08 10:00'),
+    endsAt: parseInstant('2027-01-11 16:00'),
+  });
+  await renderBinderTab(device);
+  await pressButton('Emergency packet');
+
+  await pressControl('radio', 'Large text');
+
+  expect(screen.getByText(/In hospital from Jan 8, 10:00 AM to Jan 11, 4:00 PM/)).toBeOnTheScreen();
 });
 
 describe('an archived binder', () => {

@@ -32,6 +32,14 @@ function suspendWork({ platform }) {
 }
 
 describe('saving', () => {
+  async function shareBackup(shareResult) {
+    const device = await createDeviceWithBinder();
+    device.platform.shareSheet.result = shareResult;
+    await renderMoreEntry(device, 'Back up');
+    await pressButton('Save a backup');
+    return device;
+  }
+
   test('an editor on the free plan shares a file that is named for the person and date', async () => {
     const device = await createDeviceWithBinder({ tier: 'free' });
     setRole(device.binderStore, 'editor');
@@ -53,16 +61,20 @@ describe('saving', () => {
   test.each([
     ['completed', 'Last saved today, 9:41 AM'],
     ['cancelled', 'No backup saved from this iPhone yet'],
-  ])('deletes the file after a %s share and shows "%s"', async (result, expectedText) => {
-    const device = await createDeviceWithBinder();
-    device.platform.shareSheet.result = result;
-    await renderMoreEntry(device, 'Back up');
-
-    await pressButton('Save a backup');
+  ])('after a share with the result %s shows "%s"', async (result, expectedText) => {
+    await shareBackup(result);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
-    expect(listCacheFiles(device.platform)).toEqual([]);
   });
+
+  test.each(['completed', 'cancelled'])(
+    'deletes the file after a share with the result %s',
+    async (result) => {
+      const { platform } = await shareBackup(result);
+
+      expect(listCacheFiles(platform)).toEqual([]);
+    },
+  );
 
   test('asks before sharing a backup that lacks pages', async () => {
     const device = await createDeviceWithBinder();
@@ -106,7 +118,15 @@ describe('restoring', () => {
     expect(screen.getByRole('button', { name: /^Open binder/ })).toBeOnTheScreen();
     const [binderStore] = device.store.listBinders();
     expect(binderStore.getMemberName(binderStore.binder.ownerMemberId)).toBe('David');
-    expect(listCacheFiles(device.platform)).toEqual([]);
+  });
+
+  test('deletes its copy of the file afterward', async () => {
+    const { platform } = await renderChosenBackup();
+    await pressControl('radio', 'David');
+
+    await pressButton('Restore binder');
+
+    expect(listCacheFiles(platform)).toEqual([]);
   });
 
   test('someone outside the circle restores under a typed name', async () => {
@@ -128,7 +148,7 @@ describe('restoring', () => {
     expect(screen.getByText('Choose your name, or “Someone else”.')).toBeOnTheScreen();
   });
 
-  test('names the cause of a refused file', async () => {
+  test('names the cause of a rejected file', async () => {
     await renderChosenBackup((bytes) => bytes.slice(0, 500));
 
     expect(screen.getByText('This file is incomplete')).toBeOnTheScreen();

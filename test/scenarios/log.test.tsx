@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { addRecord } from '../support/recordFixtures';
+import { addRecord, deleteRecord } from '../support/recordFixtures';
 import {
   enterText,
   flushPromises,
@@ -139,7 +139,7 @@ describe('editing', () => {
     const [{ id }] = listSavedEntries(device);
     await pressButton(/Slept well/);
     await enterText('Note', 'Slept until nine.');
-    await act(() => device.binderStore.write((writer) => writer.deleteRecord('logEntry', id)));
+    await act(() => deleteRecord(device.binderStore, 'logEntry', id));
 
     await pressButton('Save');
 

@@ -8,7 +8,7 @@ import {
   setNow,
   TODAY,
 } from '../support/doseFixtures';
-import { createStep } from '../support/recordFixtures';
+import { createStep, deleteRecord } from '../support/recordFixtures';
 import { enterText, pressButton, pressControl, renderBinderTab } from '../support/renderApp';
 import { setRole } from '../support/storeFixtures';
 
@@ -20,6 +20,12 @@ async function openDetail(fields = { quantity: 10 }, arrange = (_device) => {}) 
   return device;
 }
 
+async function addRefill(quantityText) {
+  await pressButton('Add refill');
+  await enterText(/^Amount in the refill/, quantityText);
+  await pressButton('Save');
+}
+
 test('shows the quantity, the days left and the run-out date', async () => {
   await openDetail();
 
@@ -28,14 +34,19 @@ test('shows the quantity, the days left and the run-out date', async () => {
   expect(screen.getByText('Runs out Friday, January 22')).toBeOnTheScreen();
 });
 
-test('a refill adds to the quantity and joins the history', async () => {
+test('a refill adds to the quantity', async () => {
   await openDetail();
 
-  await pressButton('Add refill');
-  await enterText(/^Amount in the refill/, '30');
-  await pressButton('Save');
+  await addRefill('30');
 
   expect(screen.getByText('40 tablets')).toBeOnTheScreen();
+});
+
+test('a refill is listed in the history', async () => {
+  await openDetail();
+
+  await addRefill('30');
+
   expect(screen.getByText('Refill of 30 tablets')).toBeOnTheScreen();
 });
 
@@ -144,7 +155,7 @@ test('a deletion of the medication keeps the text typed in an open form', async 
   await pressButton('Add refill');
   await enterText(/^Amount in the refill/, '30');
 
-  await act(() => binderStore.write((writer) => writer.deleteRecord('medication', medication.id)));
+  await act(() => deleteRecord(binderStore, 'medication', medication.id));
 
   expect(screen.getByDisplayValue('30')).toBeOnTheScreen();
 });

@@ -1,7 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { getQuantityOnHand } from '../../src/store/inventory';
-import { addRecord, createDoseTime, createStep, updateRecord } from '../support/recordFixtures';
+import {
+  addRecord,
+  createDoseTime,
+  createStep,
+  deleteRecord,
+  updateRecord,
+} from '../support/recordFixtures';
 import { enterText, pressButton, pressControl, renderBinderTab } from '../support/renderApp';
 import { listDoseSummaries } from '../support/scheduleFixtures';
 import { createDeviceWithBinder } from '../support/testDevice';
@@ -12,10 +18,10 @@ describe('a new medication', () => {
     await renderBinderTab(device, 'Meds');
     await pressButton('Add medication');
     await enterText('Name', name);
-    return { ...device, getSaved: () => device.binderStore.listRecords('medication')[0] };
+    return { ...device, getMedication: () => device.binderStore.listRecords('medication')[0] };
   }
 
-  test('takes a name, a time and Save', async () => {
+  test('is saved with only a name and a time', async () => {
     await openForm('Apixaban');
     await enterText('Time', '18:00');
 
@@ -34,21 +40,21 @@ describe('a new medication', () => {
   });
 
   test('schedules an interval from the chosen next dose', async () => {
-    const { getSaved } = await openForm('Fentanyl');
+    const { getMedication } = await openForm('Fentanyl');
     await pressControl('radio', 'Every few days');
     await enterText('Number of days between doses', '3');
     await pressControl('radio', 'Tomorrow');
 
     await pressButton('Save');
 
-    expect(listDoseSummaries(getSaved().schedule, '2027-01-12', '2027-01-17')).toEqual([
+    expect(listDoseSummaries(getMedication().schedule, '2027-01-12', '2027-01-17')).toEqual([
       '01-13 08:00 1',
       '01-16 08:00 1',
     ]);
   });
 
   test('saves a taper with a last day', async () => {
-    const { getSaved } = await openForm('Prednisone');
+    const { getMedication } = await openForm('Prednisone');
     await enterText('Amount', '2');
     await pressButton('Start, end, taper or pause');
     await pressButton('Add a dose change');
@@ -58,7 +64,7 @@ describe('a new medication', () => {
 
     await pressButton('Save');
 
-    expect(listDoseSummaries(getSaved().schedule, '2027-01-12', '2027-01-31')).toEqual([
+    expect(listDoseSummaries(getMedication().schedule, '2027-01-12', '2027-01-31')).toEqual([
       '01-12 08:00 2',
       '01-13 08:00 0.5',
     ]);
@@ -84,13 +90,13 @@ describe('a new medication', () => {
   });
 
   test('records the quantity on hand', async () => {
-    const { binderStore, getSaved } = await openForm('Apixaban');
+    const { binderStore, getMedication } = await openForm('Apixaban');
     await pressButton('Supply and refills');
     await enterText('On hand (tablets)', '12 1/2');
 
     await pressButton('Save');
 
-    expect(getQuantityOnHand(binderStore, getSaved())?.quantityThousandths).toBe(12_500);
+    expect(getQuantityOnHand(binderStore, getMedication())?.quantityThousandths).toBe(12_500);
   });
 
   test('names a current medication with the same name before saving', async () => {
@@ -106,7 +112,7 @@ describe('a new medication', () => {
 });
 
 describe('an edit', () => {
-  const STOPPED = [
+  const STOPPED_SCHEDULE = [
     createStep(),
     createStep({ kind: 'stopped', startDate: '2027-01-12', startTime: '09:40' }),
   ];
@@ -120,16 +126,15 @@ describe('an edit', () => {
     await pressButton('Edit Apixaban');
     return {
       medication,
-      getSaved: () => binderStore.findRecord('medication', medication.id),
-      changeStored: (fields) =>
+      getMedication: () => binderStore.findRecord('medication', medication.id),
+      updateMedication: (fields) =>
         act(() => updateRecord(binderStore, 'medication', medication.id, fields)),
-      deleteStored: () =>
-        act(() => binderStore.write((writer) => writer.deleteRecord('medication', medication.id))),
+      deleteMedication: () => act(() => deleteRecord(binderStore, 'medication', medication.id)),
     };
   }
 
-  test('writes nothing when nothing was touched', async () => {
-    const { medication, getSaved } = await openForm([
+  test('writes nothing when no field changed', async () => {
+    const { medication, getMedication } = await openForm([
       createStep({ kind: 'dayInterval', intervalDays: 3, anchorDate: '2027-01-01' }),
       createStep({ kind: 'paused', startDate: '2027-01-20' }),
     ]);
@@ -137,10 +142,10 @@ describe('an edit', () => {
     await pressButton('Save');
 
     expect(screen.queryByText('Edit medication')).not.toBeOnTheScreen();
-    expect(getSaved()).toEqual(medication);
+    expect(getMedication()).toEqual(medication);
   });
 
-  test('shows what today will hold when a new time starts now', async () => {
+  test('lists today’s doses when a new time starts now', async () => {
     await openForm();
     await enterText('Time', '10:00');
 
@@ -166,30 +171,34 @@ describe('an edit', () => {
     ['Keep their schedule', []],
     ['Replace it with mine', ['01-13 08:00 2']],
   ])('follows "%s" after another member stopped the medication', async (choice, expected) => {
-    const { getSaved, changeStored } = await openForm();
+    const { getMedication, updateMedication } = await openForm();
     await enterText('Amount', '2');
-    await changeStored({ schedule: STOPPED });
+    await updateMedication({ schedule: STOPPED_SCHEDULE });
 
     await pressButton('Save');
     await pressButton(choice);
 
-    expect(listDoseSummaries(getSaved().schedule, '2027-01-13')).toEqual(expected);
+    expect(listDoseSummaries(getMedication().schedule, '2027-01-13')).toEqual(expected);
   });
 
-  test('keeps the changes of another member to the fields that it did not touch', async () => {
-    const { getSaved, changeStored } = await openForm();
+  test('keeps the changes of another member to the fields that it did not edit', async () => {
+    const { getMedication, updateMedication } = await openForm();
     await enterText('Name', 'Eliquis');
-    await changeStored({ schedule: STOPPED, purpose: 'Heart' });
+    await updateMedication({ schedule: STOPPED_SCHEDULE, purpose: 'Heart' });
 
     await pressButton('Save');
 
-    expect(getSaved()).toMatchObject({ name: 'Eliquis', schedule: STOPPED, purpose: 'Heart' });
+    expect(getMedication()).toMatchObject({
+      name: 'Eliquis',
+      schedule: STOPPED_SCHEDULE,
+      purpose: 'Heart',
+    });
   });
 
   test('keeps the typed text after another member deletes the medication', async () => {
-    const { deleteStored } = await openForm();
+    const { deleteMedication } = await openForm();
     await enterText('Name', 'Eliquis');
-    await deleteStored();
+    await deleteMedication();
 
     await pressButton('Save');
 

@@ -6,7 +6,7 @@ import { listDoseSummaries } from '../support/scheduleFixtures';
 import { setRole } from '../support/storeFixtures';
 import { createDeviceWithBinder } from '../support/testDevice';
 
-const STOPPED = [createStep(), createStep({ kind: 'stopped', startDate: '2027-01-05' })];
+const STOPPED_SCHEDULE = [createStep(), createStep({ kind: 'stopped', startDate: '2027-01-05' })];
 
 async function openMedsTab(medications, role = 'owner') {
   const device = await createDeviceWithBinder();
@@ -30,7 +30,7 @@ describe('the Meds tab', () => {
 
   test('lists scheduled, then as-needed, then stopped medications', async () => {
     await openMedsTab([
-      { name: 'Aspirin', schedule: STOPPED },
+      { name: 'Aspirin', schedule: STOPPED_SCHEDULE },
       { name: 'Ibuprofen', schedule: [createStep({ kind: 'asNeeded' })] },
       { name: 'Warfarin' },
     ]);
@@ -70,7 +70,7 @@ describe('medication actions', () => {
   });
 
   test('a restart restores the last dosing', async () => {
-    const { listTomorrowsDoses } = await openDetail(STOPPED);
+    const { listTomorrowsDoses } = await openDetail(STOPPED_SCHEDULE);
 
     await pressButton('Restart Apixaban');
     await pressButton('Restart now');
@@ -79,7 +79,7 @@ describe('medication actions', () => {
   });
 
   test('a restart can change the amount first', async () => {
-    const { listTomorrowsDoses } = await openDetail(STOPPED);
+    const { listTomorrowsDoses } = await openDetail(STOPPED_SCHEDULE);
     await pressButton('Restart Apixaban');
     await pressButton('Change it first');
     await enterText('Amount', '2');

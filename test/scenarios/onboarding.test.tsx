@@ -46,13 +46,21 @@ describe('new binder form', () => {
     expect(screen.getByText('Enter what you call them, like Mom.')).toBeOnTheScreen();
   });
 
-  test('names the length limit and keeps the text', async () => {
+  test('names the length limit', async () => {
     await openForm();
-    await enterText('What you call them', 'x'.repeat(201));
 
+    await enterText('What you call them', 'x'.repeat(201));
     await pressButton('Save');
 
     expect(screen.getByText('Use 200 characters or fewer. This has 201.')).toBeOnTheScreen();
+  });
+
+  test('keeps text that exceeds the length limit', async () => {
+    await openForm();
+
+    await enterText('What you call them', 'x'.repeat(201));
+    await pressButton('Save');
+
     expect(screen.getByLabelText('What you call them')).toHaveDisplayValue('x'.repeat(201));
   });
 
@@ -65,14 +73,23 @@ describe('new binder form', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
-  test('saves trimmed text and returns to Home', async () => {
+  test('saves trimmed text', async () => {
     const { store } = await openForm();
+
     await enterText('What you call them', ' Mom ');
     await enterText('What the family calls you', 'Anna');
-
     await pressButton('Save');
 
     expect(store.listBinders()[0].binder.name).toBe('Mom');
+  });
+
+  test('returns to Home after saving', async () => {
+    await openForm();
+
+    await enterText('What you call them', 'Mom');
+    await enterText('What the family calls you', 'Anna');
+    await pressButton('Save');
+
     expect(screen.getByRole('heading', { name: 'Binders' })).toBeOnTheScreen();
   });
 });

@@ -15,16 +15,12 @@ import {
   pressControl,
   renderApp,
   renderBinderTab,
+  renderPacket,
 } from '../support/renderApp';
 import { setRole } from '../support/storeFixtures';
 import { createDeviceWithBinder } from '../support/testDevice';
 
-async function openPacket(device) {
-  await renderApp(device);
-  await pressButton('Emergency packet for Mom');
-}
-
-async function runAndSettle(action) {
+async function runAndFlush(action) {
   await act(async () => void action());
   await flushPromises();
 }
@@ -34,7 +30,7 @@ describe('packet screen', () => {
     const device = await createDeviceWithBinder();
     addPacketDocument(device.binderStore);
 
-    await openPacket(device);
+    await renderPacket(device);
 
     expect(screen.getByRole('img', { name: 'Emergency packet preview' })).toBeOnTheScreen();
     expect(screen.getByText(/^2 pages/)).toBeOnTheScreen();
@@ -44,7 +40,7 @@ describe('packet screen', () => {
     const device = await createDeviceWithBinder();
     fillProfile(device.binderStore);
     device.platform.printer.suspendRendering();
-    await openPacket(device);
+    await renderPacket(device);
 
     await pressControl('radio', 'Large text');
 
@@ -55,7 +51,7 @@ describe('packet screen', () => {
     const device = await createDeviceWithBinder();
     device.platform.device.setState({ fontScale: 2 });
 
-    await openPacket(device);
+    await renderPacket(device);
 
     expect(screen.getByRole('heading', { name: 'Code status' })).toBeOnTheScreen();
   });
@@ -64,7 +60,7 @@ describe('packet screen', () => {
     const device = await createDeviceWithBinder({ tier: 'free' });
     setRole(device.binderStore, 'viewer');
     device.platform.device.setState({ isOnline: false });
-    await openPacket(device);
+    await renderPacket(device);
 
     await pressButton('Share');
 
@@ -79,15 +75,15 @@ describe('packet screen', () => {
     const progress = { lastSyncedAt: null, isFirstDownloadPending: true };
     device.binderStore.localValues.set(SYNC_PROGRESS_KEY, progress);
 
-    await openPacket(device);
+    await renderPacket(device);
 
     expect(screen.getByText(/had not finished downloading/)).toBeOnTheScreen();
   });
 
   test('prints a change that arrives while it is open', async () => {
     const device = await createDeviceWithBinder();
-    await openPacket(device);
-    await runAndSettle(() => addRecord(device.binderStore, 'allergy', { substance: 'Latex' }));
+    await renderPacket(device);
+    await runAndFlush(() => addRecord(device.binderStore, 'allergy', { substance: 'Latex' }));
 
     await pressButton('Print');
 
@@ -98,8 +94,8 @@ describe('packet screen', () => {
     const device = await createDeviceWithBinder();
     addPacketDocument(device.binderStore);
     device.platform.printer.suspendRendering((html) => html.includes('base64'));
-    await openPacket(device);
-    await runAndSettle(() => device.platform.clock.advanceBy(RENDER_TIMEOUT_MS));
+    await renderPacket(device);
+    await runAndFlush(() => device.platform.clock.advanceBy(RENDER_TIMEOUT_MS));
 
     await pressButton('Use the summary alone');
     await pressButton('Print');
@@ -112,7 +108,7 @@ describe('packet screen', () => {
     const device = await createDeviceWithBinder();
     device.platform.files.isDiskFull = true;
 
-    await openPacket(device);
+    await renderPacket(device);
 
     expect(screen.getByText('This iPhone is out of space')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Code status' })).toBeOnTheScreen();
@@ -120,7 +116,7 @@ describe('packet screen', () => {
 
   test('deletes the PDF when it closes', async () => {
     const device = await createDeviceWithBinder();
-    await openPacket(device);
+    await renderPacket(device);
 
     await pressButton(/^Back to /);
 
@@ -148,11 +144,11 @@ describe('Home Screen quick action', () => {
     expect(await screen.findByRole('img', { name: 'Emergency packet preview' })).toBeOnTheScreen();
   });
 
-  test('is withdrawn when its binder is removed', async () => {
+  test('is removed when its binder is removed', async () => {
     const device = await createDeviceWithBinder();
     await renderApp(device);
 
-    await runAndSettle(() => device.store.removeBinder(device.binderStore));
+    await runAndFlush(() => device.store.removeBinder(device.binderStore));
 
     expect(device.platform.quickActions.actions).toEqual([]);
   });

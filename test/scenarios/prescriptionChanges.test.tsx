@@ -5,18 +5,18 @@ import {
   createDailySchedule,
   createDeviceWithMedications,
   getDose,
+  recordDoseAt,
   TODAY,
 } from '../support/doseFixtures';
-import { addRecord, createDoseTime, createStep } from '../support/recordFixtures';
+import { createDoseTime, createStep, updateRecord } from '../support/recordFixtures';
 import { enterText, pressButton, pressControl, renderBinderTab } from '../support/renderApp';
 import { listDoseSummaries } from '../support/scheduleFixtures';
-import { parseInstant } from '../support/storeFixtures';
 
-const TAPER = [
+const TAPER_SCHEDULE = [
   createStep({ doseTimes: [createDoseTime('08:00', 4000)] }),
   createStep({ startDate: '2027-01-14', doseTimes: [createDoseTime('08:00', 3000)] }),
 ];
-const STOP = createStep({ kind: 'stopped', startDate: TODAY, startTime: '08:20' });
+const STOP_STEP = createStep({ kind: 'stopped', startDate: TODAY, startTime: '08:20' });
 
 async function openDetail(schedule) {
   const device = await createDeviceWithMedications([{ schedule }], `${TODAY} 07:00`);
@@ -40,14 +40,16 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('Today', () => {
   test('says that an open dose was stopped', async () => {
-    await renderBinderTab(await createDeviceWithMedications([{ schedule: [createStep(), STOP] }]));
+    await renderBinderTab(
+      await createDeviceWithMedications([{ schedule: [createStep(), STOP_STEP] }]),
+    );
 
     expect(screen.getByText('Stopped at 8:20 AM.')).toBeOnTheScreen();
   });
 
   test('does not record a stopped medication with Check off all', async () => {
     const device = await createDeviceWithMedications([
-      { schedule: [createStep(), STOP] },
+      { schedule: [createStep(), STOP_STEP] },
       { name: 'Digoxin' },
     ]);
     await renderBinderTab(device);
@@ -55,6 +57,19 @@ describe('Today', () => {
     await pressButton(/^Check off all/);
 
     expect(getDose(device).outcome).toBeNull();
+  });
+
+  test('says on an open dose that one was given under an earlier schedule', async () => {
+    const device = await createDeviceWithMedications();
+    recordDoseAt(device);
+    const schedule = createDailySchedule('10:00');
+    updateRecord(device.binderStore, 'medication', device.medication.id, { schedule });
+
+    await renderBinderTab(device);
+
+    expect(
+      screen.getByText(/^The 8:00 AM dose of an earlier schedule was given/),
+    ).toBeOnTheScreen();
   });
 
   test('asks when a missed dose was given', async () => {
@@ -71,7 +86,7 @@ describe('editing', () => {
     ['Replace the later doses', '01-14 08:00 1'],
     ['Keep the later doses', '01-14 08:00 3'],
   ])('a taper applies the choice "%s"', async (choice, expectedDose) => {
-    const { listDoses } = await openForm(TAPER);
+    const { listDoses } = await openForm(TAPER_SCHEDULE);
     await enterText('Amount', '1');
 
     await pressButton('Save');
@@ -129,13 +144,13 @@ describe('editing', () => {
 });
 
 test('undoing a stop restores a taper’s later steps', async () => {
-  const { getSchedule } = await openDetail(TAPER);
+  const { getSchedule } = await openDetail(TAPER_SCHEDULE);
   await pressButton('Stop Apixaban');
   await pressButton('Stop now');
 
   await pressButton('Undo');
 
-  expect(getSchedule()).toEqual(TAPER);
+  expect(getSchedule()).toEqual(TAPER_SCHEDULE);
 });
 
 test('restarting an interval opens the form for its next dose', async () => {
@@ -145,18 +160,4 @@ test('restarting an interval opens the form for its next dose', async () => {
   await pressButton('Restart Apixaban');
 
   expect(screen.getByRole('radio', { name: 'Tomorrow' })).not.toBeChecked();
-});
-
-test('the packet names a hospital stay that ended this week', async () => {
-  const device = await createDeviceWithMedications();
-  addRecord(device.binderStore, 'awayPeriod', {
-    startsAt: parseInstant('2027-01-08 10:00'),
-    endsAt: parseInstant('2027-01-11 16:00'),
-  });
-  await renderBinderTab(device);
-  await pressButton('Emergency packet');
-
-  await pressControl('radio', 'Large text');
-
-  expect(screen.getByText(/In hospital from Jan 8, 10:00 AM to Jan 11, 4:00 PM/)).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { getPrintedText } from '../support/printoutFixtures';
-import { addRecord, updateRecord } from '../support/recordFixtures';
+import { addRecord, deleteRecord, updateRecord } from '../support/recordFixtures';
 import {
   enterText,
   pressButton,
@@ -73,7 +73,7 @@ describe('visit sheet', () => {
     const { binderStore, appointment } = await openVisitSheet();
 
     await act(async () => {
-      binderStore.write((writer) => writer.deleteRecord('appointment', appointment.id));
+      deleteRecord(binderStore, 'appointment', appointment.id);
     });
 
     expect(screen.getByText('There’s no visit sheet to print for it.')).toBeOnTheScreen();
@@ -104,7 +104,7 @@ describe('log export', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('refuses a last day before the first day', async () => {
+  test('rejects a last day before the first day', async () => {
     await openLogExport();
 
     await enterText('Last day', '2026-01-01');

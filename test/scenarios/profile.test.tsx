@@ -80,7 +80,7 @@ describe('allergies', () => {
     expect(binderStore.profile.hasNoKnownAllergies).toBe(true);
   });
 
-  test('withdraws no known allergies when one is added', async () => {
+  test('clears no known allergies when one is added', async () => {
     const { binderStore } = await openProfile((store) =>
       updateProfile(store, { hasNoKnownAllergies: true }),
     );
@@ -92,7 +92,7 @@ describe('allergies', () => {
     expect(binderStore.profile.hasNoKnownAllergies).toBe(false);
   });
 
-  test('does not bring back no known allergies when the last one is deleted', async () => {
+  test('does not restore no known allergies when the last one is deleted', async () => {
     await openProfile((binderStore) => {
       updateProfile(binderStore, { hasNoKnownAllergies: true });
       addRecord(binderStore, 'allergy');

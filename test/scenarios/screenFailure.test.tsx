@@ -27,7 +27,7 @@ describe('a screen that fails to render', () => {
     return { switchIndicator };
   }
 
-  test('offers a way back', async () => {
+  test('keeps its back button', async () => {
     await renderFailingScreen();
 
     await pressButton('Back to More');

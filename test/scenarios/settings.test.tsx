@@ -106,7 +106,7 @@ describe('binder settings', () => {
     expect(() => addRecord(binderStore, 'task')).toThrow('archived');
   });
 
-  test('leaves the binder unarchived when the confirmation is cancelled', async () => {
+  test('leaves the binder unarchived when the confirmation is canceled', async () => {
     const binderStore = await openBinderSettings();
 
     await pressButton(/^Archive binder/);

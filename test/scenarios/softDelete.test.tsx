@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../src/domain/time';
-import { addRecord, updateRecord } from '../support/recordFixtures';
+import { addRecord, deleteRecord, updateRecord } from '../support/recordFixtures';
 import { pressButton, renderMoreEntry } from '../support/renderApp';
 import {
   addSharedRecord,
@@ -14,7 +14,7 @@ import { createDeviceWithBinder } from '../support/testDevice';
 async function createDeviceWithDeletedRecord(type) {
   const device = await createDeviceWithBinder();
   const { id } = addRecord(device.binderStore, type);
-  device.binderStore.write((writer) => writer.deleteRecord(type, id));
+  deleteRecord(device.binderStore, type, id);
   return device;
 }
 
@@ -38,7 +38,7 @@ test('an editor restores for everyone an item that the owner deleted', async () 
   const fixture = await createSharedBinderFixture();
   const { ownerDevice, memberDevice } = fixture;
   const { id } = await addSharedRecord(fixture, 'task');
-  ownerDevice.binderStore.write((writer) => writer.deleteRecord('task', id));
+  deleteRecord(ownerDevice.binderStore, 'task', id);
   await syncDevices([ownerDevice, memberDevice]);
   await renderMoreEntry(memberDevice, 'Recently deleted');
 
@@ -49,7 +49,7 @@ test('an editor restores for everyone an item that the owner deleted', async () 
   expect(ownerDevice.binderStore.findRecord('task', id)).not.toBeNull();
 });
 
-test('shows the schedule that comes back before restoring a medication', async () => {
+test('shows the stored schedule before restoring a medication', async () => {
   const device = await createDeviceWithDeletedRecord('medication');
   await renderMoreEntry(device, 'Recently deleted');
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { addRecord } from '../support/recordFixtures';
-import { flushPromises, pressButton, renderApp } from '../support/renderApp';
+import { flushPromises, pressButton, renderPacket } from '../support/renderApp';
 import { createDeviceWithBinder } from '../support/testDevice';
 
 const TITLE = 'Your printed packet is out of date';
@@ -9,8 +9,7 @@ const TITLE = 'Your printed packet is out of date';
 async function outputPacketThenAddAllergy(buttonLabel, printResult = 'completed') {
   const device = await createDeviceWithBinder();
   device.platform.printer.printResult = printResult;
-  await renderApp(device);
-  await pressButton('Emergency packet for Mom');
+  await renderPacket(device);
   await pressButton(buttonLabel);
   await act(async () => void addRecord(device.binderStore, 'allergy', { substance: 'Latex' }));
   await flushPromises();
@@ -41,7 +40,7 @@ test('hides the notice when it is dismissed', async () => {
   expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
 });
 
-test('shows no notice after a cancelled print', async () => {
+test('shows no notice after a canceled print', async () => {
   await outputPacketThenAddAllergy('Print', 'cancelled');
 
   expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();

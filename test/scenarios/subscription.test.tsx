@@ -57,7 +57,7 @@ describe('Paywall', () => {
     expect(queryNewBinderForm()).toBeOnTheScreen();
   });
 
-  test('drops the action when it is closed without a purchase', async () => {
+  test('cancels the action when it is closed without a purchase', async () => {
     const { clock } = await openPaywall();
 
     await pressButton('Close');
@@ -137,7 +137,7 @@ describe('Paywall', () => {
     expect(links.openedUrls).toEqual([TERMS_URL]);
   });
 
-  test('names the owner and sells nothing to another member', async () => {
+  test('shows another member the owner’s name instead of plans', async () => {
     const device = await createDeviceWithBinder({ tier: 'free' });
     setRole(device.binderStore, 'editor');
     await renderBinderTab(device, 'Log');

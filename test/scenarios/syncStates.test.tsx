@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { TYPICAL_SYNC_DURATION_MS } from '../../src/components/useOutlastsSync';
+import { TYPICAL_SYNC_DURATION_MS } from '../../src/components/useSustainedCondition';
 import { HOUR_MS } from '../../src/domain/time';
 import { createDailySchedule } from '../support/doseFixtures';
 import { addRecord, updateRecord } from '../support/recordFixtures';
@@ -23,14 +23,15 @@ import {
 } from '../support/sharedBinderFixtures';
 import { createDeviceWithBinder, createSignedInDevice } from '../support/testDevice';
 
-const outlastSync = ({ platform }) => act(() => platform.clock.advanceBy(TYPICAL_SYNC_DURATION_MS));
+const advancePastSyncDuration = ({ platform }) =>
+  act(() => platform.clock.advanceBy(TYPICAL_SYNC_DURATION_MS));
 
-test('shows the pending chip online only after a send outlasts a typical sync', async () => {
+test('shows the pending chip online only after a push exceeds the typical sync duration', async () => {
   const device = await createDeviceWithBinder();
   await renderBinderTab(device);
   expect(screen.queryByText('Pending sync')).toBeNull();
 
-  await outlastSync(device);
+  await advancePastSyncDuration(device);
 
   expect(screen.getByText('Pending sync')).toBeOnTheScreen();
 });
@@ -55,7 +56,7 @@ describe('Today', () => {
     memberDevice.platform.clock.advanceBy(HOUR_MS);
     await renderBinderTab(memberDevice);
 
-    await outlastSync(memberDevice);
+    await advancePastSyncDuration(memberDevice);
 
     expect(screen.getByText('Last synced today, 9:41 AM')).toBeOnTheScreen();
   });

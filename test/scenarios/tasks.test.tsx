@@ -38,7 +38,7 @@ test('labels an overdue task in words', async () => {
 });
 
 describe('checking a task', () => {
-  async function checkTask() {
+  async function completeTask() {
     const device = await createDeviceWithBinder();
     addRecord(device.binderStore, 'task');
     await renderMoreEntry(device, 'Tasks');
@@ -46,21 +46,21 @@ describe('checking a task', () => {
   }
 
   test('updates the tally', async () => {
-    await checkTask();
+    await completeTask();
 
     expect(screen.getByText('1 done together')).toBeOnTheScreen();
     expect(screen.getByLabelText('Anna: 1 done')).toBeOnTheScreen();
   });
 
   test('keeps its row in the Open section', async () => {
-    await checkTask();
+    await completeTask();
 
     expect(screen.getByRole('checkbox', { name: 'Done: Pick up apixaban' })).toBeChecked();
     expect(screen.queryByRole('heading', { name: 'Done' })).toBeNull();
   });
 
   test('moves its row to the Done section on the next visit', async () => {
-    await checkTask();
+    await completeTask();
 
     await pressButton(/^Back to /);
     await pressButton(/^Tasks/);
@@ -69,7 +69,7 @@ describe('checking a task', () => {
   });
 
   test('is reversed by a second press', async () => {
-    await checkTask();
+    await completeTask();
 
     await pressControl('checkbox', 'Done: Pick up apixaban');
 

@@ -15,7 +15,7 @@ export async function syncAndMarkViewed(fixture) {
   markActivityViewed(fixture.memberDevice.binderStore);
 }
 
-/** David last looked on January 12 at 07:00, after `addRecords` ran on Anna's binder. It is 09:41. */
+/** Runs `addRecords` on Anna's binder, marks it viewed for David at 07:00, then advances to 09:41. */
 export async function createViewedBinderFixture(addRecords = (_binderStore) => ({}), options = {}) {
   const fixture = await createSharedBinderFixture({ now: '2027-01-12 07:00', ...options });
   const records = addRecords(fixture.ownerDevice.binderStore);

@@ -12,12 +12,19 @@ export function createFileBytes(format) {
   return new Uint8Array(Buffer.from(SIGNATURES[format], 'latin1'));
 }
 
-/** Adds a document with its page records and their files. */
-export function addDocument(binderStore, fields = {}) {
-  const document = addRecord(binderStore, 'document', fields);
-  for (let pageIndex = 0; pageIndex < document.pageCount; pageIndex += 1) {
+/** Adds a document, with one page record and one file for each entry of `pageImages`. */
+export function addDocumentWithImages(binderStore, fields, pageImages) {
+  const document = addRecord(binderStore, 'document', { pageCount: pageImages.length, ...fields });
+  const pages = pageImages.map((bytes, pageIndex) => {
     const page = addRecord(binderStore, 'documentPage', { documentId: document.id, pageIndex });
-    binderStore.store.files.setBytes(binderStore.getAssetUri(page.id), createFileBytes('jpeg'));
-  }
-  return document;
+    binderStore.store.files.setBytes(binderStore.getAssetUri(page.id), bytes);
+    return page;
+  });
+  return { document, pages };
+}
+
+/** Adds a document with `fields.pageCount` JPEG pages, one by default. */
+export function addDocument(binderStore, fields = {}) {
+  const pageImages = Array.from({ length: fields.pageCount ?? 1 }, () => createFileBytes('jpeg'));
+  return addDocumentWithImages(binderStore, fields, pageImages).document;
 }

@@ -7,6 +7,7 @@ import { PROFILE_RECORD_ID } from '../../src/domain/records/binder';
 import { getLocalDate } from '../../src/domain/time';
 import { DeviceMonitor } from '../../src/services/DeviceMonitor';
 import { FakeDevice } from '../fakes/FakeDevice';
+import { addDocumentWithImages } from './documentFixtures';
 import { addRecord, createDoseTime, createStep, updateRecord } from './recordFixtures';
 import { createBinderFixture, parseInstant } from './storeFixtures';
 
@@ -46,17 +47,7 @@ export function updateProfile(binderStore, fields) {
 
 /** Adds a document that is in the packet, with one page for each entry of `pageImages`. */
 export function addPacketDocument(binderStore, fields = {}, pageImages = [PAGE_BYTES]) {
-  const document = addRecord(binderStore, 'document', {
-    isInPacket: true,
-    pageCount: pageImages.length,
-    ...fields,
-  });
-  const pages = pageImages.map((bytes, pageIndex) => {
-    const page = addRecord(binderStore, 'documentPage', { documentId: document.id, pageIndex });
-    binderStore.store.files.setBytes(binderStore.getAssetUri(page.id), bytes);
-    return page;
-  });
-  return { document, pages };
+  return addDocumentWithImages(binderStore, { isInPacket: true, ...fields }, pageImages);
 }
 
 export function addFieldConflict(binderStore, target, fieldName, losingValue) {

@@ -115,3 +115,7 @@ export function addRecord(binderStore, type, fields = {}) {
 export function updateRecord(binderStore, type, id, fields) {
   return requireSaved(binderStore.write((writer) => writer.updateRecord(type, id, fields)));
 }
+
+export function deleteRecord(binderStore, type, id) {
+  requireSaved(binderStore.write((writer) => writer.deleteRecord(type, id)));
+}

@@ -51,6 +51,12 @@ export async function renderBinderTab(device, tabLabel = 'Today') {
   if (tabLabel !== 'Today') await pressButton(`${tabLabel} tab`);
 }
 
+/** Renders the app and opens the emergency packet from Home. */
+export async function renderPacket(device) {
+  await renderApp(device);
+  await pressButton('Emergency packet for Mom');
+}
+
 /** Renders the app and opens an entry of the More tab, such as `Tasks`. */
 export async function renderMoreEntry(device, entryLabel) {
   await renderBinderTab(device, 'More');

@@ -1,5 +1,6 @@
 import { FakeCloudServer } from '../fakes/cloud/FakeCloudServer';
 import { FakeClock } from '../fakes/FakeClock';
+import { addDocumentWithImages } from './documentFixtures';
 import { addRecord } from './recordFixtures';
 import { DEFAULT_NOW, parseInstant } from './storeFixtures';
 import { createDeviceWithBinder, createSignedInDevice } from './testDevice';
@@ -83,10 +84,8 @@ export function waitForSync() {
 
 /** Writes a one-page document whose image holds `bytes`. */
 export function addDocumentWithPage(binderStore, fields = {}, bytes = new Uint8Array([1, 2, 3])) {
-  const document = addRecord(binderStore, 'document', fields);
-  const page = addRecord(binderStore, 'documentPage', { documentId: document.id });
-  binderStore.store.files.setBytes(binderStore.getAssetUri(page.id), bytes);
-  return { document, page };
+  const { document, pages } = addDocumentWithImages(binderStore, fields, [bytes]);
+  return { document, page: pages[0] };
 }
 
 /** Saves `payload` on the server as a device outside the test would. */

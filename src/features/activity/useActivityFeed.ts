@@ -12,7 +12,7 @@ import {
 import { findActivityCursor, markActivityViewed } from '../../store/activity';
 import { listOptions, type Option } from '../../ui/SegmentedControl';
 
-export type ActivityRange = 'unviewed' | 'day' | 'week';
+type ActivityRange = 'unviewed' | 'day' | 'week';
 
 const RANGE_OPTIONS = listOptions<ActivityRange>({
   unviewed: 'New',

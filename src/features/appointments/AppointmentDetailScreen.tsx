@@ -18,7 +18,7 @@ import { LinkRow } from '../../ui/LinkRow';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { AddToCalendarControl } from './AddToCalendarControl';
-import { AppointmentFacts } from './AppointmentFacts';
+import { AppointmentSummary } from './AppointmentSummary';
 import { QuestionsSection } from './QuestionsSection';
 import { VisitNotesSection } from './VisitNotesSection';
 
@@ -51,6 +51,9 @@ export const AppointmentDetailScreen = observer(function AppointmentDetailScreen
     appointment.startsAt >= getUpcomingStartTime(device.nowMs, binderStore.timeZone);
   const name = formatAppointmentName(appointment, findProvider(binderStore, appointment));
   const title = appointment.title || name;
+  const deleteAppointment = () => {
+    if (deleteRecord('appointment', appointmentId, 'Appointment deleted')) navigation.goBack();
+  };
 
   return (
     <Screen
@@ -69,7 +72,7 @@ export const AppointmentDetailScreen = observer(function AppointmentDetailScreen
     >
       {isDeleted && <Notice icon={CalendarX} title="This appointment was deleted" />}
       <ConflictNotice targetId={appointmentId} />
-      <AppointmentFacts appointment={appointment} isUpcoming={isUpcoming} />
+      <AppointmentSummary appointment={appointment} isUpcoming={isUpcoming} />
       <TimeZoneNote />
       {isUpcoming && !isDeleted && <AddToCalendarControl appointment={appointment} />}
       {!isDeleted && (
@@ -85,14 +88,7 @@ export const AppointmentDetailScreen = observer(function AppointmentDetailScreen
       )}
       <QuestionsSection appointmentId={appointmentId} />
       <VisitNotesSection appointment={appointment} />
-      {canEdit && (
-        <DeleteButton
-          label="Delete appointment"
-          onPress={() =>
-            deleteRecord('appointment', appointmentId, 'Appointment deleted') && navigation.goBack()
-          }
-        />
-      )}
+      {canEdit && <DeleteButton label="Delete appointment" onPress={deleteAppointment} />}
     </Screen>
   );
 });

@@ -1,4 +1,4 @@
-import type { BinderParams, Feature } from '../../components/routes';
+import { EDIT_SHEET_OPTIONS, type BinderParams, type Feature } from '../../components/routes';
 import { AppointmentDetailScreen } from './AppointmentDetailScreen';
 import { AppointmentSheet } from './AppointmentSheet';
 import { AppointmentsScreen } from './AppointmentsScreen';
@@ -17,17 +17,7 @@ export const appointmentsFeature: Feature = {
   screens: [
     { name: 'Appointments', component: AppointmentsScreen },
     { name: 'AppointmentDetail', component: AppointmentDetailScreen },
-    {
-      name: 'AppointmentForm',
-      component: AppointmentSheet,
-      presentation: 'sheet',
-      requiresEditAccess: true,
-    },
-    {
-      name: 'VisitNotesForm',
-      component: VisitNotesSheet,
-      presentation: 'sheet',
-      requiresEditAccess: true,
-    },
+    { name: 'AppointmentForm', component: AppointmentSheet, ...EDIT_SHEET_OPTIONS },
+    { name: 'VisitNotesForm', component: VisitNotesSheet, ...EDIT_SHEET_OPTIONS },
   ],
 };

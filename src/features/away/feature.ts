@@ -1,4 +1,4 @@
-import type { BinderParams, Feature } from '../../components/routes';
+import { EDIT_SHEET_OPTIONS, type BinderParams, type Feature } from '../../components/routes';
 import { AwayPeriodSheet } from './AwayPeriodSheet';
 import { ReturnHomeSheet } from './ReturnHomeSheet';
 
@@ -10,11 +10,9 @@ declare module '../../components/routes' {
   }
 }
 
-const EDIT_SHEET = { presentation: 'sheet', requiresEditAccess: true } as const;
-
 export const awayFeature: Feature = {
   screens: [
-    { name: 'AwayPeriodForm', component: AwayPeriodSheet, ...EDIT_SHEET },
-    { name: 'ReturnHomeForm', component: ReturnHomeSheet, ...EDIT_SHEET },
+    { name: 'AwayPeriodForm', component: AwayPeriodSheet, ...EDIT_SHEET_OPTIONS },
+    { name: 'ReturnHomeForm', component: ReturnHomeSheet, ...EDIT_SHEET_OPTIONS },
   ],
 };

@@ -8,6 +8,7 @@ import Share from 'lucide-react-native/icons/share';
 import { observer } from 'mobx-react-lite';
 
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
+import { formatImageCount } from '../../components/syncText';
 import { formatRelativeInstant } from '../../domain/timeFormat';
 import {
   countMissingImages,
@@ -21,8 +22,8 @@ import { Illustration } from '../../ui/Illustration';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
-import { FAILURE_TEXTS, formatImageCount } from './backupMessages';
-import { TaskFailureNotice, TaskFooter } from './TaskStatus';
+import { FAILURE_TEXTS } from './backupMessages';
+import { BackupFailureNotice, BackupTaskFooter } from './BackupTaskStatus';
 import { useBackupTask } from './useBackupTask';
 import { useShareBackup } from './useShareBackup';
 
@@ -75,12 +76,12 @@ export const BackupScreen = observer(function BackupScreen() {
           : `Last saved ${formatRelativeInstant(lastBackupAt, display)}`
       }
       footer={
-        <TaskFooter task={task} label="Backing up">
+        <BackupTaskFooter task={task} label="Backing up">
           <Button label="Save a backup" icon={Share} onPress={shareBackup} />
-        </TaskFooter>
+        </BackupTaskFooter>
       }
     >
-      <TaskFailureNotice task={task} />
+      <BackupFailureNotice task={task} />
       {missingImageCount > 0 && (
         <Notice
           icon={CloudDownload}

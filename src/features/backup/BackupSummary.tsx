@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { PropsWithChildren } from 'react';
 
 import { useServices, useSession } from '../../components/ServicesContext';
+import { formatImageCount } from '../../components/syncText';
 import type { BackupManifest } from '../../domain/backupFormat';
 import { getLocalDate } from '../../domain/time';
 import { formatInstant } from '../../domain/timeFormat';
@@ -11,7 +12,6 @@ import { IconTile } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { formatImageCount } from './backupMessages';
 
 /** Describes the backup above `children`, and what to know before restoring it below them. */
 export const BackupSummary = observer(function BackupSummary({

@@ -16,8 +16,8 @@ import { usePlatform } from '../../ui/PlatformContext';
 import { Screen } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
 import { SIZE_LIMIT_TEXT } from './backupMessages';
+import { BackupFailureNotice } from './BackupTaskStatus';
 import { RestoreForm } from './RestoreForm';
-import { TaskFailureNotice } from './TaskStatus';
 import { useBackupTask } from './useBackupTask';
 
 const BENEFITS: Benefit[] = [
@@ -76,7 +76,7 @@ export function RestoreBackupScreen(): ReactElement {
         />
       }
     >
-      <TaskFailureNotice task={task} />
+      <BackupFailureNotice task={task} />
       {!isLargeText && !task.failure && <Illustration icon={ArchiveRestore} tone="violet" />}
       <BenefitList benefits={BENEFITS} />
     </Screen>

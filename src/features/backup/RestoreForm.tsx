@@ -1,10 +1,10 @@
 import { type } from 'arktype';
 import { useState, type ReactElement } from 'react';
 
+import { ownDisplayNameRule } from '../../components/nameRules';
 import { useAppNavigation } from '../../components/routes';
 import { useSession } from '../../components/ServicesContext';
 import { useTierGate } from '../../components/useTierGate';
-import { createNameRule } from '../../domain/formRules';
 import type { BackupFile } from '../../services/backup/backupFiles';
 import { restoreBackup, type Restorer } from '../../services/backup/restoreBackup';
 import { Button, TextButton } from '../../ui/Button';
@@ -14,10 +14,9 @@ import { TextField } from '../../ui/form/TextField';
 import { usePlatform } from '../../ui/PlatformContext';
 import { Screen } from '../../ui/Screen';
 import { BackupSummary } from './BackupSummary';
-import { TaskFailureNotice, TaskFooter } from './TaskStatus';
+import { BackupFailureNotice, BackupTaskFooter } from './BackupTaskStatus';
 import type { BackupTask } from './useBackupTask';
 
-const displayNameRule = createNameRule('Enter your name, so the family can see who did what.');
 const MEMBER_REQUIRED_MESSAGE = 'Choose your name, or “Someone else”.';
 
 interface RestoreFormProps {
@@ -36,10 +35,10 @@ export function RestoreForm({ file, task, onChooseFile }: RestoreFormProps): Rea
   const [typedName, setTypedName] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { members, binderName } = file.manifest;
-  const displayName = displayNameRule(typedName);
+  const displayName = ownDisplayNameRule(typedName);
   const nameError = displayName instanceof type.errors ? displayName.summary : undefined;
 
-  const restoreAs = async (restorer: Restorer) => {
+  const restoreBinder = async (restorer: Restorer) => {
     if (!(await task.run((options) => restoreBackup(store, file.uri, restorer, options)))) return;
     haptics.play('success');
     toasts.show({
@@ -48,12 +47,12 @@ export function RestoreForm({ file, task, onChooseFile }: RestoreFormProps): Rea
     navigation.popTo('Home');
   };
 
-  const submit = () => {
+  const submitForm = () => {
     setHasSubmitted(true);
     if (memberId) {
-      runWithinTier({ limit: 'binders' }, () => void restoreAs({ memberId }));
+      runWithinTier({ limit: 'binders' }, () => void restoreBinder({ memberId }));
     } else if (memberId === null && typeof displayName === 'string') {
-      runWithinTier({ limit: 'binders' }, () => void restoreAs({ displayName }));
+      runWithinTier({ limit: 'binders' }, () => void restoreBinder({ displayName }));
     } else {
       haptics.play('warning');
       toasts.show({ message: 'Tell us who you are first.', isError: true });
@@ -64,12 +63,12 @@ export function RestoreForm({ file, task, onChooseFile }: RestoreFormProps): Rea
     <Screen
       title="Restore a backup"
       footer={
-        <TaskFooter task={task} label="Restoring">
-          <Button label="Restore binder" onPress={submit} />
-        </TaskFooter>
+        <BackupTaskFooter task={task} label="Restoring">
+          <Button label="Restore binder" onPress={submitForm} />
+        </BackupTaskFooter>
       }
     >
-      <TaskFailureNotice task={task} />
+      <BackupFailureNotice task={task} />
       <BackupSummary manifest={file.manifest}>
         <Card>
           <ChoiceField<string | null | undefined>

@@ -3,15 +3,15 @@ import {
   MAX_ENTRY_BYTE_COUNT,
   MAX_ENTRY_COUNT,
 } from '../../domain/backupFormat';
-import { formatCount, NO_BREAK_SPACE } from '../../domain/text';
+import { NO_BREAK_SPACE } from '../../domain/text';
 import type { BackupFailure } from '../../services/backup/backupResult';
 
 /** `unexpected` is an error that the service rethrew. */
-export type TaskFailure = Exclude<BackupFailure, 'cancelled'> | 'unexpected';
+export type BackupTaskFailure = Exclude<BackupFailure, 'cancelled'> | 'unexpected';
 
 export const SIZE_LIMIT_TEXT = `A backup can be up to ${MAX_BACKUP_BYTE_COUNT / 1e9}${NO_BREAK_SPACE}GB, zipped or unpacked`;
 
-export const FAILURE_TEXTS: Record<TaskFailure, { title: string; message: string }> = {
+export const FAILURE_TEXTS: Record<BackupTaskFailure, { title: string; message: string }> = {
   diskFull: {
     title: 'This iPhone’s storage is full',
     message: 'Nothing was changed. Free up some space, then try again.',
@@ -59,7 +59,3 @@ export const FAILURE_TEXTS: Record<TaskFailure, { title: string; message: string
     message: 'Nothing was changed. Please try again.',
   },
 };
-
-export function formatImageCount(count: number): string {
-  return formatCount(count, 'page or photo', 'pages or photos');
-}

@@ -2,12 +2,12 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { BackupResult, TaskOptions } from '../../services/backup/backupResult';
 import { usePlatform } from '../../ui/PlatformContext';
-import { FAILURE_TEXTS, type TaskFailure } from './backupMessages';
+import { FAILURE_TEXTS, type BackupTaskFailure } from './backupMessages';
 
 export interface BackupTask {
   /** Null while no operation runs. */
   percent: number | null;
-  failure: TaskFailure | null;
+  failure: BackupTaskFailure | null;
   /** Resolves with null after a failure or a cancellation, and while another operation runs. */
   run: <Value>(
     operation: (options: TaskOptions) => Promise<BackupResult<Value>>,
@@ -16,14 +16,14 @@ export interface BackupTask {
 }
 
 /** Runs one operation at a time, and cancels it when the screen closes. */
-export function useBackupTask(cancelledMessage: string): BackupTask {
+export function useBackupTask(cancellationMessage: string): BackupTask {
   const { haptics, toasts } = usePlatform();
   const [percent, setPercent] = useState<number | null>(null);
-  const [failure, setFailure] = useState<TaskFailure | null>(null);
+  const [failure, setFailure] = useState<BackupTaskFailure | null>(null);
   const controller = useRef<AbortController | null>(null);
   useEffect(() => () => controller.current?.abort(), []);
 
-  const reportFailure = (newFailure: TaskFailure) => {
+  const reportFailure = (newFailure: BackupTaskFailure) => {
     setFailure(newFailure);
     haptics.play('warning');
     // The notice may be scrolled out of view, and only the toast is announced.
@@ -41,7 +41,7 @@ export function useBackupTask(cancelledMessage: string): BackupTask {
         onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
       });
       if (result.kind === 'completed') return result.value;
-      if (result.failure === 'cancelled') toasts.show({ message: cancelledMessage });
+      if (result.failure === 'cancelled') toasts.show({ message: cancellationMessage });
       else reportFailure(result.failure);
     } catch (error) {
       console.error(error);

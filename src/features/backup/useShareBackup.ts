@@ -1,9 +1,10 @@
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
+import { requestConfirmation } from '../../components/requestConfirmation';
+import { formatImageCount } from '../../components/syncText';
 import { LAST_BACKUP_KEY } from '../../services/backup/backupContents';
 import { deleteBackupFile, type BackupFile } from '../../services/backup/backupFiles';
 import { createBackup } from '../../services/backup/createBackup';
 import { usePlatform } from '../../ui/PlatformContext';
-import { formatImageCount } from './backupMessages';
 import type { BackupTask } from './useBackupTask';
 
 /** Returns a function that writes a backup, offers it in the share sheet and then deletes it. */
@@ -12,15 +13,13 @@ export function useShareBackup(task: BackupTask): () => void {
   const display = useTimeDisplay();
   const { dialogs, haptics, shareSheet, toasts } = usePlatform();
 
-  const confirmIncomplete = async (missingImageCount: number) => {
-    const choice = await dialogs.showAlert({
+  const confirmIncomplete = (missingImageCount: number) =>
+    requestConfirmation(dialogs, {
       title: `Save without ${formatImageCount(missingImageCount)}?`,
       message: 'Everything else is in the backup. For a complete one, try again after syncing.',
-      actions: [{ value: 'save', label: 'Save anyway' }],
+      confirmLabel: 'Save anyway',
       cancelLabel: 'Not now',
     });
-    return choice === 'save';
-  };
 
   const shareFile = async ({ uri, manifest }: BackupFile) => {
     const { missingImageCount, createdAt } = manifest;

@@ -21,7 +21,7 @@ const ROLE_MESSAGES: Record<Role, string> = {
   viewer: 'You can read everything and share the emergency packet.',
 };
 
-/** Follows an accepted invitation through the first download. */
+/** Shows the progress of the first download after an invitation is accepted. */
 export const JoinProgress = observer(function JoinProgress({ result }: { result: JoinSuccess }) {
   const navigation = useAppNavigation();
   const { store, sync } = useSession();
@@ -56,10 +56,10 @@ export const JoinProgress = observer(function JoinProgress({ result }: { result:
         </>
       );
     }
-    const lead = result.kind === 'joined' ? 'You’ve joined' : 'You already have';
+    const titlePrefix = result.kind === 'joined' ? 'You’ve joined' : 'You already have';
     return (
       <EmptyState
-        title={`${lead} the binder for ${binderStore.binder.name}`}
+        title={`${titlePrefix} the binder for ${binderStore.binder.name}`}
         message={ROLE_MESSAGES[binderStore.access.role]}
         action={{ label: 'Go to the binder', onPress: openBinder }}
       />

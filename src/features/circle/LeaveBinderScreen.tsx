@@ -18,7 +18,7 @@ export const LeaveBinderScreen = observer(function LeaveBinderScreen() {
   const binderStore = useBinderStore();
   const { sync } = useSession();
   const { binderId, binder, isOwner } = binderStore;
-  const leaving = useBinderRemoval({
+  const removal = useBinderRemoval({
     actionName: 'Leaving a binder',
     successMessage: `You left the binder for ${binder.name}`,
     removeBinder: () => sync.circle.leaveBinder(binderStore),
@@ -62,8 +62,8 @@ export const LeaveBinderScreen = observer(function LeaveBinderScreen() {
         action={{
           label: 'Leave this binder',
           variant: 'danger',
-          isBusy: leaving.isRunning,
-          onPress: leaving.run,
+          isBusy: removal.isRunning,
+          onPress: removal.run,
         }}
       />
     </Screen>

@@ -10,7 +10,7 @@ import { Sheet } from '../../ui/Sheet';
 import { JoinProgress } from './JoinProgress';
 import { describeJoinFailure } from './sharingText';
 
-/** Shows what became of a link that the user opened through the system. */
+/** Shows the result of accepting a link that the user opened through the system. */
 export const ReceivedInvitationSheet = observer(function ReceivedInvitationSheet({
   route,
 }: RouteProps<'ReceivedInvitation'>) {

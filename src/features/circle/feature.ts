@@ -1,10 +1,10 @@
 import type { BinderParams, Feature } from '../../components/routes';
-import { CircleEffects } from './CircleEffects';
-import { CircleScreen } from './CircleScreen';
 import { DeleteBinderScreen } from './DeleteBinderScreen';
+import { InvitationEffects } from './InvitationEffects';
 import { InviteMemberSheet } from './InviteMemberSheet';
 import { JoinBinderSheet } from './JoinBinderSheet';
 import { LeaveBinderScreen } from './LeaveBinderScreen';
+import { MembersScreen } from './MembersScreen';
 import { ReceivedInvitationSheet } from './ReceivedInvitationSheet';
 
 declare module '../../components/routes' {
@@ -20,12 +20,12 @@ declare module '../../components/routes' {
 
 export const circleFeature: Feature = {
   screens: [
-    { name: 'Circle', component: CircleScreen },
+    { name: 'Circle', component: MembersScreen },
     { name: 'InviteMember', component: InviteMemberSheet, presentation: 'sheet' },
     { name: 'JoinBinder', component: JoinBinderSheet, presentation: 'sheet' },
     { name: 'ReceivedInvitation', component: ReceivedInvitationSheet, presentation: 'sheet' },
     { name: 'DeleteBinder', component: DeleteBinderScreen },
     { name: 'LeaveBinder', component: LeaveBinderScreen },
   ],
-  Effects: CircleEffects,
+  Effects: InvitationEffects,
 };

@@ -3,7 +3,7 @@ import type { WriteFailure } from '../../store/writeResult';
 import type { JoinResult } from '../../sync/JoinService';
 import type { SharingFailure, SharingProblem } from '../../sync/sharingResult';
 
-export type JoinFailure = Exclude<JoinResult, { binderId: string }>;
+type JoinFailure = Exclude<JoinResult, { binderId: string }>;
 
 const PROBLEM_TEXTS: Record<SharingProblem, NoticeText> = {
   ...ACCOUNT_PROBLEM_TEXTS,

@@ -28,14 +28,14 @@ export function useBinderRemoval({
 
   return useRequest(async () => {
     // The binder is hidden before `removeBinder` resolves, because deleting its rows takes time.
-    const stopWaiting = when(
+    const disposeReaction = when(
       () => store.findBinder(binderId) === null,
       () => {
         navigation.popTo('Home');
         toasts.show({ message: successMessage });
       },
     );
-    const result = await removeBinder().finally(stopWaiting);
+    const result = await removeBinder().finally(disposeReaction);
     if (result.kind !== 'done') showFailure(describeSharingFailure(actionName, result));
   });
 }

@@ -1,7 +1,7 @@
 import type { NoticeText } from '../../components/syncText';
 import { usePlatform } from '../../ui/PlatformContext';
 
-/** An alert outlasts a toast, and a failed change of access must not go unnoticed. */
+/** Uses an alert, which stays until dismissed, so that a failed access change is noticed. */
 export function useFailureAlert(): (text: NoticeText) => void {
   const { dialogs, haptics } = usePlatform();
   return (text) => {

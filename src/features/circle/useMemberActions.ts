@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useBinderStore } from '../../components/BinderContext';
+import { requestConfirmation } from '../../components/requestConfirmation';
 import { useSession } from '../../components/ServicesContext';
 import { formatMemberRole, getMemberAccess } from '../../domain/circle';
 import type { Member } from '../../domain/records';
@@ -10,7 +11,7 @@ import { describeSharingFailure } from './sharingText';
 import { useFailureAlert } from './useFailureAlert';
 import { useShareInvitation } from './useShareInvitation';
 
-type MemberAction = 'sendAgain' | 'changeRole' | 'cancelInvitation' | 'remove';
+type MemberAction = 'resendInvitation' | 'changeRole' | 'cancelInvitation' | 'remove';
 
 function listActions(member: Member): DialogAction<MemberAction>[] {
   const changeRole = {
@@ -21,7 +22,7 @@ function listActions(member: Member): DialogAction<MemberAction>[] {
   switch (getMemberAccess(member)) {
     case 'invited':
       return [
-        { value: 'sendAgain', label: 'Send invitation again' },
+        { value: 'resendInvitation', label: 'Send invitation again' },
         changeRole,
         { value: 'cancelInvitation', label: 'Cancel invitation', isDestructive: true },
       ];
@@ -41,7 +42,7 @@ export function useMemberActions(member: Member): { isBusy: boolean; openMenu: (
   const [isBusy, setIsBusy] = useState(false);
   const { id, displayName: name } = member;
 
-  const sendAgain = async () => {
+  const resendInvitation = async () => {
     const result = await circle.getInvitationUrl(binderStore, id);
     if (result.kind === 'available') return shareInvitation(name, result.url);
     if (result.kind !== 'notPending') {
@@ -70,18 +71,18 @@ export function useMemberActions(member: Member): { isBusy: boolean; openMenu: (
   };
 
   const confirmRemoval = async () => {
-    const choice = await dialogs.showAlert({
+    const isConfirmed = await requestConfirmation(dialogs, {
       title: `Remove ${name}?`,
       message:
         'The binder is erased from their iPhone the next time it syncs. What they recorded stays here, with their name.',
-      actions: [{ value: 'remove', label: 'Remove', isDestructive: true }],
-      cancelLabel: 'Cancel',
+      confirmLabel: 'Remove',
+      isDestructive: true,
     });
-    if (choice === 'remove') await removeMember('Removing someone', `${name} was removed`);
+    if (isConfirmed) await removeMember('Removing someone', `${name} was removed`);
   };
 
   const handlers: Record<MemberAction, () => Promise<void>> = {
-    sendAgain,
+    resendInvitation,
     changeRole,
     cancelInvitation: () => removeMember('Canceling an invitation', 'Invitation canceled'),
     remove: confirmRemoval,

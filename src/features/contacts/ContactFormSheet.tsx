@@ -79,9 +79,9 @@ export const ContactFormSheet = observer(function ContactFormSheet({
   const isDoctor = form.watch('kind') === 'doctor';
 
   const fillFromAddressBook = async () => {
-    const imported = await importContact();
-    if (imported?.name) form.setValue('name', imported.name, FILL_OPTIONS);
-    if (imported) form.setValue('phone', imported.phone, FILL_OPTIONS);
+    const importedContact = await importContact();
+    if (importedContact?.name) form.setValue('name', importedContact.name, FILL_OPTIONS);
+    if (importedContact) form.setValue('phone', importedContact.phone, FILL_OPTIONS);
   };
 
   return (
@@ -145,7 +145,9 @@ export const ContactFormSheet = observer(function ContactFormSheet({
       {contact && (
         <DeleteButton
           label="Delete contact"
-          onPress={() => deleteRecord('contact', contact.id, `${name} deleted`) && form.close()}
+          onPress={() => {
+            if (deleteRecord('contact', contact.id, `${name} deleted`)) form.close();
+          }}
         />
       )}
     </FormSheet>

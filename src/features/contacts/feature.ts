@@ -1,4 +1,4 @@
-import type { BinderParams, Feature } from '../../components/routes';
+import { EDIT_SHEET_OPTIONS, type BinderParams, type Feature } from '../../components/routes';
 import type { RecordFields } from '../../domain/records';
 import { ContactFormSheet } from './ContactFormSheet';
 import { ContactsScreen } from './ContactsScreen';
@@ -19,11 +19,6 @@ declare module '../../components/routes' {
 export const contactsFeature: Feature = {
   screens: [
     { name: 'Contacts', component: ContactsScreen },
-    {
-      name: 'ContactForm',
-      component: ContactFormSheet,
-      presentation: 'sheet',
-      requiresEditAccess: true,
-    },
+    { name: 'ContactForm', component: ContactFormSheet, ...EDIT_SHEET_OPTIONS },
   ],
 };

@@ -4,12 +4,12 @@ import { Controller } from 'react-hook-form';
 
 import { createNameRule } from '../../domain/formRules';
 import { DOCUMENT_CATEGORY_LABELS } from '../../domain/labels';
-import type { Document } from '../../domain/records';
 import { documentSchema } from '../../domain/records/document';
 import { Card } from '../../ui/Card';
 import { ChoiceField } from '../../ui/form/ChoiceField';
 import { FormTextField } from '../../ui/form/TextField';
 import type { SheetForm } from '../../ui/form/useSheetForm';
+import { listOptions } from '../../ui/SegmentedControl';
 import { SwitchRow } from '../../ui/SwitchRow';
 
 export const documentFormSchema = type({
@@ -18,10 +18,7 @@ export const documentFormSchema = type({
   isInPacket: 'boolean',
 });
 
-const CATEGORY_OPTIONS = Object.entries(DOCUMENT_CATEGORY_LABELS).map(([value, label]) => ({
-  value: value as Document['category'],
-  label,
-}));
+const CATEGORY_OPTIONS = listOptions(DOCUMENT_CATEGORY_LABELS);
 
 export function DocumentFields({
   control,

@@ -15,7 +15,8 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { BAR_MAX_SCALE, RADII, SPACING } from '../../ui/tokens';
-import { MissingPage, PageView } from './PageView';
+import { MissingPage } from './MissingPage';
+import { PageView } from './PageView';
 import { useDocumentWriteFeedback } from './useDocumentWriteFeedback';
 
 const THUMBNAIL_HEIGHT = 136;

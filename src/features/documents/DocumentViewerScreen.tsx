@@ -11,6 +11,7 @@ import { useAppNavigation, type RouteProps } from '../../components/routes';
 import { DOCUMENT_CATEGORY_LABELS } from '../../domain/labels';
 import type { Document } from '../../domain/records';
 import { joinDetails } from '../../domain/text';
+import { RESTORE_DAY_COUNT } from '../../store/deletedItems';
 import { findPageImage } from '../../store/documents';
 import { TextButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -19,7 +20,8 @@ import { Screen, ScreenFrame, ScreenTitle } from '../../ui/Screen';
 import { VerticalStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
-import { MissingPage, PageView } from './PageView';
+import { MissingPage } from './MissingPage';
+import { PageView } from './PageView';
 
 const MAX_ZOOM_SCALE = 5;
 
@@ -78,7 +80,7 @@ export const DocumentViewerScreen = observer(function DocumentViewerScreen({
           icon={FileX}
           tone="neutral"
           title="This document was deleted"
-          message="It stays in Recently deleted for 30 days."
+          message={`It stays in Recently deleted for ${RESTORE_DAY_COUNT} days.`}
         />
       </Screen>
     );

@@ -29,7 +29,7 @@ function splitIntoRows(documents: Document[], columnCount: number): Document[][]
 export const DocumentsScreen = observer(function DocumentsScreen() {
   const binderStore = useBinderStore();
   const navigation = useAppNavigation();
-  const runGated = useTierGate();
+  const runWithinTier = useTierGate();
   const { isLargeText } = useTheme();
   const { binderId, canEdit } = binderStore;
   const columnCount = isLargeText ? 1 : 2;
@@ -38,7 +38,7 @@ export const DocumentsScreen = observer(function DocumentsScreen() {
   const packetPageCount = countPacketPages(binderStore);
 
   const addDocument = () =>
-    runGated({ limit: 'documents', binderStore }, () =>
+    runWithinTier({ limit: 'documents', binderStore }, () =>
       navigation.navigate('NewDocument', { binderId }),
     );
   const orderButton = canEdit && packetDocumentCount > 1 && (

@@ -3,33 +3,14 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { formatCount } from '../../domain/text';
-import type { ImportProgress, StagedPage } from '../../services/pageImport';
-import { Button, IconButton } from '../../ui/Button';
-import { Card } from '../../ui/Card';
-import { ProgressBar } from '../../ui/ProgressBar';
+import type { StagedPage } from '../../services/pageImport';
+import { IconButton } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
 import { PageView } from './PageView';
 
 const THUMBNAIL_HEIGHT = 140;
-
-export function ImportProgressCard({
-  progress: { pageIndex, pageCount },
-  onCancel,
-}: {
-  progress: ImportProgress;
-  onCancel: () => void;
-}): ReactElement {
-  const label = pageCount > 1 ? `Adding page ${pageIndex + 1} of ${pageCount}…` : 'Adding…';
-  return (
-    <Card>
-      <Text variant="bodyStrong">{label}</Text>
-      <ProgressBar label={label} fraction={pageIndex / pageCount} />
-      <Button label="Stop adding" variant="secondary" isCompact onPress={onCancel} />
-    </Card>
-  );
-}
 
 export function DraftPages({
   pages,

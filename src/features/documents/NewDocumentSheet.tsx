@@ -12,7 +12,8 @@ import { Footnote } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
 import { DocumentFields, documentFormSchema } from './DocumentFields';
 import { describeImportFailure } from './documentMessages';
-import { DraftPages, ImportProgressCard } from './DraftPages';
+import { DraftPages } from './DraftPages';
+import { ImportProgressCard } from './ImportProgressCard';
 import { MorePagesButtons, PageSourceList, type PageSource } from './PageSourceControls';
 import { useDocumentDraft } from './useDocumentDraft';
 import { useDocumentWriteFeedback } from './useDocumentWriteFeedback';
@@ -38,7 +39,7 @@ export const NewDocumentSheet = observer(function NewDocumentSheet() {
     save: async (values) => reportWrite(await draft.save(binderStore, values), pages.length),
   });
 
-  const addFromSource = async (source: PageSource) => {
+  const addPagesFromSource = async (source: PageSource) => {
     const fileName = await addPages(source);
     if (fileName === null) return;
     setLastSource(source);
@@ -47,7 +48,7 @@ export const NewDocumentSheet = observer(function NewDocumentSheet() {
       form.setValue('title', getTitleFromFileName(fileName));
     }
   };
-  const handleSource = (source: PageSource) => void addFromSource(source);
+  const handleSourceChoice = (source: PageSource) => void addPagesFromSource(source);
   const canSave = hasPages && !progress && !form.isSaving;
 
   return (
@@ -66,7 +67,7 @@ export const NewDocumentSheet = observer(function NewDocumentSheet() {
       {progress && <ImportProgressCard progress={progress} onCancel={() => draft.cancelImport()} />}
       {!hasPages && !progress && (
         <>
-          <PageSourceList onChoose={handleSource} />
+          <PageSourceList onChoose={handleSourceChoice} />
           <Footnote>Everyone in this binder’s circle can read the documents you add.</Footnote>
         </>
       )}
@@ -75,7 +76,10 @@ export const NewDocumentSheet = observer(function NewDocumentSheet() {
           <Card>
             <DraftPages pages={pages} onRemove={(pageId) => draft.removePage(pageId)} />
             {!progress && (
-              <MorePagesButtons isScanning={lastSource === 'camera'} onChoose={handleSource} />
+              <MorePagesButtons
+                isScanning={lastSource === 'camera'}
+                onChoose={handleSourceChoice}
+              />
             )}
           </Card>
           <DocumentFields control={form.control} />

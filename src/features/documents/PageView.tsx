@@ -1,13 +1,9 @@
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PageImage } from '../../store/documents';
-import { Icon } from '../../ui/Icon';
 import { usePlatform } from '../../ui/PlatformContext';
-import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { SPACING } from '../../ui/tokens';
 
 interface PageViewProps {
   image: PageImage;
@@ -44,23 +40,4 @@ export function PageView({
   );
 }
 
-export function MissingPage({ message }: { message?: string }): ReactElement {
-  return (
-    <View style={styles.missingPage}>
-      <Icon icon={CloudDownload} color="textSecondary" size={30} />
-      <Text variant="secondaryStrong" isCentered>
-        Not downloaded yet
-      </Text>
-      {Boolean(message) && (
-        <Text variant="secondary" isCentered>
-          {message}
-        </Text>
-      )}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  page: { borderRadius: 6 },
-  missingPage: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
-});
+const styles = StyleSheet.create({ page: { borderRadius: 6 } });

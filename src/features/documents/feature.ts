@@ -1,4 +1,4 @@
-import type { BinderParams, Feature } from '../../components/routes';
+import { EDIT_SHEET_OPTIONS, type BinderParams, type Feature } from '../../components/routes';
 import { DocumentEffects } from './DocumentEffects';
 import { DocumentsScreen } from './DocumentsScreen';
 import { DocumentViewerScreen } from './DocumentViewerScreen';
@@ -16,15 +16,13 @@ declare module '../../components/routes' {
   }
 }
 
-const FORM = { presentation: 'sheet', requiresEditAccess: true } as const;
-
 export const documentsFeature: Feature = {
   screens: [
     { name: 'Documents', component: DocumentsScreen },
     { name: 'DocumentViewer', component: DocumentViewerScreen },
-    { name: 'EditDocument', component: EditDocumentSheet, ...FORM },
-    { name: 'NewDocument', component: NewDocumentSheet, ...FORM },
-    { name: 'PacketOrder', component: PacketOrderSheet, ...FORM },
+    { name: 'EditDocument', component: EditDocumentSheet, ...EDIT_SHEET_OPTIONS },
+    { name: 'NewDocument', component: NewDocumentSheet, ...EDIT_SHEET_OPTIONS },
+    { name: 'PacketOrder', component: PacketOrderSheet, ...EDIT_SHEET_OPTIONS },
   ],
   Effects: DocumentEffects,
 };

@@ -6,7 +6,7 @@ import { DocumentDraft } from '../../services/DocumentDraft';
 import { usePlatform } from '../../ui/PlatformContext';
 import type { PageSource } from './PageSourceControls';
 
-const OPEN_PICKER: Record<PageSource, (pickers: Pickers) => Promise<PickResult<PickedFile>>> = {
+const PICKER_OPENERS: Record<PageSource, (pickers: Pickers) => Promise<PickResult<PickedFile>>> = {
   camera: (pickers) => pickers.takePhoto('page'),
   photos: (pickers) => pickers.pickPhoto('page'),
   files: (pickers) => pickers.pickFile('document'),
@@ -37,7 +37,7 @@ export function useDocumentDraft(): DraftControls {
   const addPages = async (source: PageSource) => {
     if (isPickerOpen.current) return null;
     isPickerOpen.current = true;
-    const result = await OPEN_PICKER[source](platform.pickers).finally(() => {
+    const result = await PICKER_OPENERS[source](platform.pickers).finally(() => {
       isPickerOpen.current = false;
     });
     const file = reportPick(source, result);

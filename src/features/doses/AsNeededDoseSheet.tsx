@@ -20,10 +20,10 @@ export const AsNeededDoseSheet = observer(function AsNeededDoseSheet({
   const binderStore = useBinderStore();
   const display = useTimeDisplay();
   const reportDoses = useDoseFeedback();
-  const opened = useOpenedMedication(route.params.medicationId);
-  if (!opened) return <MissingMedication />;
+  const openedMedication = useOpenedMedication(route.params.medicationId);
+  if (!openedMedication) return <MissingMedication />;
 
-  const { medication, step } = opened;
+  const { medication, step } = openedMedication;
   const quantity = { quantityThousandths: findAsNeededQuantity(step), unit: step.unit };
   const lastDose = findLastGivenDose(binderStore, medication.id);
   return (

@@ -3,8 +3,8 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
-import { useRefillStatus } from '../../components/RefillBadge';
 import { useAppNavigation } from '../../components/routes';
+import { useRefillStatus } from '../../components/useRefillStatus';
 import { formatQuantity } from '../../domain/quantity';
 import type { InventoryAdjustment, Medication } from '../../domain/records';
 import { formatRefillStatus } from '../../domain/refillForecast';

@@ -19,10 +19,10 @@ import { DoseSummaryRow } from './DoseSummaryRow';
 import { MissingMedication } from './MissingMedication';
 import { useOpenedMedication } from './useOpenedMedication';
 
-function createSchema(parse: typeof parseQuantity) {
+function createSchema(parseText: typeof parseQuantity) {
   return type({
     quantity: type('string').pipe((text, context) => {
-      const result = parse(text);
+      const result = parseText(text);
       return result.kind === 'valid'
         ? result.quantityThousandths
         : context.error({ message: result.reason });
@@ -30,7 +30,7 @@ function createSchema(parse: typeof parseQuantity) {
   });
 }
 
-const FORMS = {
+const FORM_CONFIGS = {
   count: {
     schema: createSchema(parseQuantity),
     title: 'Count',
@@ -59,7 +59,7 @@ const InventoryForm = observer(function InventoryForm({
   const binderStore = useBinderStore();
   const { toasts } = usePlatform();
   const reportWrite = useWriteFeedback();
-  const { schema, title, labelSuffix, hint } = FORMS[kind];
+  const { schema, title, labelSuffix, hint } = FORM_CONFIGS[kind];
   const { unit, strength } = step;
 
   const saveQuantity = (quantityThousandths: number) => {
@@ -69,13 +69,13 @@ const InventoryForm = observer(function InventoryForm({
         ? recordRefill(binderStore, adjustment)
         : binderStore.write((writer) => recordCount(writer, binderStore, adjustment));
     if (!reportWrite(result)) return false;
-    const undo = () =>
+    const deleteAdjustment = () =>
       reportWrite(
         binderStore.write((writer) => writer.deleteRecord('inventoryAdjustment', result.value.id)),
       );
     toasts.show({
       message: `${kind === 'refill' ? 'Added' : 'Counted'} ${formatQuantity(quantityThousandths, unit)}.`,
-      action: { label: 'Undo', onPress: undo },
+      action: { label: 'Undo', onPress: deleteAdjustment },
     });
     return true;
   };
@@ -113,6 +113,10 @@ const InventoryForm = observer(function InventoryForm({
 export const InventorySheet = observer(function InventorySheet({
   route,
 }: RouteProps<'InventoryForm'>) {
-  const opened = useOpenedMedication(route.params.medicationId);
-  return opened ? <InventoryForm kind={route.params.kind} {...opened} /> : <MissingMedication />;
+  const openedMedication = useOpenedMedication(route.params.medicationId);
+  return openedMedication ? (
+    <InventoryForm kind={route.params.kind} {...openedMedication} />
+  ) : (
+    <MissingMedication />
+  );
 });

@@ -1,10 +1,9 @@
 import { observer } from 'mobx-react-lite';
 
+import { AsNeededDoseButton } from '../../components/AsNeededDoseButton';
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
 import { ConflictNotice } from '../../components/ConflictNotice';
 import { ContactRow } from '../../components/ContactRow';
-import { GiveNowButton } from '../../components/GiveNowButton';
-import { MedicationActions } from '../../components/MedicationActions';
 import { useAppNavigation, type RouteProps } from '../../components/routes';
 import { useServices } from '../../components/ServicesContext';
 import type { Medication } from '../../domain/records';
@@ -15,6 +14,7 @@ import { Card, RowGroup } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
 import { HistorySection } from './HistorySection';
 import { InventoryCard } from './InventoryCard';
+import { MedicationActions } from './MedicationActions';
 import { MedicationHeader } from './MedicationHeader';
 import { MissingMedication } from './MissingMedication';
 import { RecentDaysSection } from './RecentDaysSection';
@@ -70,7 +70,7 @@ export const MedicationDetailScreen = observer(function MedicationDetailScreen({
       <ConflictNotice targetId={medicationId} />
       {canEdit && isAsNeeded && (
         <Card>
-          <GiveNowButton medication={medication} variant="primary" />
+          <AsNeededDoseButton medication={medication} variant="primary" />
           <Button
             variant="secondary"
             isCompact

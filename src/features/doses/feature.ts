@@ -1,4 +1,4 @@
-import type { BinderParams, Feature } from '../../components/routes';
+import { EDIT_SHEET_OPTIONS, type BinderParams, type Feature } from '../../components/routes';
 import type { DoseKey } from '../../domain/doseStatus';
 import type { InventoryAdjustment } from '../../domain/records';
 import type { LocalDate } from '../../domain/time';
@@ -24,16 +24,14 @@ declare module '../../components/routes' {
   }
 }
 
-const FORM_OPTIONS = { presentation: 'sheet', requiresEditAccess: true } as const;
-
 export const dosesFeature: Feature = {
   screens: [
     { name: 'MedicationDetail', component: MedicationDetailScreen },
     { name: 'MedicationHistory', component: MedicationHistoryScreen },
     { name: 'DoseDay', component: DoseDayScreen },
-    { name: 'ScheduledDoseForm', component: ScheduledDoseSheet, ...FORM_OPTIONS },
-    { name: 'AsNeededDoseForm', component: AsNeededDoseSheet, ...FORM_OPTIONS },
-    { name: 'DoseCorrectionForm', component: DoseCorrectionSheet, ...FORM_OPTIONS },
-    { name: 'InventoryForm', component: InventorySheet, ...FORM_OPTIONS },
+    { name: 'ScheduledDoseForm', component: ScheduledDoseSheet, ...EDIT_SHEET_OPTIONS },
+    { name: 'AsNeededDoseForm', component: AsNeededDoseSheet, ...EDIT_SHEET_OPTIONS },
+    { name: 'DoseCorrectionForm', component: DoseCorrectionSheet, ...EDIT_SHEET_OPTIONS },
+    { name: 'InventoryForm', component: InventorySheet, ...EDIT_SHEET_OPTIONS },
   ],
 };

@@ -10,7 +10,7 @@ import { formatRelativeInstant, type TimeDisplay } from '../../domain/timeFormat
 import type { BinderStore } from '../../store/BinderStore';
 import type { HistoryEntry } from '../../store/doseHistory';
 
-export interface HistoryText {
+interface HistoryText {
   title: string;
   subtitle: string;
   /** The typed note, and who recorded, corrected or removed the event. */

@@ -11,10 +11,10 @@ export function useOpenedMedication(
   medicationId: string,
 ): { medication: Medication; step: ScheduleStep } | null {
   const binderStore = useBinderStore();
-  const [opened] = useState(() => {
+  const [openedMedication] = useState(() => {
     const medication = binderStore.findRecord('medication', medicationId);
     const now = getLocalDateTime(binderStore.store.clock.getNow(), binderStore.timeZone);
     return medication && { medication, step: getDisplayedStep(medication.schedule, now) };
   });
-  return opened;
+  return openedMedication;
 }

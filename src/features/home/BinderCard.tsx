@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { BinderAvatar } from '../../components/BinderAvatar';
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
 import { EmergencyPacketButton } from '../../components/EmergencyPacketButton';
-import { NextDoseSummary } from '../../components/NextDoseSummary';
 import { useAppNavigation } from '../../components/routes';
 import { joinDetails } from '../../domain/text';
 import { calculateAge, type LocalDate } from '../../domain/time';
@@ -16,6 +15,7 @@ import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { NextDoseSummary } from './NextDoseSummary';
 
 function describeBinder(binderStore: BinderStore, today: LocalDate): string {
   const { binder, profile, access, isArchived } = binderStore;

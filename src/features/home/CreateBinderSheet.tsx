@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import { observer } from 'mobx-react-lite';
 
+import { binderNameRule, ownDisplayNameRule } from '../../components/nameRules';
 import { useServices, useSession } from '../../components/ServicesContext';
 import { useWriteFeedback } from '../../components/useWriteFeedback';
 import { createNameRule } from '../../domain/formRules';
@@ -12,9 +13,9 @@ import { useSheetForm } from '../../ui/form/useSheetForm';
 import { Section } from '../../ui/Section';
 
 const schema = type({
-  name: createNameRule('Enter what you call them, like Mom.'),
+  name: binderNameRule,
   fullName: createNameRule(),
-  ownerDisplayName: createNameRule('Enter your name, so the family can see who did what.'),
+  ownerDisplayName: ownDisplayNameRule,
 });
 
 export const CreateBinderSheet = observer(function CreateBinderSheet() {

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useSession } from '../../components/ServicesContext';
 import { EmptyState } from '../../ui/EmptyState';
 
-const TEXTS = {
+const EMPTY_STATE_TEXTS = {
   searching: {
     title: 'Looking for your binders…',
     message: 'Any that you own or have joined will appear here in a moment.',
@@ -32,10 +32,10 @@ export const HomeEmptyState = observer(function HomeEmptyState({
     void sync.syncNow().then(() => setHasSynced(true));
   }, [sync]);
 
-  const reachableText = hasSynced ? TEXTS.empty : TEXTS.searching;
+  const reachableText = hasSynced ? EMPTY_STATE_TEXTS.empty : EMPTY_STATE_TEXTS.searching;
   return (
     <EmptyState
-      {...(sync.problem === null ? reachableText : TEXTS.unreachable)}
+      {...(sync.problem === null ? reachableText : EMPTY_STATE_TEXTS.unreachable)}
       action={{ label: 'Create a binder for someone you care for', onPress: onCreate }}
     />
   );

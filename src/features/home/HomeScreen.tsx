@@ -3,7 +3,6 @@ import { observer } from 'mobx-react-lite';
 
 import { AddButton } from '../../components/AddButton';
 import { BinderProvider } from '../../components/BinderContext';
-import { HomeSyncNotices } from '../../components/HomeSyncNotices';
 import { useAppNavigation } from '../../components/routes';
 import { useSession } from '../../components/ServicesContext';
 import { useTierGate } from '../../components/useTierGate';
@@ -14,9 +13,10 @@ import { Screen } from '../../ui/Screen';
 import { VerticalStack } from '../../ui/Stack';
 import { BinderCard } from './BinderCard';
 import { HomeEmptyState } from './HomeEmptyState';
+import { HomeSyncNotices } from './HomeSyncNotices';
 import { IncompleteBinderCard } from './IncompleteBinderCard';
 
-function isComplete({ isReady, localValues }: BinderStore): boolean {
+function isDownloadComplete({ isReady, localValues }: BinderStore): boolean {
   return isReady && !localValues.get(SYNC_PROGRESS_KEY).isFirstDownloadPending;
 }
 
@@ -45,7 +45,7 @@ export const HomeScreen = observer(function HomeScreen() {
     >
       <HomeSyncNotices />
       {binderStores.map((binderStore) =>
-        isComplete(binderStore) ? (
+        isDownloadComplete(binderStore) ? (
           <BinderProvider key={binderStore.binderId} binderStore={binderStore}>
             <BinderCard />
           </BinderProvider>

@@ -8,6 +8,7 @@ import type { RouteProps } from '../../components/routes';
 import { useServices } from '../../components/ServicesContext';
 import { TimeZoneNote } from '../../components/TimeZoneNote';
 import { useDeleteRecord } from '../../components/useDeleteRecord';
+import { useShareText } from '../../components/useShareText';
 import { useWriteFeedback } from '../../components/useWriteFeedback';
 import {
   convertLogDraft,
@@ -37,6 +38,7 @@ export const LogEntrySheet = observer(function LogEntrySheet({
   const { device, platform } = useServices();
   const reportWrite = useWriteFeedback();
   const deleteRecord = useDeleteRecord();
+  const shareText = useShareText();
   const [entry] = useState(() =>
     binderStore.findRecordIncludingDeleted('logEntry', route.params.logEntryId),
   );
@@ -65,14 +67,7 @@ export const LogEntrySheet = observer(function LogEntrySheet({
     const fields = convertLogDraft(draft, entry?.occurredAt ?? device.nowMs, display.timeZone);
     const zoneLabel = getRemoteZoneLabel(binderStore, device);
     const message = formatLogEntryMessage(fields, binderStore.binder.name, display, zoneLabel);
-    try {
-      await platform.shareSheet.shareText(message);
-    } catch {
-      platform.toasts.show({
-        message: 'That couldn’t be shared. Please try again.',
-        isError: true,
-      });
-    }
+    await shareText(message);
   };
 
   return (
@@ -125,7 +120,9 @@ export const LogEntrySheet = observer(function LogEntrySheet({
       {entry && (
         <DeleteButton
           label="Delete note"
-          onPress={() => deleteRecord('logEntry', entry.id, 'Note deleted') && form.close()}
+          onPress={() => {
+            if (deleteRecord('logEntry', entry.id, 'Note deleted')) form.close();
+          }}
         />
       )}
     </FormSheet>

@@ -31,7 +31,7 @@ export const LogScreen = observer(function LogScreen() {
   const navigation = useAppNavigation();
   const binderStore = useBinderStore();
   const display = useTimeDisplay();
-  const runGatedAction = useTierGate();
+  const runWithinTier = useTierGate();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [filter, setFilter] = useState(EMPTY_LOG_FILTER);
   const { status, matches } = useLogSearch(filter);
@@ -56,7 +56,7 @@ export const LogScreen = observer(function LogScreen() {
     navigation.navigate('LogEntryForm', { binderId });
   };
   const openExport = () =>
-    runGatedAction({ limit: 'logExport', binderStore }, () =>
+    runWithinTier({ limit: 'logExport', binderStore }, () =>
       navigation.navigate('LogExport', { binderId }),
     );
 

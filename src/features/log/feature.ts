@@ -1,4 +1,4 @@
-import type { BinderParams, Feature } from '../../components/routes';
+import { EDIT_SHEET_OPTIONS, type BinderParams, type Feature } from '../../components/routes';
 import { LogEntrySheet } from './LogEntrySheet';
 
 declare module '../../components/routes' {
@@ -8,12 +8,5 @@ declare module '../../components/routes' {
 }
 
 export const logFeature: Feature = {
-  screens: [
-    {
-      name: 'LogEntryForm',
-      component: LogEntrySheet,
-      presentation: 'sheet',
-      requiresEditAccess: true,
-    },
-  ],
+  screens: [{ name: 'LogEntryForm', component: LogEntrySheet, ...EDIT_SHEET_OPTIONS }],
 };

@@ -4,11 +4,12 @@ import { getMidnight } from '../../domain/scheduleValues';
 import { Disclosure } from '../../ui/Disclosure';
 import { DateField } from '../../ui/form/DateTimeFields';
 import { TextField } from '../../ui/form/TextField';
-import { DoseFields, QuantityOptionFields, type DosingFieldsProps } from './DoseFields';
+import { DoseFields, type DosingFieldsProps } from './DoseFields';
 import { FrequencyFields } from './FrequencyFields';
-import { PlanCard } from './PlanCard';
+import { QuantityOptionFields } from './QuantityOptionFields';
+import { ScheduleChangeCard } from './ScheduleChangeCard';
 
-const FOLDED_FIELD_PATHS = ['strength', 'weekdays', 'interval', 'nextDoseDate'];
+const COLLAPSED_FIELD_PATHS = ['strength', 'weekdays', 'interval', 'nextDoseDate'];
 
 interface LaterDosingCardProps extends Omit<DosingFieldsProps, 'labelSuffix'> {
   /** Counted from 1. */
@@ -26,7 +27,7 @@ export function LaterDosingCard({
   const { dosing, errors, onChange } = props;
   const fieldProps = { ...props, labelSuffix: `, change ${changeNumber}` };
   return (
-    <PlanCard title={`Dose change ${changeNumber}`} onRemove={onRemove}>
+    <ScheduleChangeCard title={`Dose change ${changeNumber}`} onRemove={onRemove}>
       <DateField
         label={`Change ${changeNumber} starts`}
         error={errors.start}
@@ -37,7 +38,7 @@ export function LaterDosingCard({
       <DoseFields {...fieldProps} />
       <Disclosure
         label="Days and strength"
-        hasError={FOLDED_FIELD_PATHS.some((path) => path in errors)}
+        hasError={COLLAPSED_FIELD_PATHS.some((path) => path in errors)}
       >
         <FrequencyFields {...fieldProps} />
         <TextField
@@ -50,6 +51,6 @@ export function LaterDosingCard({
         />
         <QuantityOptionFields {...fieldProps} />
       </Disclosure>
-    </PlanCard>
+    </ScheduleChangeCard>
   );
 }

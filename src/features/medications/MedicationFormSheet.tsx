@@ -20,13 +20,17 @@ import { SelectField } from '../../ui/form/SelectField';
 import { FormTextField, TextField } from '../../ui/form/TextField';
 import { Notice } from '../../ui/Notice';
 import { useTheme } from '../../ui/theme';
-import { DetailFields, InstructionsField, RefillFields } from './MedicationDetailFields';
+import { DetailFields, InstructionsField } from './DetailFields';
+import { RefillFields } from './RefillFields';
 import { ScheduleSection } from './ScheduleSection';
 import { ScheduleSummary } from './ScheduleSummary';
 import { useMedicationForm } from './useMedicationForm';
 
 const MAX_FOOTER_HEIGHT = 260;
-const FORM_OPTIONS = MEDICATION_FORMS.map((value) => ({ value, label: capitalizeFirst(value) }));
+const MEDICATION_FORM_OPTIONS = MEDICATION_FORMS.map((value) => ({
+  value,
+  label: capitalizeFirst(value),
+}));
 
 export const MedicationFormSheet = observer(function MedicationFormSheet({
   route,
@@ -35,17 +39,18 @@ export const MedicationFormSheet = observer(function MedicationFormSheet({
   const binderStore = useBinderStore();
   const { nowMs } = useServices().device;
   const { isLargeText } = useTheme();
-  const stored = binderStore.findRecordIncludingDeleted('medication', medicationId);
-  const [original] = useState(stored);
+  const storedMedication = binderStore.findRecordIncludingDeleted('medication', medicationId);
+  const [original] = useState(storedMedication);
   const { form, baseline, scheduleValues, setScheduleValues } = useMedicationForm(original, intent);
   const { field: formField } = useController({ control: form.control, name: 'form' });
 
   const { dosing } = scheduleValues;
   const now = getLocalDateTime(nowMs, binderStore.timeZone);
-  const storedSchedule = stored?.schedule ?? baseline.schedule;
+  const storedSchedule = storedMedication?.schedule ?? baseline.schedule;
   const draft = createScheduleDraft(scheduleValues, baseline, now, storedSchedule);
   const errors = draft.kind === 'invalid' && form.formState.isSubmitted ? draft.errors : {};
-  const quantityOnHand = stored && getQuantityOnHand(binderStore, stored, nowMs);
+  const quantityOnHand =
+    storedMedication && getQuantityOnHand(binderStore, storedMedication, nowMs);
   const isStopped = isLeftStopped(scheduleValues);
   const needsInstructions = !isStopped && hasVariableDose(scheduleValues);
 
@@ -79,7 +84,7 @@ export const MedicationFormSheet = observer(function MedicationFormSheet({
       }
     >
       {original && <ConflictNotice targetId={original.id} />}
-      {original && stored?.deletedAt !== null && (
+      {original && storedMedication?.deletedAt !== null && (
         <Notice
           title="Someone deleted this medication"
           message="It can be brought back from Recently deleted, under More."
@@ -111,7 +116,7 @@ export const MedicationFormSheet = observer(function MedicationFormSheet({
         )}
         <SelectField
           label="Form"
-          options={FORM_OPTIONS}
+          options={MEDICATION_FORM_OPTIONS}
           value={formField.value}
           onChange={changeForm}
         />

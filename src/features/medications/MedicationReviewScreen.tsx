@@ -5,6 +5,7 @@ import { useState } from 'react';
 
 import { AddButton } from '../../components/AddButton';
 import { useBinderStore } from '../../components/BinderContext';
+import { requestConfirmation } from '../../components/requestConfirmation';
 import { useAppNavigation } from '../../components/routes';
 import { useServices } from '../../components/ServicesContext';
 import { TimeZoneNote } from '../../components/TimeZoneNote';
@@ -45,15 +46,13 @@ export const MedicationReviewScreen = observer(function MedicationReviewScreen()
     setKeptMedications(decision === 'kept' ? others : [...others, medication]);
   };
 
-  const confirmKeepingRest = async () => {
-    const choice = await dialogs.showAlert({
+  const confirmKeepingRest = () =>
+    requestConfirmation(dialogs, {
       title: `${formatCount(undecidedNames.length, 'medication')} not reviewed yet`,
       message: formatList(undecidedNames),
-      actions: [{ value: 'keep', label: 'Keep and finish' }],
+      confirmLabel: 'Keep and finish',
       cancelLabel: 'Go back',
     });
-    return choice === 'keep';
-  };
 
   const finishReview = async () => {
     if (undecidedNames.length > 0 && !(await confirmKeepingRest())) return;

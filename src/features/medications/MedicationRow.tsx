@@ -1,13 +1,14 @@
 import Pause from 'lucide-react-native/icons/pause';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 
+import { AsNeededDoseButton } from '../../components/AsNeededDoseButton';
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
-import { GiveNowButton } from '../../components/GiveNowButton';
 import { MedicationIcon } from '../../components/MedicationIcon';
-import { RefillBadge, useRefillStatus } from '../../components/RefillBadge';
 import { useAppNavigation } from '../../components/routes';
 import { useServices } from '../../components/ServicesContext';
+import { useRefillStatus } from '../../components/useRefillStatus';
 import { formatMedicationName } from '../../domain/medicationName';
 import type { Medication } from '../../domain/records';
 import { formatRefillStatus } from '../../domain/refillForecast';
@@ -50,7 +51,7 @@ export const MedicationRow = observer(function MedicationRow({
     nextDoseNote,
     comingChanges[0],
   ].filter(Boolean);
-  const refillLabel = refillStatus?.isLow && formatRefillStatus(refillStatus);
+  const refillLabel = refillStatus?.isLow ? formatRefillStatus(refillStatus) : null;
 
   return (
     <Row
@@ -60,7 +61,7 @@ export const MedicationRow = observer(function MedicationRow({
         .filter(Boolean)
         .join(', ')}
       leading={<MedicationIcon medication={medication} isStopped={status === 'stopped'} />}
-      trailing={isAsNeeded && binderStore.canEdit && <GiveNowButton medication={medication} />}
+      trailing={isAsNeeded && binderStore.canEdit && <AsNeededDoseButton medication={medication} />}
       onPress={() =>
         navigation.navigate('MedicationDetail', {
           binderId: binderStore.binderId,
@@ -82,7 +83,7 @@ export const MedicationRow = observer(function MedicationRow({
               icon={status === 'paused' ? Pause : undefined}
             />
           )}
-          <RefillBadge medication={medication} />
+          {refillLabel !== null && <Badge label={refillLabel} tone="warning" icon={RefreshCw} />}
         </View>
       )}
     </Row>

@@ -1,26 +1,23 @@
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 
 import { AddButton } from '../../components/AddButton';
-import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
+import { useBinderStore } from '../../components/BinderContext';
 import { useAppNavigation } from '../../components/routes';
 import { useServices } from '../../components/ServicesContext';
 import { TimeZoneNote } from '../../components/TimeZoneNote';
 import { useTabScreenProps } from '../../components/useTabScreenProps';
 import type { Medication } from '../../domain/records';
-import { getLocalDate } from '../../domain/time';
-import { formatDate } from '../../domain/timeFormat';
 import { getMedicationGroups } from '../../store/medications';
 import { TextButton } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
-import { LinkRow } from '../../ui/LinkRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { MedicationRow } from './MedicationRow';
+import { ReviewLink } from './ReviewLink';
 
 const INITIAL_STOPPED_COUNT = 5;
 
@@ -45,8 +42,8 @@ function MedicationSection({ medications, ...header }: MedicationSectionProps) {
 
 /** Stopped medications accumulate for years, so a long list renders only on request. */
 function StoppedSection({ medications }: { medications: Medication[] }) {
-  const [showsAll, setShowsAll] = useState(false);
-  const isShortened = !showsAll && medications.length > INITIAL_STOPPED_COUNT;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isShortened = !isExpanded && medications.length > INITIAL_STOPPED_COUNT;
   return (
     <MedicationSection
       title="Stopped"
@@ -56,40 +53,13 @@ function StoppedSection({ medications }: { medications: Medication[] }) {
           <TextButton
             label={`Show all ${medications.length}`}
             accessibilityLabel={`Show all ${medications.length} stopped medications`}
-            onPress={() => setShowsAll(true)}
+            onPress={() => setIsExpanded(true)}
           />
         )
       }
     />
   );
 }
-
-const ReviewLink = observer(function ReviewLink() {
-  const { binderId, profile } = useBinderStore();
-  const display = useTimeDisplay();
-  const navigation = useAppNavigation();
-  const reviewedDate =
-    profile.medicationsReviewedAt === undefined
-      ? null
-      : getLocalDate(profile.medicationsReviewedAt, display.timeZone);
-  return (
-    <Section title="After a visit">
-      <RowGroup>
-        <LinkRow
-          title="Review medications"
-          subtitle={
-            reviewedDate === null
-              ? 'Keep, change or stop each one'
-              : `Last reviewed ${formatDate(reviewedDate, display)}`
-          }
-          icon={ClipboardCheck}
-          tone="accent"
-          onPress={() => navigation.navigate('MedicationReview', { binderId })}
-        />
-      </RowGroup>
-    </Section>
-  );
-});
 
 export const MedicationsScreen = observer(function MedicationsScreen() {
   const binderStore = useBinderStore();

@@ -28,7 +28,7 @@ export interface ScheduleFieldsProps {
 }
 
 interface ScheduleDateFieldsProps extends ScheduleFieldsProps {
-  /** Only a new medication can have dates in the past, and only one that has not started a start. */
+  /** Only `new` allows dates in the past, and `started` hides the start date. */
   phase: 'new' | 'notStarted' | 'started';
 }
 

@@ -11,8 +11,9 @@ import { Card } from '../../ui/Card';
 import { FieldMessage } from '../../ui/form/Field';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
-import { DoseFields, QuantityOptionFields, type DosingFieldsProps } from './DoseFields';
+import { DoseFields, type DosingFieldsProps } from './DoseFields';
 import { FrequencyFields } from './FrequencyFields';
+import { QuantityOptionFields } from './QuantityOptionFields';
 import {
   ScheduleDateFields,
   SuspensionCards,
@@ -44,7 +45,7 @@ export function ScheduleSection({
 }: ScheduleSectionProps): ReactElement {
   const { values, errors, onChange } = fieldProps;
   const display = useTimeDisplay();
-  // A pause that the form opens with is its subject, so it leads; an added one stays by its button.
+  // A suspension present at opening renders first; one added later renders beside its button.
   const [opensWithSuspension] = useState(values.suspensions.length > 0);
   const dosingProps: DosingFieldsProps = {
     dosing: values.dosing,

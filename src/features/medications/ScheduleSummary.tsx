@@ -31,7 +31,7 @@ function useReadback({ draft, storedSchedule, now }: DraftProps) {
   };
 }
 
-/** Reads back the schedule that Save would store, with the choice of when an edit starts. */
+/** Describes the schedule that Save would store, with the choice of when an edit starts. */
 export function ScheduleSummary({
   onChangeEditStart,
   ...props

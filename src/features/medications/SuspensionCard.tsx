@@ -6,9 +6,9 @@ import { getMidnight, type SuspensionValues } from '../../domain/scheduleValues'
 import { addDays } from '../../domain/time';
 import { formatDate } from '../../domain/timeFormat';
 import { DateField, OptionalDateField } from '../../ui/form/DateTimeFields';
-import { PlanCard } from './PlanCard';
+import { ScheduleChangeCard } from './ScheduleChangeCard';
 
-const TEXTS = {
+const SUSPENSION_TEXTS = {
   paused: { title: 'Pause', inForceTitle: 'Paused since', endLabel: 'Resumes on' },
   stopped: { title: 'Stop', inForceTitle: 'Stopped', endLabel: 'Restarts on' },
 };
@@ -28,10 +28,10 @@ export function SuspensionCard({
 }: SuspensionCardProps): ReactElement {
   const display = useTimeDisplay();
   const { kind, start, end, isInForce } = suspension;
-  const { title, inForceTitle, endLabel } = TEXTS[kind];
+  const { title, inForceTitle, endLabel } = SUSPENSION_TEXTS[kind];
   const firstEndDate = isInForce ? display.today : addDays(start.date, 1);
   return (
-    <PlanCard
+    <ScheduleChangeCard
       title={isInForce ? `${inForceTitle} ${formatDate(start.date, display)}` : title}
       onRemove={isInForce ? undefined : onRemove}
     >
@@ -54,6 +54,6 @@ export function SuspensionCard({
           onChange({ ...suspension, end: date === null ? null : getMidnight(date) })
         }
       />
-    </PlanCard>
+    </ScheduleChangeCard>
   );
 }

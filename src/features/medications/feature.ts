@@ -1,4 +1,4 @@
-import type { BinderParams, Feature } from '../../components/routes';
+import { EDIT_SHEET_OPTIONS, type BinderParams, type Feature } from '../../components/routes';
 import { MedicationFormSheet } from './MedicationFormSheet';
 import { MedicationReviewScreen } from './MedicationReviewScreen';
 
@@ -12,12 +12,7 @@ declare module '../../components/routes' {
 
 export const medicationsFeature: Feature = {
   screens: [
-    {
-      name: 'MedicationForm',
-      component: MedicationFormSheet,
-      presentation: 'sheet',
-      requiresEditAccess: true,
-    },
+    { name: 'MedicationForm', component: MedicationFormSheet, ...EDIT_SHEET_OPTIONS },
     { name: 'MedicationReview', component: MedicationReviewScreen, requiresEditAccess: true },
   ],
 };

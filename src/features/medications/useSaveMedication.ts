@@ -2,6 +2,7 @@ import { compareStructural } from 'mobx';
 import { Keyboard } from 'react-native';
 
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
+import { requestConfirmation } from '../../components/requestConfirmation';
 import { useWriteFeedback } from '../../components/useWriteFeedback';
 import type { MedicationDetails, ParsedMedicationValues } from '../../domain/medicationValues';
 import type { Medication } from '../../domain/records';
@@ -40,11 +41,13 @@ export function useSaveMedication(
   const createDraft = (values: ScheduleValues) =>
     createScheduleDraft(values, baseline, getNow(), getStoredSchedule());
 
-  const confirmSave = async (title: string, lines: string[], label: string) => {
-    const actions = [{ value: 'save', label }];
-    const request = { title, message: lines.join('\n'), actions, cancelLabel: 'Keep editing' };
-    return (await dialogs.showAlert(request)) !== null;
-  };
+  const confirmSave = (title: string, lines: string[], confirmLabel: string) =>
+    requestConfirmation(dialogs, {
+      title,
+      message: lines.join('\n'),
+      confirmLabel,
+      cancelLabel: 'Keep editing',
+    });
 
   const confirmName = async (name: string) => {
     const isListed = original && !isStoppedAt(original.schedule, getNow());
@@ -118,7 +121,7 @@ export function useSaveMedication(
     return choice === 'own' ? chooseSchedule(storedSchedule) : choice;
   };
 
-  const saveNew = ({ details, scheduleValues, count }: SaveRequest) => {
+  const saveNewMedication = ({ details, scheduleValues, count }: SaveRequest) => {
     const draft = createDraft(scheduleValues);
     if (draft.kind !== 'changed') return false;
     return reportWrite(
@@ -126,7 +129,7 @@ export function useSaveMedication(
     );
   };
 
-  const saveEdit = async (medication: Medication, request: SaveRequest) => {
+  const saveEditedMedication = async (medication: Medication, request: SaveRequest) => {
     const { details, count } = request;
     if (!(await confirmHiddenReadback(request.scheduleValues))) return false;
     const scheduleValues = await chooseComingChanges(request.scheduleValues);
@@ -152,6 +155,6 @@ export function useSaveMedication(
     const { unit } = scheduleValues.dosing;
     const count = quantityOnHand === null ? null : { quantityThousandths: quantityOnHand, unit };
     const request = { details, scheduleValues, count };
-    return original ? saveEdit(original, request) : saveNew(request);
+    return original ? saveEditedMedication(original, request) : saveNewMedication(request);
   };
 }

@@ -1,3 +1,4 @@
+import { listCurrentMembers } from '../../domain/circle';
 import { formatCount } from '../../domain/text';
 import { getLocalDate } from '../../domain/time';
 import { formatDate, formatRelativeDate, type TimeDisplay } from '../../domain/timeFormat';
@@ -17,9 +18,7 @@ export function getSectionSummaries(
   const openTaskCount = binderStore.countRecords('task', { groupKey: OPEN_TASK_GROUP });
   const documents = binderStore.listRecords('document');
   const contactCount = binderStore.listRecords('contact').length;
-  const memberCount = binderStore
-    .listRecords('member')
-    .filter(({ status }) => status !== 'removed').length;
+  const memberCount = listCurrentMembers(binderStore.listRecords('member')).length;
   const { reviewedAt } = binderStore.profile;
 
   return {

@@ -1,12 +1,27 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { PacketContent } from '../../print/packetContent';
+import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { SPACING } from '../../ui/tokens';
 import { LargeText } from './LargeText';
-import { CriticalCard } from './PacketTextParts';
+
+/** An outlined card for the information that a responder reads first. */
+function CriticalCard({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Card style={[styles.card, { borderColor: colors.danger }]}>
+      <LargeText variant="bodyStrong" color="danger" role="heading">
+        {title}
+      </LargeText>
+      {children}
+    </Card>
+  );
+}
 
 export function PacketCriticalCards({ content }: { content: PacketContent }): ReactElement {
   const { codeStatus, allergies, alerts } = content;
@@ -40,3 +55,5 @@ export function PacketCriticalCards({ content }: { content: PacketContent }): Re
     </>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACING.xs, borderWidth: 2 } });

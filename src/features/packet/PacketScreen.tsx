@@ -5,9 +5,9 @@ import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
 import { PrintoutScreen } from '../../components/PrintoutScreen';
 import { useServices } from '../../components/ServicesContext';
 import { StalePrintoutNotice } from '../../components/StalePrintoutNotice';
+import { formatLastSync } from '../../components/syncText';
 import { useComputed } from '../../components/useComputed';
 import { usePrintout } from '../../components/usePrintout';
-import { formatRelativeInstant } from '../../domain/timeFormat';
 import { countAttachedPages } from '../../print/packetAttachments';
 import { createPacketPrintout } from '../../services/printoutPacket';
 import { SYNC_PROGRESS_KEY } from '../../store/syncProgress';
@@ -34,10 +34,7 @@ export const PacketScreen = observer(function PacketScreen() {
 
   const { warnings } = content.header;
   const { lastSyncedAt } = binderStore.localValues.get(SYNC_PROGRESS_KEY);
-  const syncText =
-    lastSyncedAt === null
-      ? 'Not synced yet'
-      : `Last synced ${formatRelativeInstant(lastSyncedAt, display)}`;
+  const syncText = formatLastSync(lastSyncedAt, display);
   const hasFailed = handle.state.kind === 'failed';
   const canOmitPages = !isSummaryOnly && countAttachedPages(content.attachments) > 0;
   const summaryFallback = {

@@ -2,7 +2,7 @@ import { Children, type PropsWithChildren, type ReactElement, type ReactNode } f
 import { StyleSheet, View } from 'react-native';
 
 import { NONE_RECORDED } from '../../print/pageParts';
-import { Card, RowGroup } from '../../ui/Card';
+import { RowGroup } from '../../ui/Card';
 import { Section } from '../../ui/Section';
 import { HorizontalStack } from '../../ui/Stack';
 import { useTheme } from '../../ui/theme';
@@ -60,25 +60,8 @@ export function TextSection({
   );
 }
 
-/** The outlined box of what a responder reads first. */
-export function CriticalCard({
-  title,
-  children,
-}: PropsWithChildren<{ title: string }>): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <Card style={[styles.critical, { borderColor: colors.danger }]}>
-      <LargeText variant="bodyStrong" color="danger" role="heading">
-        {title}
-      </LargeText>
-      {children}
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   item: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   text: { gap: 2 },
   inlineText: { flex: 1 },
-  critical: { gap: SPACING.xs, borderWidth: 2 },
 });

@@ -36,7 +36,7 @@ export const LogExportScreen = observer(function LogExportScreen() {
   const navigation = useAppNavigation();
   const binderStore = useBinderStore();
   const { today } = useTimeDisplay();
-  const runGatedAction = useTierGate();
+  const runWithinTier = useTierGate();
   const [range, setRange] = useState<DateRange>(getRangeEndingOn(today, DEFAULT_DAY_COUNT));
 
   const firstLogDate = findFirstLogDate(binderStore);
@@ -56,7 +56,7 @@ export const LogExportScreen = observer(function LogExportScreen() {
   const isReversed = range.lastDate < range.firstDate;
   const { entryCount } = getLogRangeRevision(binderStore, range);
   const openPreview = () =>
-    runGatedAction({ limit: 'logExport', binderStore }, () =>
+    runWithinTier({ limit: 'logExport', binderStore }, () =>
       navigation.navigate('LogExportPreview', { binderId: binderStore.binderId, range }),
     );
 

@@ -4,14 +4,15 @@ import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { ContactField } from '../../components/ContactField';
+import { OptionRow } from '../../components/OptionRow';
 import { createNameRule, createNoteRule } from '../../domain/formRules';
 import { CODE_STATUS_LABELS } from '../../domain/labels';
-import { codeStatusSchema, profileSchema, type CodeStatus } from '../../domain/records/profile';
+import { codeStatusSchema, profileSchema } from '../../domain/records/profile';
 import { Card, RowGroup } from '../../ui/Card';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { FormTextField } from '../../ui/form/TextField';
 import { Footnote } from '../../ui/Section';
-import { CheckRow } from './CheckRow';
+import { listOptions } from '../../ui/SegmentedControl';
 import { useProfileForm } from './useProfileForm';
 
 const schema = type({
@@ -23,7 +24,7 @@ const schema = type({
   healthCareAgentId: profileSchema.get('healthCareAgentId'),
 });
 
-const KINDS = Object.keys(CODE_STATUS_LABELS) as CodeStatus['kind'][];
+const KIND_OPTIONS = listOptions(CODE_STATUS_LABELS);
 
 export const CodeStatusSheet = observer(function CodeStatusSheet() {
   const form = useProfileForm(schema, ({ codeStatus, healthCareAgentId }) => ({
@@ -39,11 +40,11 @@ export const CodeStatusSheet = observer(function CodeStatusSheet() {
         render={({ field: { value, onChange } }) => (
           <View role="radiogroup" aria-label="Code status">
             <RowGroup>
-              {KINDS.map((kind) => (
-                <CheckRow
+              {KIND_OPTIONS.map(({ value: kind, label }) => (
+                <OptionRow
                   key={kind}
                   role="radio"
-                  title={CODE_STATUS_LABELS[kind]}
+                  title={label}
                   isChecked={kind === value}
                   onPress={() => onChange(kind)}
                 />

@@ -6,7 +6,8 @@ import { useAppNavigation } from '../../components/routes';
 import { CODE_STATUS_LABELS } from '../../domain/labels';
 import { listContacts } from '../../store/contacts';
 import { CARE_NOTES } from './careNotes';
-import { FactRow, ProfileSection } from './ProfileSection';
+import { ProfileSection } from './ProfileSection';
+import { ValueRow } from './ValueRow';
 
 type SheetName = 'ProfileCareNotes' | 'ProfileCodeStatus' | 'ProfileIdentity' | 'EmergencyContacts';
 
@@ -28,13 +29,13 @@ export const CodeStatusSection = observer(function CodeStatusSection() {
   const agent = binderStore.findRecord('contact', healthCareAgentId);
   return (
     <ProfileSection title="Code status" action={action}>
-      <FactRow value={kind === 'unknown' ? '' : CODE_STATUS_LABELS[kind]} />
-      {note !== '' && <FactRow label="Note" value={note} />}
-      {orderLocation !== '' && <FactRow label="Where the signed order is" value={orderLocation} />}
+      <ValueRow value={kind === 'unknown' ? '' : CODE_STATUS_LABELS[kind]} />
+      {note !== '' && <ValueRow label="Note" value={note} />}
+      {orderLocation !== '' && <ValueRow label="Where the signed order is" value={orderLocation} />}
       {agent ? (
         <ContactRow contact={agent} role="Health care agent" />
       ) : (
-        <FactRow label="Health care agent" />
+        <ValueRow label="Health care agent" />
       )}
     </ProfileSection>
   );
@@ -45,7 +46,7 @@ export const EmergencyContactSection = observer(function EmergencyContactSection
   const contacts = listContacts(useBinderStore()).filter((contact) => contact.isEmergencyContact);
   return (
     <ProfileSection title="Emergency contacts" action={action}>
-      {contacts.length === 0 && <FactRow />}
+      {contacts.length === 0 && <ValueRow />}
       {contacts.map((contact) => (
         <ContactRow key={contact.id} contact={contact} />
       ))}
@@ -59,7 +60,7 @@ export const CareNoteSection = observer(function CareNoteSection() {
   return (
     <ProfileSection title="Good to know" action={action}>
       {CARE_NOTES.map(({ name, label }) => (
-        <FactRow key={name} label={label} value={profile[name]} />
+        <ValueRow key={name} label={label} value={profile[name]} />
       ))}
     </ProfileSection>
   );
@@ -70,10 +71,10 @@ export const IdentitySection = observer(function IdentitySection() {
   const action = useSheetAction('ProfileIdentity', 'Edit', 'personal details');
   return (
     <ProfileSection title="Personal details" action={action}>
-      <FactRow label="Sex" value={sex} />
-      <FactRow label="Language" value={language} />
-      <FactRow label="Address" value={address} />
-      <FactRow label="Preferred hospital" value={preferredHospital} />
+      <ValueRow label="Sex" value={sex} />
+      <ValueRow label="Language" value={language} />
+      <ValueRow label="Address" value={address} />
+      <ValueRow label="Preferred hospital" value={preferredHospital} />
     </ProfileSection>
   );
 });

@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 
 import { useBinderStore } from '../../components/BinderContext';
+import { OptionRow } from '../../components/OptionRow';
 import { useAppNavigation } from '../../components/routes';
 import { useWriteFeedback } from '../../components/useWriteFeedback';
 import { CONTACT_KIND_LABELS } from '../../domain/labels';
@@ -13,7 +14,6 @@ import { RowGroup } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
 import { Footnote } from '../../ui/Section';
 import { CloseButton } from '../../ui/Sheet';
-import { CheckRow } from './CheckRow';
 
 export const EmergencyContactsSheet = observer(function EmergencyContactsSheet() {
   const binderStore = useBinderStore();
@@ -43,7 +43,7 @@ export const EmergencyContactsSheet = observer(function EmergencyContactsSheet()
       {contacts.length > 0 && (
         <RowGroup>
           {contacts.map((contact) => (
-            <CheckRow
+            <OptionRow
               key={contact.id}
               title={contact.name}
               subtitle={joinDetails([

@@ -10,7 +10,8 @@ import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Row';
 import type { ColorName } from '../../ui/tokens';
 import { ITEM_FORMS } from './profileItemForms';
-import { FactRow, ProfileSection } from './ProfileSection';
+import { ProfileSection } from './ProfileSection';
+import { ValueRow } from './ValueRow';
 
 interface ItemSectionProps {
   title: string;
@@ -23,7 +24,7 @@ const ItemSection = observer(function ItemSection({
   title,
   itemType,
   items,
-  emptyRow = <FactRow />,
+  emptyRow = <ValueRow />,
 }: ItemSectionProps) {
   const { binderId, canEdit } = useBinderStore();
   const navigation = useAppNavigation();

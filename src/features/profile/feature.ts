@@ -1,4 +1,4 @@
-import type { BinderParams, Feature } from '../../components/routes';
+import { EDIT_SHEET_OPTIONS, type BinderParams, type Feature } from '../../components/routes';
 import type { ProfileItemType } from '../../store/profile';
 import { CareNotesSheet } from './CareNotesSheet';
 import { CodeStatusSheet } from './CodeStatusSheet';
@@ -19,15 +19,13 @@ declare module '../../components/routes' {
   }
 }
 
-const FORM = { presentation: 'sheet', requiresEditAccess: true } as const;
-
 export const profileFeature: Feature = {
   screens: [
     { name: 'Profile', component: ProfileScreen },
-    { name: 'ProfileCareNotes', component: CareNotesSheet, ...FORM },
-    { name: 'ProfileCodeStatus', component: CodeStatusSheet, ...FORM },
-    { name: 'ProfileIdentity', component: IdentitySheet, ...FORM },
-    { name: 'ProfileItem', component: ProfileItemSheet, ...FORM },
-    { name: 'EmergencyContacts', component: EmergencyContactsSheet, ...FORM },
+    { name: 'ProfileCareNotes', component: CareNotesSheet, ...EDIT_SHEET_OPTIONS },
+    { name: 'ProfileCodeStatus', component: CodeStatusSheet, ...EDIT_SHEET_OPTIONS },
+    { name: 'ProfileIdentity', component: IdentitySheet, ...EDIT_SHEET_OPTIONS },
+    { name: 'ProfileItem', component: ProfileItemSheet, ...EDIT_SHEET_OPTIONS },
+    { name: 'EmergencyContacts', component: EmergencyContactsSheet, ...EDIT_SHEET_OPTIONS },
   ],
 };

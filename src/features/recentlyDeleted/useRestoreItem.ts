@@ -1,4 +1,5 @@
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
+import { requestConfirmation } from '../../components/requestConfirmation';
 import { useWriteFeedback } from '../../components/useWriteFeedback';
 import { restoreDeletedItem, type RestorableRecord } from '../../store/deletedItems';
 import { usePlatform } from '../../ui/PlatformContext';
@@ -14,13 +15,12 @@ export function useRestoreItem(): (record: RestorableRecord) => Promise<void> {
   return async (record) => {
     const title = formatItemTitle(binderStore, record);
     if (record.type === 'medication') {
-      const choice = await dialogs.showAlert({
+      const isConfirmed = await requestConfirmation(dialogs, {
         title: `Restore ${title}?`,
         message: describeMedicationRestore(binderStore, record, display),
-        actions: [{ value: 'restore', label: 'Restore' }],
-        cancelLabel: 'Cancel',
+        confirmLabel: 'Restore',
       });
-      if (choice === null) return;
+      if (!isConfirmed) return;
     }
     const replacesStatement = record.type === 'allergy' && binderStore.profile.hasNoKnownAllergies;
     const result = restoreDeletedItem(binderStore, record);

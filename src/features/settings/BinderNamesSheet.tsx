@@ -3,8 +3,8 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
 import { useBinderStore } from '../../components/BinderContext';
+import { binderNameRule, ownDisplayNameRule } from '../../components/nameRules';
 import { useWriteFeedback } from '../../components/useWriteFeedback';
-import { createNameRule } from '../../domain/formRules';
 import { BINDER_RECORD_ID } from '../../domain/records/binder';
 import { getChangedFields } from '../../domain/records/editRecord';
 import { Card } from '../../ui/Card';
@@ -13,8 +13,8 @@ import { FormTextField } from '../../ui/form/TextField';
 import { useSheetForm } from '../../ui/form/useSheetForm';
 
 const schema = type({
-  name: createNameRule('Enter what you call them, like Mom.'),
-  displayName: createNameRule('Enter your name, so the family can see who did what.'),
+  name: binderNameRule,
+  displayName: ownDisplayNameRule,
 });
 
 export const BinderNamesSheet = observer(function BinderNamesSheet() {

@@ -1,9 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
+import { OptionRow } from '../../components/OptionRow';
+import { requestConfirmation } from '../../components/requestConfirmation';
 import { useAppNavigation } from '../../components/routes';
 import { useServices } from '../../components/ServicesContext';
 import { useWriteFeedback } from '../../components/useWriteFeedback';
@@ -13,13 +13,9 @@ import { searchTimeZones, type TimeZoneOption } from '../../domain/timeZones';
 import { changeTimeZone } from '../../store/timeZone';
 import { RowGroupItem } from '../../ui/Card';
 import { TextBox } from '../../ui/form/TextField';
-import { Icon } from '../../ui/Icon';
-import { Pressable } from '../../ui/Pressable';
 import { ListScreen } from '../../ui/Screen';
 import { Footnote } from '../../ui/Section';
 import { CloseButton } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/tokens';
 
 const TimeZoneRow = observer(function TimeZoneRow({
   option: { timeZone, city, region },
@@ -30,27 +26,19 @@ const TimeZoneRow = observer(function TimeZoneRow({
 }) {
   const { device } = useServices();
   const display = useTimeDisplay();
-  const isSelected = timeZone === display.timeZone;
   const details = joinDetails([
     formatInstantTime(device.nowMs, { ...display, timeZone }),
     timeZone === device.state.timeZone ? 'This iPhone’s time zone' : region,
   ]);
   return (
-    <Pressable
-      label={`${city}, ${details}`}
+    <OptionRow
+      title={city}
+      subtitle={details}
       role="radio"
-      isChecked={isSelected}
+      hasTrailingCheck
+      isChecked={timeZone === display.timeZone}
       onPress={onPress}
-      style={styles.row}
-    >
-      <View style={styles.text}>
-        <Text variant="bodyStrong">{city}</Text>
-        <Text variant="secondary" color="textSecondary">
-          {details}
-        </Text>
-      </View>
-      {isSelected && <Icon icon={Check} color="accent" strokeWidth={3} />}
-    </Pressable>
+    />
   );
 });
 
@@ -62,16 +50,14 @@ export const TimeZoneSheet = observer(function TimeZoneSheet() {
   const [query, setQuery] = useState('');
   const options = searchTimeZones(query, [binderStore.timeZone, device.state.timeZone]);
 
-  const confirmChange = async (timeZone: string) => {
+  const confirmChange = (timeZone: string) => {
     const exampleTime = formatTime('08:00', device.state);
     const zoneLabel = formatTimeZone(timeZone);
-    const choice = await platform.dialogs.showAlert({
+    return requestConfirmation(platform.dialogs, {
       title: `Change to ${zoneLabel}?`,
       message: `Doses keep their clock times: ${exampleTime} ${formatTimeZone(binderStore.timeZone)} becomes ${exampleTime} ${zoneLabel}, so the wait for the next dose may be shorter or longer. Appointments and history don’t move, and will show in ${zoneLabel}. This applies to everyone in the circle.`,
-      actions: [{ value: 'change', label: 'Change time zone' }],
-      cancelLabel: 'Cancel',
+      confirmLabel: 'Change time zone',
     });
-    return choice === 'change';
   };
 
   const selectTimeZone = async (timeZone: string) => {
@@ -108,15 +94,4 @@ export const TimeZoneSheet = observer(function TimeZoneSheet() {
       }}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  text: { flex: 1 },
 });

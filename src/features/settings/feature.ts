@@ -1,4 +1,4 @@
-import type { BinderParams, Feature } from '../../components/routes';
+import { EDIT_SHEET_OPTIONS, type BinderParams, type Feature } from '../../components/routes';
 import { AboutScreen } from './AboutScreen';
 import { BinderNamesSheet } from './BinderNamesSheet';
 import { BinderSettingsScreen } from './BinderSettingsScreen';
@@ -23,17 +23,7 @@ export const settingsFeature: Feature = {
     { name: 'About', component: AboutScreen },
     { name: 'Privacy', component: PrivacySheet, presentation: 'sheet' },
     { name: 'BinderSettings', component: BinderSettingsScreen },
-    {
-      name: 'BinderNames',
-      component: BinderNamesSheet,
-      presentation: 'sheet',
-      requiresEditAccess: true,
-    },
-    {
-      name: 'BinderTimeZone',
-      component: TimeZoneSheet,
-      presentation: 'sheet',
-      requiresEditAccess: true,
-    },
+    { name: 'BinderNames', component: BinderNamesSheet, ...EDIT_SHEET_OPTIONS },
+    { name: 'BinderTimeZone', component: TimeZoneSheet, ...EDIT_SHEET_OPTIONS },
   ],
 };

@@ -12,12 +12,12 @@ import { VerticalStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { AppStoreResultNotice } from './AppStoreResultNotice';
 import { LegalLinks } from './LegalLinks';
 import { FAMILY_PLAN_BENEFITS, formatPlanTerms, PAYWALL_HEADINGS } from './paywallText';
 import { PlanOption } from './PlanOption';
-import { StoreResultNotice } from './StoreResultNotice';
+import { useAppStoreActions } from './useAppStoreActions';
 import { usePlans } from './usePlans';
-import { useStoreActions } from './useStoreActions';
 
 function getPurchaseLabel({ trialDayCount }: SubscriptionPlan): string {
   return trialDayCount === null ? 'Subscribe' : `Start ${trialDayCount}-day free trial`;
@@ -39,15 +39,15 @@ export function PlanOffer({ limit }: { limit: TierLimit | undefined }): ReactEle
   const navigation = useAppNavigation();
   const { isLargeText } = useTheme();
   const { plans, reloadPlans } = usePlans();
-  const { pendingAction, lastResult, purchasePlan, restorePurchases } = useStoreActions();
+  const { pendingAction, lastResult, purchasePlan, restorePurchases } = useAppStoreActions();
   const [period, setPeriod] = useState<PlanPeriod>('annual');
   const selectedPlan = plans?.find((plan) => plan.period === period) ?? plans?.[0];
   const isUnreachable = plans?.length === 0;
   const { title, reason } = PAYWALL_HEADINGS[limit ?? 'general'];
 
-  const checkout = (
+  const purchaseControls = (
     <VerticalStack gap="sm">
-      {isUnreachable && <StoreResultNotice result="unreachable" />}
+      {isUnreachable && <AppStoreResultNotice result="unreachable" />}
       {isUnreachable && <Button label="Try again" onPress={reloadPlans} />}
       {selectedPlan && (
         <Button
@@ -89,7 +89,7 @@ export function PlanOffer({ limit }: { limit: TierLimit | undefined }): ReactEle
           onPress={restorePurchases}
         />
       }
-      footer={!isLargeText && checkout}
+      footer={!isLargeText && purchaseControls}
     >
       <VerticalStack gap="sm" style={!isLargeText && styles.heading}>
         <Text variant="title" isCentered>
@@ -100,7 +100,7 @@ export function PlanOffer({ limit }: { limit: TierLimit | undefined }): ReactEle
         </Text>
       </VerticalStack>
       {lastResult ? (
-        <StoreResultNotice result={lastResult} />
+        <AppStoreResultNotice result={lastResult} />
       ) : (
         <BenefitList benefits={FAMILY_PLAN_BENEFITS} />
       )}
@@ -115,7 +115,7 @@ export function PlanOffer({ limit }: { limit: TierLimit | undefined }): ReactEle
           />
         ))}
       </VerticalStack>
-      {isLargeText && checkout}
+      {isLargeText && purchaseControls}
     </Screen>
   );
 }

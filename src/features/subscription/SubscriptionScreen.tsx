@@ -13,10 +13,10 @@ import { Screen } from '../../ui/Screen';
 import { Footnote, Section } from '../../ui/Section';
 import { VerticalStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { AppStoreResultNotice } from './AppStoreResultNotice';
 import { LegalLinks } from './LegalLinks';
 import { FAMILY_PLAN_BENEFITS, FREE_PLAN_SUMMARY, PERIOD_LABELS } from './paywallText';
-import { StoreResultNotice } from './StoreResultNotice';
-import { useStoreActions } from './useStoreActions';
+import { useAppStoreActions } from './useAppStoreActions';
 
 function describeSubscription(subscription: ActiveSubscription, timeZone: string): string {
   const { period, willRenew, expiresAt } = subscription;
@@ -27,7 +27,7 @@ function describeSubscription(subscription: ActiveSubscription, timeZone: string
 export const SubscriptionScreen = observer(function SubscriptionScreen() {
   const navigation = useAppNavigation();
   const { device, entitlement, platform } = useServices();
-  const { pendingAction, lastResult, clearResult, restorePurchases } = useStoreActions();
+  const { pendingAction, lastResult, clearResult, restorePurchases } = useAppStoreActions();
   const { subscription } = entitlement;
 
   const openPaywall = () => {
@@ -69,7 +69,7 @@ export const SubscriptionScreen = observer(function SubscriptionScreen() {
           isDisabled={pendingAction !== null}
           onPress={restorePurchases}
         />
-        {lastResult && <StoreResultNotice result={lastResult} />}
+        {lastResult && <AppStoreResultNotice result={lastResult} />}
       </Card>
       <Section title={subscription ? 'Included' : 'With the Family plan'}>
         <BenefitList benefits={FAMILY_PLAN_BENEFITS} />

@@ -3,7 +3,6 @@ import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
-import { describeRejectedChange } from '../../components/changeText';
 import { useShareText } from '../../components/useShareText';
 import {
   dismissRejectedChanges,
@@ -17,6 +16,7 @@ import { Footnote, Section } from '../../ui/Section';
 import { HorizontalStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { describeRejectedChange } from './rejectedChangeText';
 
 const REASON_TEXTS: Record<RejectedChange['reason'], string> = {
   forbidden: 'You no longer had permission to make changes.',

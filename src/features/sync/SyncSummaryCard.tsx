@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { useTimeDisplay } from '../../components/BinderContext';
 import { DownloadProgress } from '../../components/DownloadProgress';
 import { useServices, useSession } from '../../components/ServicesContext';
-import { formatLastSync } from '../../components/syncText';
+import { formatImageCount, formatLastSync } from '../../components/syncText';
 import { useRequest } from '../../components/useRequest';
 import { isSyncStale } from '../../domain/syncFreshness';
 import { formatCount } from '../../domain/text';
@@ -20,7 +20,10 @@ import { HorizontalStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 
-function getSummary({ pendingChangeCount, problem, lastSyncedAt }: SyncStatus, nowMs: number) {
+function describeSyncStatus(
+  { pendingChangeCount, problem, lastSyncedAt }: SyncStatus,
+  nowMs: number,
+) {
   if (pendingChangeCount > 0) {
     const title = `${formatCount(pendingChangeCount, 'change')} waiting to send`;
     return { title, icon: CloudUpload, tone: 'warning' } as const;
@@ -40,7 +43,7 @@ export const SyncSummaryCard = observer(function SyncSummaryCard({
   const { isLargeText } = useTheme();
   const { sync } = useSession();
   const manualSync = useRequest(() => sync.syncNow());
-  const { title, icon, tone } = getSummary(status, useServices().device.nowMs);
+  const { title, icon, tone } = describeSyncStatus(status, useServices().device.nowMs);
   const { firstDownload, lastSyncedAt, missingAssetCount, problem } = status;
 
   return (
@@ -57,8 +60,7 @@ export const SyncSummaryCard = observer(function SyncSummaryCard({
             </Text>
             {missingAssetCount > 0 && (
               <Text variant="secondary" color="warning">
-                {formatCount(missingAssetCount, 'page or photo', 'pages or photos')} not downloaded
-                yet
+                {formatImageCount(missingAssetCount)} not downloaded yet
               </Text>
             )}
           </View>

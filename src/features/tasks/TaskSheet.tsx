@@ -75,7 +75,9 @@ export const TaskSheet = observer(function TaskSheet({ route }: RouteProps<'Task
       {task && (
         <DeleteButton
           label="Delete task"
-          onPress={() => deleteRecord('task', task.id, 'Task deleted') && form.close()}
+          onPress={() => {
+            if (deleteRecord('task', task.id, 'Task deleted')) form.close();
+          }}
         />
       )}
     </FormSheet>

@@ -1,4 +1,4 @@
-import type { BinderParams, Feature } from '../../components/routes';
+import { EDIT_SHEET_OPTIONS, type BinderParams, type Feature } from '../../components/routes';
 import { TaskSheet } from './TaskSheet';
 import { TasksScreen } from './TasksScreen';
 
@@ -12,6 +12,6 @@ declare module '../../components/routes' {
 export const tasksFeature: Feature = {
   screens: [
     { name: 'Tasks', component: TasksScreen },
-    { name: 'TaskForm', component: TaskSheet, presentation: 'sheet', requiresEditAccess: true },
+    { name: 'TaskForm', component: TaskSheet, ...EDIT_SHEET_OPTIONS },
   ],
 };

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
 
+import { AsNeededDoseButton } from '../../components/AsNeededDoseButton';
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
-import { GiveNowButton } from '../../components/GiveNowButton';
 import { MedicationIcon } from '../../components/MedicationIcon';
 import { useAppNavigation } from '../../components/routes';
 import { useServices } from '../../components/ServicesContext';
@@ -43,7 +43,7 @@ const AsNeededRow = observer(function AsNeededRow({ medication }: { medication: 
       subtitle={directions}
       accessibilityLabel={`${medication.name}, ${directions}, ${lastDoseText}`}
       leading={<MedicationIcon medication={medication} />}
-      trailing={canEdit && <GiveNowButton medication={medication} />}
+      trailing={canEdit && <AsNeededDoseButton medication={medication} />}
       onPress={() =>
         navigation.navigate('MedicationDetail', { binderId, medicationId: medication.id })
       }

@@ -22,7 +22,7 @@ import { Footnote } from '../../ui/Section';
 import { useTheme } from '../../ui/theme';
 import { WeekRings } from './WeekRings';
 
-const NoMedications = observer(function NoMedications() {
+const NoMedicationsCard = observer(function NoMedicationsCard() {
   const { binderId, binder, canEdit } = useBinderStore();
   const navigation = useAppNavigation();
   const action = {
@@ -56,7 +56,7 @@ export const ScheduledDoses = observer(function ScheduledDoses() {
     useCallback(() => groupDoses(listTodayDoses(binderStore, device.nowMs)), [binderStore, device]),
   );
   const { binderId, canEdit } = binderStore;
-  if (binderStore.listRecords('medication').length === 0) return <NoMedications />;
+  if (binderStore.listRecords('medication').length === 0) return <NoMedicationsCard />;
 
   return (
     <>

@@ -3,24 +3,24 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
-import { BinderStatusNotice } from '../../components/BinderStatusNotice';
 import { DoseDayTitle } from '../../components/DoseDayTitle';
 import { EmergencyPacketButton } from '../../components/EmergencyPacketButton';
-import { MyTasksSection } from '../../components/MyTasksSection';
-import { NextAppointmentSection } from '../../components/NextAppointmentSection';
-import { PacketChecklist } from '../../components/PacketChecklist';
-import { ReminderPrompt } from '../../components/ReminderPrompt';
 import { useAppNavigation } from '../../components/routes';
-import { SyncNotices } from '../../components/SyncNotices';
-import { TodayPromptCard } from '../../components/TodayPromptCard';
 import { useTabScreenProps } from '../../components/useTabScreenProps';
 import { formatWeekdayDate } from '../../domain/timeFormat';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { HorizontalStack } from '../../ui/Stack';
 import { AsNeededSection } from './AsNeededSection';
+import { BinderStatusNotice } from './BinderStatusNotice';
 import { DuplicateDoseNotices } from './DuplicateDoseNotices';
+import { MyTasksSection } from './MyTasksSection';
+import { NextAppointmentSection } from './NextAppointmentSection';
+import { PacketChecklist } from './PacketChecklist';
+import { ReminderPrompt } from './ReminderPrompt';
 import { ScheduledDoses } from './ScheduledDoses';
+import { SyncNotices } from './SyncNotices';
+import { TodayPromptCard } from './TodayPromptCard';
 
 export const TodayScreen = observer(function TodayScreen() {
   const { binderId, canEdit } = useBinderStore();

@@ -18,17 +18,26 @@ import { BAR_MAX_SCALE } from '../../ui/tokens';
 const RING_SIZE = 42;
 const STROKE_WIDTH = 4;
 const CENTER = RING_SIZE / 2;
-const RING = { cx: CENTER, cy: CENTER, r: CENTER - STROKE_WIDTH / 2, strokeWidth: STROKE_WIDTH };
-const CIRCUMFERENCE = 2 * Math.PI * RING.r;
+const CIRCLE_PROPS = {
+  cx: CENTER,
+  cy: CENTER,
+  r: CENTER - STROKE_WIDTH / 2,
+  strokeWidth: STROKE_WIDTH,
+};
+const CIRCUMFERENCE = 2 * Math.PI * CIRCLE_PROPS.r;
 
-function Ring({ fraction, isToday }: { fraction: number; isToday: boolean }): ReactElement {
+function ProgressRing({ fraction, isToday }: { fraction: number; isToday: boolean }): ReactElement {
   const { colors } = useTheme();
   return (
     <Svg width={RING_SIZE} height={RING_SIZE}>
-      <Circle {...RING} stroke={colors.separator} fill={isToday ? colors.accentTint : 'none'} />
+      <Circle
+        {...CIRCLE_PROPS}
+        stroke={colors.separator}
+        fill={isToday ? colors.accentTint : 'none'}
+      />
       {fraction > 0 && (
         <Circle
-          {...RING}
+          {...CIRCLE_PROPS}
           stroke={colors.accent}
           fill="none"
           strokeLinecap="round"
@@ -52,7 +61,10 @@ const DayRing = observer(function DayRing({ date, ...tally }: DayTally) {
         {formatDatePattern(date, 'EEE')}
       </Text>
       <View>
-        <Ring fraction={tally.givenCount / Math.max(1, tally.expectedCount)} isToday={isToday} />
+        <ProgressRing
+          fraction={tally.givenCount / Math.max(1, tally.expectedCount)}
+          isToday={isToday}
+        />
         <View style={styles.dayNumber}>
           <Text variant="secondaryStrong" maxScale={BAR_MAX_SCALE}>
             {formatDatePattern(date, 'd')}

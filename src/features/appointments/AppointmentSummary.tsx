@@ -15,7 +15,7 @@ import { RowGroup } from '../../ui/Card';
 import { IconTile } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 
-export const AppointmentFacts = observer(function AppointmentFacts({
+export const AppointmentSummary = observer(function AppointmentSummary({
   appointment,
   isUpcoming,
 }: {

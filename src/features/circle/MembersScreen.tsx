@@ -17,7 +17,7 @@ import { ConnectionNotice } from './ConnectionNotice';
 import { MemberRow } from './MemberRow';
 import { OwnerOnlyScreen } from './OwnerOnlyScreen';
 
-export const CircleScreen = observer(function CircleScreen() {
+export const MembersScreen = observer(function MembersScreen() {
   const navigation = useAppNavigation();
   const binderStore = useBinderStore();
   const { sync } = useSession();

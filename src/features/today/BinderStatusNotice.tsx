@@ -1,15 +1,15 @@
 import Archive from 'lucide-react-native/icons/archive';
 import { observer } from 'mobx-react-lite';
 
-import { formatAwayStay } from '../domain/awayPeriod';
-import { getLocalDate } from '../domain/time';
-import { formatDate } from '../domain/timeFormat';
-import { findOpenStay } from '../store/awayStays';
-import { Notice } from '../ui/Notice';
-import { AWAY_REASON_ICONS } from './awayReasonIcons';
-import { useBinderStore, useTimeDisplay } from './BinderContext';
-import { useAppNavigation } from './routes';
-import { useArchiveToggle } from './useArchiveToggle';
+import { AWAY_REASON_ICONS } from '../../components/awayReasonIcons';
+import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
+import { useAppNavigation } from '../../components/routes';
+import { useArchiveToggle } from '../../components/useArchiveToggle';
+import { formatAwayStay } from '../../domain/awayPeriod';
+import { getLocalDate } from '../../domain/time';
+import { formatDate } from '../../domain/timeFormat';
+import { findOpenStay } from '../../store/awayStays';
+import { Notice } from '../../ui/Notice';
 
 /** Says why reminders are off: the binder is archived, or the person is in hospital or away. */
 export const BinderStatusNotice = observer(function BinderStatusNotice() {

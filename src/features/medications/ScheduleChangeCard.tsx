@@ -5,17 +5,17 @@ import { Card } from '../../ui/Card';
 import { HorizontalStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
-interface PlanCardProps {
+interface ScheduleChangeCardProps {
   title: string;
   onRemove?: () => void;
 }
 
 /** The card of one dose change or pause. */
-export function PlanCard({
+export function ScheduleChangeCard({
   title,
   onRemove,
   children,
-}: PropsWithChildren<PlanCardProps>): ReactElement {
+}: PropsWithChildren<ScheduleChangeCardProps>): ReactElement {
   return (
     <Card>
       <HorizontalStack overflow="wrap" style={{ justifyContent: 'space-between' }}>

@@ -3,17 +3,17 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect } from 'react';
 
-import { getLocalDate } from '../domain/time';
-import { formatRelativeDate } from '../domain/timeFormat';
-import { findTodayPrompt, trackBinderVisit } from '../services/todayPrompt';
-import { markActivityViewed } from '../store/activity';
-import { dismissReturnReview } from '../store/awayStays';
-import { Notice } from '../ui/Notice';
-import { useBinderStore, useTimeDisplay } from './BinderContext';
-import { useAppNavigation } from './routes';
-import { useServices } from './ServicesContext';
-import { StalePrintoutNotice } from './StalePrintoutNotice';
-import { useComputed } from './useComputed';
+import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
+import { useAppNavigation } from '../../components/routes';
+import { useServices } from '../../components/ServicesContext';
+import { StalePrintoutNotice } from '../../components/StalePrintoutNotice';
+import { useComputed } from '../../components/useComputed';
+import { getLocalDate } from '../../domain/time';
+import { formatRelativeDate } from '../../domain/timeFormat';
+import { findTodayPrompt, trackBinderVisit } from '../../services/todayPrompt';
+import { markActivityViewed } from '../../store/activity';
+import { dismissReturnReview } from '../../store/awayStays';
+import { Notice } from '../../ui/Notice';
 
 /** At most one card: the review after a return, then new activity, then a stale printout. */
 export const TodayPromptCard = observer(function TodayPromptCard() {

@@ -4,28 +4,28 @@ import Split from 'lucide-react-native/icons/split';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { observer } from 'mobx-react-lite';
 
-import { hasOtherMembers, isSyncStale } from '../domain/syncFreshness';
-import { formatCount } from '../domain/text';
-import { listOpenConflicts } from '../store/conflicts';
-import { listRejectedChanges } from '../store/rejectedChanges';
-import type { SyncProblem } from '../sync/syncStatus';
-import { Notice } from '../ui/Notice';
-import { useBinderStore, useTimeDisplay } from './BinderContext';
-import { ConflictCard } from './ConflictCard';
-import { useAppNavigation } from './routes';
-import { useServices, useSession } from './ServicesContext';
-import { SyncProblemNotice } from './SyncProblemNotice';
-import { describeUnreadableRecords, formatLastSync } from './syncText';
-import { useOutlastsSync } from './useOutlastsSync';
-import { useRequest } from './useRequest';
-import { useSyncStatus } from './useSyncStatus';
+import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
+import { ConflictCard } from '../../components/ConflictCard';
+import { useAppNavigation } from '../../components/routes';
+import { useServices, useSession } from '../../components/ServicesContext';
+import { SyncProblemNotice } from '../../components/SyncProblemNotice';
+import { describeUnreadableRecords, formatLastSync } from '../../components/syncText';
+import { useRequest } from '../../components/useRequest';
+import { useSustainedCondition } from '../../components/useSustainedCondition';
+import { useSyncStatus } from '../../components/useSyncStatus';
+import { hasOtherMembers, isSyncStale } from '../../domain/syncFreshness';
+import { formatCount } from '../../domain/text';
+import { listOpenConflicts } from '../../store/conflicts';
+import { listRejectedChanges } from '../../store/rejectedChanges';
+import type { SyncProblem } from '../../sync/syncStatus';
+import { Notice } from '../../ui/Notice';
 
 const STALE_DATA_MESSAGE = 'Doses and notes that others recorded since then aren’t shown yet.';
 
 /** After these problems the device still receives other members' changes, or has none to receive. */
 const SEND_ONLY_PROBLEMS: SyncProblem['kind'][] = ['quotaExceeded', 'stuckRecords', 'zoneMissing'];
 
-/** Shows only the most pressing state. The iCloud sync screen shows them all. */
+/** Shows only the highest-priority state. The iCloud sync screen shows them all. */
 const PrimarySyncNotice = observer(function PrimarySyncNotice({
   minorConflictCount,
 }: {
@@ -40,7 +40,7 @@ const PrimarySyncNotice = observer(function PrimarySyncNotice({
   const { problem, firstDownload, lastSyncedAt, unreadableRecordCount } =
     useSyncStatus(binderStore);
   const isShared = hasOtherMembers(binderStore.listRecords('member'));
-  const isStale = useOutlastsSync(isShared && isSyncStale(lastSyncedAt, device.nowMs));
+  const isStale = useSustainedCondition(isShared && isSyncStale(lastSyncedAt, device.nowMs));
   const rejectedChangeCount = listRejectedChanges(binderStore).length;
   const lastSyncText = formatLastSync(lastSyncedAt, display);
   const createReviewAction = (subject: string) => ({

@@ -1,11 +1,8 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
 
 import type { Medication } from '../domain/records';
-import { formatRefillStatus, type RefillStatus } from '../domain/refillForecast';
+import type { RefillStatus } from '../domain/refillForecast';
 import { getRefillStatus } from '../store/inventory';
-import { Badge } from '../ui/Badge';
 import { useBinderStore } from './BinderContext';
 import { useServices } from './ServicesContext';
 import { useComputed } from './useComputed';
@@ -21,13 +18,3 @@ export function useRefillStatus(medication: Medication): RefillStatus | null {
     ),
   );
 }
-
-export const RefillBadge = observer(function RefillBadge({
-  medication,
-}: {
-  medication: Medication;
-}) {
-  const status = useRefillStatus(medication);
-  const label = status?.isLow ? formatRefillStatus(status) : null;
-  return label === null ? null : <Badge label={label} tone="warning" icon={RefreshCw} />;
-});

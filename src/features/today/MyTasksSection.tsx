@@ -1,14 +1,14 @@
 import { observer } from 'mobx-react-lite';
 
-import { applyTaskSnapshots } from '../domain/task';
-import { listOwnOpenTasks } from '../store/tasks';
-import { TextButton } from '../ui/Button';
-import { RowGroup } from '../ui/Card';
-import { Section } from '../ui/Section';
-import { useBinderStore } from './BinderContext';
-import { useAppNavigation } from './routes';
-import { TaskRow } from './TaskRow';
-import { useTaskToggle } from './useTaskToggle';
+import { useBinderStore } from '../../components/BinderContext';
+import { useAppNavigation } from '../../components/routes';
+import { TaskRow } from '../../components/TaskRow';
+import { useTaskToggle } from '../../components/useTaskToggle';
+import { applyTaskSnapshots } from '../../domain/task';
+import { listOwnOpenTasks } from '../../store/tasks';
+import { TextButton } from '../../ui/Button';
+import { RowGroup } from '../../ui/Card';
+import { Section } from '../../ui/Section';
 
 const MAX_ROW_COUNT = 5;
 

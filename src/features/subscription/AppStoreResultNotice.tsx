@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '../../ui/Notice';
 import type { Tone } from '../../ui/tokens';
-import type { StoreResult } from './useStoreActions';
+import type { AppStoreResult } from './useAppStoreActions';
 
-type NoticeKind = StoreResult | 'unreachable';
+type NoticeKind = AppStoreResult | 'unreachable';
 
 const RESULT_NOTICES: Record<NoticeKind, { tone: Tone; title: string; message: string }> = {
   purchased: {
@@ -41,6 +41,6 @@ const RESULT_NOTICES: Record<NoticeKind, { tone: Tone; title: string; message: s
   },
 };
 
-export function StoreResultNotice({ result }: { result: NoticeKind }): ReactElement {
+export function AppStoreResultNotice({ result }: { result: NoticeKind }): ReactElement {
   return <Notice isAnnounced {...RESULT_NOTICES[result]} />;
 }

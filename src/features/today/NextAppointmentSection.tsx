@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite';
 
-import { listNextAppointments } from '../store/appointments';
-import { RowGroup } from '../ui/Card';
-import { Section } from '../ui/Section';
-import { AppointmentRow } from './AppointmentRow';
-import { useBinderStore } from './BinderContext';
-import { useServices } from './ServicesContext';
+import { AppointmentRow } from '../../components/AppointmentRow';
+import { useBinderStore } from '../../components/BinderContext';
+import { useServices } from '../../components/ServicesContext';
+import { listNextAppointments } from '../../store/appointments';
+import { RowGroup } from '../../ui/Card';
+import { Section } from '../../ui/Section';
 
 export const NextAppointmentSection = observer(function NextAppointmentSection() {
   const appointments = listNextAppointments(useBinderStore(), useServices().device.nowMs);

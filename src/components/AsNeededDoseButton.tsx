@@ -12,10 +12,11 @@ import { recordAsNeededDose } from '../store/doseWrites';
 import { Button } from '../ui/Button';
 import { usePlatform } from '../ui/PlatformContext';
 import { useBinderStore, useTimeDisplay } from './BinderContext';
+import { requestConfirmation } from './requestConfirmation';
 import { useAppNavigation } from './routes';
 import { toRecordDoseResults, useDoseFeedback } from './useDoseFeedback';
 
-export const GiveNowButton = observer(function GiveNowButton({
+export const AsNeededDoseButton = observer(function AsNeededDoseButton({
   medication,
   variant = 'secondary',
 }: {
@@ -36,17 +37,14 @@ export const GiveNowButton = observer(function GiveNowButton({
       binderStore.getMemberName(event.givenBy),
     ]);
 
-  const confirmAnotherDose = async (recentDoses: DoseEvent[]) => {
-    const choice = await dialogs.showAlert({
+  const confirmAnotherDose = (recentDoses: DoseEvent[]) =>
+    requestConfirmation(dialogs, {
       title: `${medication.name}: ${formatCount(recentDoses.length, 'dose')} in the last 24 hours`,
       message: recentDoses.map(describeDose).join('\n'),
-      actions: [{ value: 'record', label: 'Record another dose' }],
-      cancelLabel: 'Cancel',
+      confirmLabel: 'Record another dose',
     });
-    return choice === 'record';
-  };
 
-  const giveNow = async () => {
+  const recordDoseNow = async () => {
     const recentDoses = listRecentGivenDoses(binderStore, medication.id, clock.getNow());
     if (recentDoses.length > 0 && !(await confirmAnotherDose(recentDoses))) return;
     const now = getLocalDateTime(clock.getNow(), display.timeZone);
@@ -64,7 +62,7 @@ export const GiveNowButton = observer(function GiveNowButton({
       accessibilityLabel={`Give now: ${medication.name}`}
       variant={variant}
       isCompact
-      onPress={() => void giveNow()}
+      onPress={() => void recordDoseNow()}
     />
   );
 });

@@ -10,7 +10,7 @@ import { FAILURE_TEXTS } from './backupMessages';
 import type { BackupTask } from './useBackupTask';
 
 /** Shows the running operation's progress in place of `children`. */
-export function TaskFooter({
+export function BackupTaskFooter({
   task,
   label,
   children,
@@ -27,7 +27,7 @@ export function TaskFooter({
   );
 }
 
-export function TaskFailureNotice({ task }: { task: BackupTask }): ReactNode {
+export function BackupFailureNotice({ task }: { task: BackupTask }): ReactNode {
   return (
     task.failure && <Notice tone="danger" icon={TriangleAlert} {...FAILURE_TEXTS[task.failure]} />
   );

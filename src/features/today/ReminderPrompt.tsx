@@ -1,17 +1,17 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { observer } from 'mobx-react-lite';
 
+import { useBinderStore } from '../../components/BinderContext';
+import { NotificationsDeniedNotice } from '../../components/NotificationsDeniedNotice';
+import { useServices } from '../../components/ServicesContext';
 import {
   hasAnyReminders,
   hasChosenReminders,
   updateReminderSettings,
-} from '../services/reminderSettings';
-import type { LocalKey } from '../store/LocalValues';
-import { listCurrentMedications } from '../store/medications';
-import { Notice } from '../ui/Notice';
-import { useBinderStore } from './BinderContext';
-import { NotificationsDeniedNotice } from './NotificationsDeniedNotice';
-import { useServices } from './ServicesContext';
+} from '../../services/reminderSettings';
+import type { LocalKey } from '../../store/LocalValues';
+import { listCurrentMedications } from '../../store/medications';
+import { Notice } from '../../ui/Notice';
 
 const DENIED_NOTICE_DISMISSED_KEY: LocalKey<boolean> = {
   name: 'isNotificationsDeniedNoticeDismissed',
@@ -27,7 +27,7 @@ export const ReminderPrompt = observer(function ReminderPrompt() {
   if (permission === null || isArchived) return null;
   if (listCurrentMedications(binderStore, platform.clock.getNow()).length === 0) return null;
 
-  const chooseReminders = (isOn: boolean) => {
+  const setRemindersEnabled = (isOn: boolean) => {
     updateReminderSettings(binderStore, { hasDoseReminders: isOn, hasRefillReminders: isOn });
     if (isOn) void reminders.requestPermission();
     else platform.toasts.show({ message: 'You can turn on reminders in Binder settings.' });
@@ -45,12 +45,12 @@ export const ReminderPrompt = observer(function ReminderPrompt() {
           {
             label: 'Turn on',
             accessibilityLabel: 'Turn on reminders',
-            onPress: () => chooseReminders(true),
+            onPress: () => setRemindersEnabled(true),
           },
           {
             label: 'No thanks',
             accessibilityLabel: 'No thanks, no reminders',
-            onPress: () => chooseReminders(false),
+            onPress: () => setRemindersEnabled(false),
           },
         ]}
       />

@@ -3,18 +3,18 @@ import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 
-import { listMissingPacketParts, PACKET_PARTS, type PacketPart } from '../print/packetGaps';
-import type { LocalKey } from '../store/LocalValues';
-import { SYNC_PROGRESS_KEY } from '../store/syncProgress';
-import { Button, IconButton } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { ProgressBar } from '../ui/ProgressBar';
-import { HorizontalStack } from '../ui/Stack';
-import { Text } from '../ui/Text';
-import { useTheme } from '../ui/theme';
-import { SPACING } from '../ui/tokens';
-import { useBinderStore } from './BinderContext';
-import { useAppNavigation, type AppNavigation, type BinderParams } from './routes';
+import { useBinderStore } from '../../components/BinderContext';
+import { useAppNavigation, type AppNavigation, type BinderParams } from '../../components/routes';
+import { listMissingPacketParts, PACKET_PARTS, type PacketPart } from '../../print/packetGaps';
+import type { LocalKey } from '../../store/LocalValues';
+import { SYNC_PROGRESS_KEY } from '../../store/syncProgress';
+import { Button, IconButton } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { HorizontalStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { SPACING } from '../../ui/tokens';
 
 const TITLE = 'Fill in the emergency page';
 const IS_DISMISSED_KEY: LocalKey<boolean> = {

@@ -3,16 +3,16 @@ import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react-lite';
 
-import { formatCount } from '../domain/text';
-import type { AccountSwitchNotice } from '../services/AccountService';
+import { useServices, useSession } from '../../components/ServicesContext';
+import { ACCOUNT_PROBLEM_TEXTS } from '../../components/syncText';
+import { formatCount } from '../../domain/text';
+import type { AccountSwitchNotice } from '../../services/AccountService';
 import {
   dismissRemovalNotice,
   listRemovalNotices,
   type RemovalNotice,
-} from '../store/removalNotices';
-import { Notice } from '../ui/Notice';
-import { useServices, useSession } from './ServicesContext';
-import { ACCOUNT_PROBLEM_TEXTS } from './syncText';
+} from '../../store/removalNotices';
+import { Notice } from '../../ui/Notice';
 
 function formatRemovalMessage({ unsentChangeCount }: RemovalNotice): string {
   const message = 'Its owner removed you or deleted it, so it was erased from this iPhone.';

@@ -5,7 +5,7 @@ import { useContext, useEffect } from 'react';
 import { useSession } from '../../components/ServicesContext';
 
 /** Opens the sheet of an invitation that the system delivers, also at a cold start. */
-export function CircleEffects(): null {
+export function InvitationEffects(): null {
   const container = useContext(NavigationContainerRefContext);
   const { joining } = useSession().sync;
 

@@ -4,23 +4,23 @@ import { useServices } from '../../components/ServicesContext';
 import type { PlanPeriod, PurchaseResult } from '../../platform/purchases';
 import type { RestoreResult } from '../../services/EntitlementService';
 
-export type StoreResult = PurchaseResult | RestoreResult;
+export type AppStoreResult = PurchaseResult | RestoreResult;
 
-interface StoreActions {
+interface AppStoreActions {
   pendingAction: 'purchase' | 'restore' | null;
-  lastResult: StoreResult | null;
+  lastResult: AppStoreResult | null;
   clearResult: () => void;
   purchasePlan: (period: PlanPeriod) => void;
   restorePurchases: () => void;
 }
 
-/** Runs App Store requests and keeps the latest result for `StoreResultNotice`. */
-export function useStoreActions(): StoreActions {
+/** Runs App Store requests and keeps the latest result for `AppStoreResultNotice`. */
+export function useAppStoreActions(): AppStoreActions {
   const { entitlement } = useServices();
-  const [pendingAction, setPendingAction] = useState<StoreActions['pendingAction']>(null);
-  const [lastResult, setLastResult] = useState<StoreResult | null>(null);
+  const [pendingAction, setPendingAction] = useState<AppStoreActions['pendingAction']>(null);
+  const [lastResult, setLastResult] = useState<AppStoreResult | null>(null);
 
-  const runRequest = async (action: 'purchase' | 'restore', request: Promise<StoreResult>) => {
+  const runRequest = async (action: 'purchase' | 'restore', request: Promise<AppStoreResult>) => {
     setPendingAction(action);
     setLastResult(null);
     setLastResult(await request);

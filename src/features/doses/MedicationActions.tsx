@@ -4,20 +4,20 @@ import Play from 'lucide-react-native/icons/play';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 
-import type { Medication } from '../domain/records';
-import { isStoppedAt } from '../domain/schedule';
-import { describeSchedule } from '../domain/scheduleText';
-import { getLocalDateTime } from '../domain/time';
-import { Button } from '../ui/Button';
-import { DeleteButton } from '../ui/DeleteButton';
-import { usePlatform } from '../ui/PlatformContext';
-import { HorizontalStack, VerticalStack } from '../ui/Stack';
-import { SPACING } from '../ui/tokens';
-import { useBinderStore, useTimeDisplay } from './BinderContext';
-import { useAppNavigation } from './routes';
-import { useServices } from './ServicesContext';
-import { useDeleteRecord } from './useDeleteRecord';
-import { useScheduleActions } from './useScheduleActions';
+import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
+import { useAppNavigation } from '../../components/routes';
+import { useServices } from '../../components/ServicesContext';
+import { useDeleteRecord } from '../../components/useDeleteRecord';
+import { useScheduleActions } from '../../components/useScheduleActions';
+import type { Medication } from '../../domain/records';
+import { isStoppedAt } from '../../domain/schedule';
+import { describeSchedule } from '../../domain/scheduleText';
+import { getLocalDateTime } from '../../domain/time';
+import { Button } from '../../ui/Button';
+import { DeleteButton } from '../../ui/DeleteButton';
+import { usePlatform } from '../../ui/PlatformContext';
+import { HorizontalStack, VerticalStack } from '../../ui/Stack';
+import { SPACING } from '../../ui/tokens';
 
 /** Pause or resume, stop or restart, and delete. Goes back one screen after a deletion. */
 export const MedicationActions = observer(function MedicationActions({

@@ -41,25 +41,39 @@ describe('inviting', () => {
     return ownerDevice;
   }
 
-  test('lists the member with the chosen role and shares a link', async () => {
-    const { platform } = await openInviteForm();
+  test('lists the member with the chosen role', async () => {
+    await openInviteForm();
+
     await pressControl('radio', 'View only');
     await pressControl('switch', 'This is the person cared for');
-
     await pressButton('Send invitation');
 
     const name = /^Rose, View only\s· Person cared for, Invited/;
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  test('shares a link', async () => {
+    const { platform } = await openInviteForm();
+
+    await pressButton('Send invitation');
+
     expect(platform.shareSheet.sharedTexts).toEqual([expect.stringContaining('icloud.com/share/')]);
   });
 
-  test('says that it needs a connection and keeps the name', async () => {
+  test('says that it needs a connection', async () => {
     await openInviteForm({ isOnline: false });
 
     await pressButton('Send invitation');
-    expect(screen.getByText('Inviting someone needs a connection')).toBeOnTheScreen();
 
+    expect(screen.getByText('Inviting someone needs a connection')).toBeOnTheScreen();
+  });
+
+  test('keeps the typed name after a failure', async () => {
+    await openInviteForm({ isOnline: false });
+
+    await pressButton('Send invitation');
     await pressButton('OK');
+
     expect(screen.getByLabelText('Their name')).toHaveDisplayValue('Rose');
   });
 

@@ -6,24 +6,25 @@ import { recordDoses, type DoseDetails } from '../store/doseWrites';
 import { isCountedAfterDose } from '../store/inventory';
 import { usePlatform } from '../ui/PlatformContext';
 import { useBinderStore, useTimeDisplay } from './BinderContext';
+import { requestConfirmation } from './requestConfirmation';
 import { useAppNavigation } from './routes';
 import { useDoseFeedback } from './useDoseFeedback';
 
-interface CheckOff {
-  /** Records `doses`, which share one time, after any question that they need. */
-  checkOff: (doses: DayDose[]) => void;
+interface DoseRecording {
+  /** Records `doses`, which share one time, after any needed confirmation or time prompt. */
+  confirmAndRecordDoses: (doses: DayDose[]) => void;
   openDoseForm: (doses: DayDose[]) => void;
 }
 
 /** `isEarlierDay` is true in a list of a past day, where the doses were not given just now. */
-export function useCheckOff(isEarlierDay: boolean): CheckOff {
+export function useDoseRecording(isEarlierDay: boolean): DoseRecording {
   const binderStore = useBinderStore();
   const display = useTimeDisplay();
   const navigation = useAppNavigation();
   const { clock, dialogs } = usePlatform();
   const reportDoses = useDoseFeedback();
 
-  const record = (doses: DayDose[], details?: DoseDetails) =>
+  const saveDoses = (doses: DayDose[], details?: DoseDetails) =>
     reportDoses(recordDoses(binderStore, doses, details));
 
   const openDoseForm = (doses: DayDose[]) =>
@@ -36,16 +37,15 @@ export function useCheckOff(isEarlierDay: boolean): CheckOff {
   const formatNames = (doses: DayDose[]) => formatList(doses.map((dose) => dose.medication.name));
 
   const confirmEarlyDoses = async (doses: DayDose[], firstDose: DayDose) => {
-    const choice = await dialogs.showAlert({
+    const isConfirmed = await requestConfirmation(dialogs, {
       title: `Not due until ${formatDoseTime(firstDose, display.today, display)}`,
       message: `Record ${formatNames(doses)} as given now?`,
-      actions: [{ value: 'record', label: 'Record as given' }],
-      cancelLabel: 'Cancel',
+      confirmLabel: 'Record as given',
     });
-    if (choice === 'record') record(doses);
+    if (isConfirmed) saveDoses(doses);
   };
 
-  const askWhenGiven = async (doses: DayDose[], firstDose: DayDose) => {
+  const chooseGivenTime = async (doses: DayDose[], firstDose: DayDose) => {
     const countedDoses = doses.filter((dose) => isCountedAfterDose(binderStore, dose));
     const choice = await dialogs.showActionSheet({
       title: doses.length > 1 ? 'When were they given?' : 'When was it given?',
@@ -63,12 +63,12 @@ export function useCheckOff(isEarlierDay: boolean): CheckOff {
       ],
       cancelLabel: 'Cancel',
     });
-    if (choice === 'now') record(doses);
-    if (choice === 'onTime') record(doses, { givenAt: firstDose.scheduledAt });
+    if (choice === 'now') saveDoses(doses);
+    if (choice === 'onTime') saveDoses(doses, { givenAt: firstDose.scheduledAt });
     if (choice === 'other') openDoseForm(doses);
   };
 
-  const checkOff = (doses: DayDose[]) => {
+  const confirmAndRecordDoses = (doses: DayDose[]) => {
     const [firstDose] = doses;
     if (!firstDose) return;
     const nowMs = clock.getNow();
@@ -79,9 +79,9 @@ export function useCheckOff(isEarlierDay: boolean): CheckOff {
 
     if (needsDoseForm(binderStore, firstDose)) openDoseForm(doses);
     else if (isDoseEarly(firstDose.scheduledAt, nowMs)) void confirmEarlyDoses(doses, firstDose);
-    else if (needsTime) void askWhenGiven(doses, firstDose);
-    else record(doses);
+    else if (needsTime) void chooseGivenTime(doses, firstDose);
+    else saveDoses(doses);
   };
 
-  return { checkOff, openDoseForm };
+  return { confirmAndRecordDoses, openDoseForm };
 }

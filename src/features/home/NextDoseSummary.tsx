@@ -3,22 +3,22 @@ import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { findAwayPeriodAt } from '../domain/awayPeriod';
-import { formatDoseTime } from '../domain/doseText';
-import { formatMedicationName } from '../domain/medicationName';
-import { joinDetails } from '../domain/text';
-import type { TimeDisplay } from '../domain/timeFormat';
-import type { DeviceMonitor } from '../services/DeviceMonitor';
-import { getRemoteZoneLabel } from '../services/timeDisplay';
-import type { BinderStore } from '../store/BinderStore';
-import { listNextDoses } from '../store/doseOverview';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { useTheme } from '../ui/theme';
-import { RADII, SPACING } from '../ui/tokens';
-import { useBinderStore, useTimeDisplay } from './BinderContext';
-import { useServices } from './ServicesContext';
-import { useComputed } from './useComputed';
+import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
+import { useServices } from '../../components/ServicesContext';
+import { useComputed } from '../../components/useComputed';
+import { findAwayPeriodAt } from '../../domain/awayPeriod';
+import { formatDoseTime } from '../../domain/doseText';
+import { formatMedicationName } from '../../domain/medicationName';
+import { joinDetails } from '../../domain/text';
+import type { TimeDisplay } from '../../domain/timeFormat';
+import type { DeviceMonitor } from '../../services/DeviceMonitor';
+import { getRemoteZoneLabel } from '../../services/timeDisplay';
+import type { BinderStore } from '../../store/BinderStore';
+import { listNextDoses } from '../../store/doseOverview';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { RADII, SPACING } from '../../ui/tokens';
 
 function describeNextDose(binderStore: BinderStore, device: DeviceMonitor, display: TimeDisplay) {
   const [dose, ...otherDoses] = listNextDoses(binderStore, device.nowMs);
