@@ -19,7 +19,7 @@ import { describeConflict, type VersionText } from './conflictText';
 import { requestConfirmation } from './requestConfirmation';
 import { useWriteFeedback } from './useWriteFeedback';
 
-/** Both values of one conflict. Only a member who can edit gets the buttons that settle it. */
+/** Both values of one conflict. Only a member who can edit gets the buttons that resolve it. */
 export const ConflictCard = observer(function ConflictCard({
   conflict,
 }: {

@@ -26,13 +26,13 @@ export const DoseDayTitle = observer(function DoseDayTitle({
   const binderStore = useBinderStore();
   const { device } = useServices();
   const { isLargeText } = useTheme();
-  const tallyText = useComputed(
+  const doseCountsText = useComputed(
     useCallback(
       () => formatDoseTally(tallyDoses(listDayDoses(binderStore, date, device.nowMs))),
       [binderStore, date, device],
     ),
   );
   return (
-    <ScreenTitle title={title} subtitle={joinDetails([dateText, !isLargeText && tallyText])} />
+    <ScreenTitle title={title} subtitle={joinDetails([dateText, !isLargeText && doseCountsText])} />
   );
 });

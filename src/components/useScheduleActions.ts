@@ -94,7 +94,7 @@ export function useScheduleActions({ id, name, schedule }: Medication): Schedule
 
   const pauseMedication = async () => {
     const now = getNow();
-    // A pause with no resume date would discard coming changes, so the form asks for its dates.
+    // A pause with no resume date would discard upcoming changes, so the form asks for its dates.
     if (listReplacedSteps(schedule, pauseSchedule(schedule, now), now).length > 0) {
       openForm('pause');
       return;

@@ -30,7 +30,7 @@ describe('a new medication', () => {
     expect(screen.getByText('1 tablet · Daily · 6 PM')).toBeOnTheScreen();
   });
 
-  test('reads a weekly schedule back before Save', async () => {
+  test('previews a weekly schedule before Save', async () => {
     await openForm('Alendronate');
 
     await pressControl('radio', 'Certain days');
@@ -154,7 +154,7 @@ describe('an edit', () => {
     expect(screen.getByText('Today: 1 tablet at 8 AM and 1 tablet at 10 AM')).toBeOnTheScreen();
   });
 
-  test('asks before it discards a coming change', async () => {
+  test('asks before it discards an upcoming change', async () => {
     await openForm([
       createStep(),
       createStep({ startDate: '2027-01-20', doseTimes: [createDoseTime('08:00', 500)] }),

@@ -60,7 +60,7 @@ describe('medication actions', () => {
   test.each([
     ['Stop Apixaban', 'Stop now'],
     ['Pause Apixaban', 'Pause until I resume it'],
-  ])('"%s" removes the coming doses', async (action, confirmation) => {
+  ])('"%s" removes the upcoming doses', async (action, confirmation) => {
     const { listTomorrowsDoses } = await openDetail();
 
     await pressButton(action);

@@ -132,7 +132,7 @@ describe('editing', () => {
     ).toEqual(['fixed', 'variable']);
   });
 
-  test('reads the schedule back when the keyboard covers the summary', async () => {
+  test('previews the schedule in an alert when the keyboard covers the summary', async () => {
     await openForm([createStep()]);
     await enterText('Amount', '2');
     jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);

@@ -209,7 +209,7 @@ describe('a conflict', () => {
     expectedTexts.forEach((text) => expect(screen.getByText(text)).toBeOnTheScreen());
   });
 
-  test('is settled on the other device too', async () => {
+  test('is resolved on the other device too', async () => {
     const { ownerDevice, memberDevice, id } = await createScheduleConflict();
     await renderBinderTab(ownerDevice);
 

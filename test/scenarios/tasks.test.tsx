@@ -45,7 +45,7 @@ describe('checking a task', () => {
     await pressControl('checkbox', 'Done: Pick up apixaban');
   }
 
-  test('updates the tally', async () => {
+  test('updates the done counts', async () => {
     await completeTask();
 
     expect(screen.getByText('1 done together')).toBeOnTheScreen();

@@ -19,7 +19,7 @@ interface MedicationHeaderProps {
   scheduleText: ScheduleText;
 }
 
-/** The name, the schedule with its pauses and coming changes, and the typed instructions. */
+/** The name, the schedule with its pauses and upcoming changes, and the typed instructions. */
 export function MedicationHeader({
   medication,
   scheduleText,

@@ -19,7 +19,7 @@ import {
   SuspensionCards,
   type ScheduleFieldsProps,
 } from './ScheduleDateFields';
-import { ComingChanges, type DraftProps } from './ScheduleSummary';
+import { UpcomingChangesNotice, type DraftProps } from './ScheduleSummary';
 
 interface ScheduleSectionProps extends ScheduleFieldsProps, DraftProps {
   baseline: ScheduleBaseline;
@@ -75,7 +75,7 @@ export function ScheduleSection({
             {!opensWithSuspension && <SuspensionCards {...fieldProps} />}
           </ScheduleDateFields>
           {summary}
-          <ComingChanges draft={draft} storedSchedule={storedSchedule} now={now} />
+          <UpcomingChangesNotice draft={draft} storedSchedule={storedSchedule} now={now} />
         </>
       )}
     </Section>

@@ -19,7 +19,7 @@ export interface DraftProps {
   now: LocalDateTime;
 }
 
-function useReadback({ draft, storedSchedule, now }: DraftProps) {
+function useSchedulePreview({ draft, storedSchedule, now }: DraftProps) {
   const display = useTimeDisplay();
   if (draft.kind === 'invalid') return null;
   const { schedule, editStart } =
@@ -36,13 +36,13 @@ export function ScheduleSummary({
   onChangeEditStart,
   ...props
 }: DraftProps & { onChangeEditStart: (editStart: EditStart) => void }): ReactElement {
-  const readback = useReadback(props);
-  if (!readback) {
+  const preview = useSchedulePreview(props);
+  if (!preview) {
     const [message] = props.draft.kind === 'invalid' ? Object.values(props.draft.errors) : [];
     const title = 'The schedule isn’t finished';
     return <Notice tone="neutral" icon={CalendarClock} title={title} message={message} />;
   }
-  const { sentence, notes, editStart, comingChanges, replacedChanges } = readback;
+  const { sentence, notes, editStart, comingChanges, replacedChanges } = preview;
   return (
     <VerticalStack gap="sm">
       {editStart && (
@@ -66,8 +66,8 @@ export function ScheduleSummary({
   );
 }
 
-export function ComingChanges(props: DraftProps): ReactElement | null {
-  const comingChanges = useReadback(props)?.comingChanges ?? [];
+export function UpcomingChangesNotice(props: DraftProps): ReactElement | null {
+  const comingChanges = useSchedulePreview(props)?.comingChanges ?? [];
   if (comingChanges.length === 0) return null;
   return (
     <Notice

@@ -58,8 +58,8 @@ export function useSaveMedication(
     return lines.length === 0 || confirmSave(`${name} is already on the list`, lines, 'Keep both');
   };
 
-  /** The keyboard covers the form's read-back, so an edit saved while typing is read back here. */
-  const confirmHiddenReadback = async (values: ScheduleValues) => {
+  /** The keyboard covers the schedule preview, so saving while typing shows it in an alert. */
+  const confirmHiddenPreview = async (values: ScheduleValues) => {
     const draft = createDraft(values);
     if (draft.kind !== 'changed' || !Keyboard.isVisible()) return true;
     Keyboard.dismiss();
@@ -80,7 +80,7 @@ export function useSaveMedication(
   };
 
   /** A stored later dosing would undo an edit of the dosing in force, so the user decides. */
-  const chooseComingChanges = async (values: ScheduleValues): Promise<ScheduleValues | null> => {
+  const chooseUpcomingChanges = async (values: ScheduleValues): Promise<ScheduleValues | null> => {
     const draft = createDraft(values);
     const newDosings = values.laterDosings.filter(({ isStored }) => !isStored);
     const hasStoredDosings = newDosings.length < values.laterDosings.length;
@@ -131,8 +131,8 @@ export function useSaveMedication(
 
   const saveEditedMedication = async (medication: Medication, request: SaveRequest) => {
     const { details, count } = request;
-    if (!(await confirmHiddenReadback(request.scheduleValues))) return false;
-    const scheduleValues = await chooseComingChanges(request.scheduleValues);
+    if (!(await confirmHiddenPreview(request.scheduleValues))) return false;
+    const scheduleValues = await chooseUpcomingChanges(request.scheduleValues);
     if (!scheduleValues || !(await confirmDiscardedChanges(scheduleValues))) return false;
     const isScheduleEdited = createDraft(scheduleValues).kind !== 'unchanged';
     const choice = isScheduleEdited ? await chooseSchedule(baseline.schedule) : 'stored';

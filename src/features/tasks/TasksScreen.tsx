@@ -14,7 +14,7 @@ import { listDoneTasks, listOpenTasks } from '../../store/tasks';
 import { RowGroupItem } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { SectionListScreen } from '../../ui/SectionListScreen';
-import { TaskTallyCard } from './TaskTallyCard';
+import { DoneTaskCountsCard } from './DoneTaskCountsCard';
 
 export const TasksScreen = observer(function TasksScreen() {
   const navigation = useAppNavigation();
@@ -32,7 +32,7 @@ export const TasksScreen = observer(function TasksScreen() {
     <SectionListScreen
       title="Tasks"
       barRight={canEdit && <AddButton label="Add task" onPress={openForm} />}
-      header={openTasks.length + doneTasks.length > 0 && <TaskTallyCard />}
+      header={openTasks.length + doneTasks.length > 0 && <DoneTaskCountsCard />}
       sections={[
         { title: 'Open', items: openTasks, emptyMessage: 'Nothing open right now.' },
         { title: 'Done', items: doneTasks },

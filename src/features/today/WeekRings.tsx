@@ -49,12 +49,12 @@ function ProgressRing({ fraction, isToday }: { fraction: number; isToday: boolea
   );
 }
 
-const DayRing = observer(function DayRing({ date, ...tally }: DayTally) {
+const DayRing = observer(function DayRing({ date, ...doseCounts }: DayTally) {
   const { binderId } = useBinderStore();
   const display = useTimeDisplay();
   const navigation = useAppNavigation();
   const isToday = date === display.today;
-  const label = `${formatDayHeading(date, display)}, ${formatDoseTally(tally) ?? 'no doses'}`;
+  const label = `${formatDayHeading(date, display)}, ${formatDoseTally(doseCounts) ?? 'no doses'}`;
   const content = (
     <>
       <Text variant="caption" color={isToday ? 'accent' : 'textSecondary'} maxScale={BAR_MAX_SCALE}>
@@ -62,7 +62,7 @@ const DayRing = observer(function DayRing({ date, ...tally }: DayTally) {
       </Text>
       <View>
         <ProgressRing
-          fraction={tally.givenCount / Math.max(1, tally.expectedCount)}
+          fraction={doseCounts.givenCount / Math.max(1, doseCounts.expectedCount)}
           isToday={isToday}
         />
         <View style={styles.dayNumber}>
@@ -92,13 +92,13 @@ const DayRing = observer(function DayRing({ date, ...tally }: DayTally) {
 export const WeekRings = observer(function WeekRings() {
   const binderStore = useBinderStore();
   const { device } = useServices();
-  const tallies = useComputed(
+  const weekDoseCounts = useComputed(
     useCallback(() => listWeekTallies(binderStore, device.nowMs), [binderStore, device]),
   );
   return (
     <View style={styles.week}>
-      {tallies.map((tally) => (
-        <DayRing key={tally.date} {...tally} />
+      {weekDoseCounts.map((doseCounts) => (
+        <DayRing key={doseCounts.date} {...doseCounts} />
       ))}
     </View>
   );

@@ -10,7 +10,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { RADII, SPACING, TONES } from '../../ui/tokens';
 
-export const TaskTallyCard = observer(function TaskTallyCard() {
+export const DoneTaskCountsCard = observer(function DoneTaskCountsCard() {
   const binderStore = useBinderStore();
   const { colors } = useTheme();
   const { totalCount, memberCounts } = getTaskTally(binderStore);
