@@ -24,5 +24,7 @@ module.exports = {
   transform: { '\\.mjs$': iosPreset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [`/node_modules/(?!${esModulePackages.join('|')})`],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.js'],
+  // The default leaves one core idle, which on two cores means a single worker.
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

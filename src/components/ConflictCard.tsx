@@ -5,7 +5,7 @@ import { observer } from 'mobx-react-lite';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { settleConflict, type OpenConflict } from '../store/conflicts';
+import { resolveFieldConflict, type OpenConflict } from '../store/conflicts';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -45,7 +45,7 @@ export const ConflictCard = observer(function ConflictCard({
     // An urgent conflict shows beside Today's check-offs, where a stray tap could change a dose.
     if (conflict.isUrgent && !(await confirmChoice(version))) return;
     const { choice } = version;
-    if (!reportWrite(settleConflict(binderStore, conflict.id, choice))) return;
+    if (!reportWrite(resolveFieldConflict(binderStore, conflict.id, choice))) return;
     haptics.play('success');
     toasts.show({ message: 'Settled for everyone' });
     // An open form still holds the value that was just replaced.

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
 
-import { formatDoseTally, tallyDoses } from '../domain/doseStatus';
+import { formatDoseCounts, getDoseCounts } from '../domain/doseStatus';
 import { joinDetails } from '../domain/text';
 import type { LocalDate } from '../domain/time';
 import { listDayDoses } from '../store/doses';
@@ -28,7 +28,7 @@ export const DoseDayTitle = observer(function DoseDayTitle({
   const { isLargeText } = useTheme();
   const doseCountsText = useComputed(
     useCallback(
-      () => formatDoseTally(tallyDoses(listDayDoses(binderStore, date, device.nowMs))),
+      () => formatDoseCounts(getDoseCounts(listDayDoses(binderStore, date, device.nowMs))),
       [binderStore, date, device],
     ),
   );

@@ -5,7 +5,7 @@ import { isDoseEarly, type DoseGroup } from '../domain/doseStatus';
 import { formatDoseTime } from '../domain/doseText';
 import { capitalizeFirst } from '../domain/text';
 import type { LocalDate } from '../domain/time';
-import { canCheckOffInGroup } from '../store/doseCautions';
+import { canRecordInGroup } from '../store/doseCautions';
 import { findDayDose } from '../store/doses';
 import { TextButton } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
@@ -40,7 +40,7 @@ const RecordGroupButton = observer(function RecordGroupButton({
         )
         .filter(
           (dose) =>
-            canCheckOffInGroup(binderStore, dose) && !isDoseEarly(dose.scheduledAt, device.nowMs),
+            canRecordInGroup(binderStore, dose) && !isDoseEarly(dose.scheduledAt, device.nowMs),
         );
     }, [binderStore, device, group]),
   );

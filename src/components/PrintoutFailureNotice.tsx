@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import type { PrintoutFailure } from '../services/printoutController';
+import type { PrintoutFailure } from '../services/PrintoutController';
 import { Notice } from '../ui/Notice';
 import type { PrintoutHandle } from './usePrintout';
 

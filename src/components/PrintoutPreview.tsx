@@ -2,7 +2,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { PrintoutState } from '../services/printoutController';
+import type { PrintoutState } from '../services/PrintoutController';
 import { Notice } from '../ui/Notice';
 import { usePlatform } from '../ui/PlatformContext';
 import { LoadingState, ProgressBar } from '../ui/ProgressBar';

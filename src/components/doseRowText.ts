@@ -12,7 +12,7 @@ import { describeStep } from '../domain/scheduleText';
 import { joinDetails } from '../domain/text';
 import { formatTime, type TimeDisplay } from '../domain/timeFormat';
 import type { BinderStore } from '../store/BinderStore';
-import { findRecentGivenDose, isListedTwice } from '../store/doseCautions';
+import { findRecentGivenDose, hasDuplicateMedication } from '../store/doseCautions';
 import { listDoseEvents } from '../store/doseEvents';
 
 const OPEN_STATUS_LABELS: Partial<Record<DoseStatus, string>> = {
@@ -58,7 +58,7 @@ export function describeDoseRow(
       replacingStep && formatReplacement(replacingStep, display),
       ...dose.unlistedGivenEvents.map(formatUnlisted),
       recentEvent && `Last given ${formatGiven(recentEvent)}.`,
-      isListedTwice(binderStore, dose) && 'Listed twice at this time.',
+      hasDuplicateMedication(binderStore, dose) && 'Listed twice at this time.',
     ];
     return {
       summary: replacingStep

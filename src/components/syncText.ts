@@ -49,7 +49,7 @@ export function describeSyncProblem(problem: SyncProblem): NoticeText {
         message:
           'It’s still on this iPhone. Upload it again and invite your circle back, or delete it here too.',
       };
-    case 'stuckRecords':
+    case 'refusedRecords':
       return {
         title: `iCloud didn’t accept ${formatCount(problem.recordCount, 'change')}`,
         message: 'Nothing was erased from this iPhone, but others can’t see it yet.',

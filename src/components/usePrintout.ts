@@ -6,7 +6,7 @@ import {
   PrintoutController,
   type OutputKind,
   type PrintoutState,
-} from '../services/printoutController';
+} from '../services/PrintoutController';
 import { usePlatform } from '../ui/PlatformContext';
 import { useBinderStore } from './BinderContext';
 

@@ -12,7 +12,7 @@ import {
 import { listReplacedChanges } from '../domain/scheduleSentence';
 import { describeSchedule, formatSchedule } from '../domain/scheduleText';
 import { getLocalDateTime, type LocalDateTime } from '../domain/time';
-import { listMedicationsNamed } from '../store/medications';
+import { listMedicationsWithName } from '../store/medications';
 import { updateMedication } from '../store/medicationWrites';
 import { usePlatform } from '../ui/PlatformContext';
 import { useBinderStore, useTimeDisplay } from './BinderContext';
@@ -53,7 +53,7 @@ export function useScheduleActions({ id, name, schedule }: Medication): Schedule
 
   const formatRestartMessage = (restartedSchedule: Schedule, now: LocalDateTime) => {
     const endNote = restartedSchedule.at(-1)?.kind === 'stopped' ? [] : ['It has no last day.'];
-    const duplicateNotes = listMedicationsNamed(binderStore, name, clock.getNow())
+    const duplicateNotes = listMedicationsWithName(binderStore, name, clock.getNow())
       .filter((other) => other.id !== id)
       .map((other) => `Already on the list: ${formatSchedule(other.schedule, now, display)}`);
     return [formatSchedule(restartedSchedule, now, display), ...endNote, ...duplicateNotes].join(
@@ -103,7 +103,7 @@ export function useScheduleActions({ id, name, schedule }: Medication): Schedule
       title: `Pause ${name}?`,
       message: [
         'It will have no doses or reminders, and the emergency page will say it’s paused.',
-        ...describeSchedule(pauseSchedule(schedule, now), now, display).comingChanges,
+        ...describeSchedule(pauseSchedule(schedule, now), now, display).upcomingChanges,
       ].join('\n'),
       actions: [
         { value: 'pause', label: 'Pause until I resume it' },

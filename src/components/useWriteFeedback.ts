@@ -1,4 +1,5 @@
 import type { WriteFailure, WriteResult } from '../store/writeResult';
+import { DISK_FULL_MESSAGE } from '../ui/errorMessage';
 import { usePlatform } from '../ui/PlatformContext';
 
 const FAILURE_MESSAGES: Record<WriteFailure['kind'], string> = {
@@ -7,7 +8,7 @@ const FAILURE_MESSAGES: Record<WriteFailure['kind'], string> = {
   limitReached: 'Not saved. The free plan has no room for another.',
   notFound: 'Not saved. This was deleted by someone in your circle.',
   invalid: 'Not saved. Check what you entered and try again.',
-  diskFull: 'Not saved. This iPhone’s storage is full. Free up some space, then try again.',
+  diskFull: DISK_FULL_MESSAGE,
 };
 
 type ReportWrite = <Value>(result: WriteResult<Value>) => result is { kind: 'saved'; value: Value };

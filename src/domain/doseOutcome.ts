@@ -31,7 +31,7 @@ export function findOutcome(events: readonly DoseEvent[]): DoseEvent | null {
 /** Equal for the events of one dose, including concurrent corrections of an as-needed dose. */
 export function getEventDoseKey(event: DoseEvent): string {
   const { id, originalEventId = id, medicationId, doseDate, doseTime } = event;
-  return `${medicationId} ${doseDate} ${doseTime ?? originalEventId}`;
+  return doseTime === null ? originalEventId : `${medicationId} ${doseDate} ${doseTime}`;
 }
 
 /** Returns one outcome for each dose. `events` are live and in sync order. */

@@ -152,12 +152,12 @@ export function groupDoses(doses: readonly DayDose[]): DoseGroup[] {
   return [...groups.values()];
 }
 
-export interface DoseTally {
+export interface DoseCounts {
   givenCount: number;
   expectedCount: number;
 }
 
-export function tallyDoses(doses: readonly DayDose[]): DoseTally {
+export function getDoseCounts(doses: readonly DayDose[]): DoseCounts {
   return {
     givenCount: doses.filter(({ status }) => status === 'given').length,
     expectedCount: doses.filter(isDoseExpected).length,
@@ -165,7 +165,7 @@ export function tallyDoses(doses: readonly DayDose[]): DoseTally {
 }
 
 /** `2 of 6 doses given`. Null when no dose is expected. */
-export function formatDoseTally({ givenCount, expectedCount }: DoseTally): string | null {
+export function formatDoseCounts({ givenCount, expectedCount }: DoseCounts): string | null {
   return expectedCount === 0
     ? null
     : `${givenCount} of ${formatCount(expectedCount, 'dose')} given`;

@@ -5,7 +5,7 @@ import { MAX_REFILL_WARNING_DAYS } from './limits';
 import { parseQuantity } from './quantity';
 import type { Medication, RecordFields } from './records';
 import { MEDICATION_FORMS } from './records/medication';
-import { hasVariableDose, isLeftStopped, type ScheduleValues } from './scheduleValues';
+import { hasVariableDose, isStoppedWithoutRestart, type ScheduleValues } from './scheduleValues';
 
 const DEFAULT_REFILL_WARNING_DAYS = 7;
 
@@ -61,7 +61,7 @@ export function createMedicationSchema(
 ): MedicationValuesSchema {
   return fieldsSchema.pipe((values, context) => {
     const { schedule, instructions } = values;
-    if (instructions === '' && hasVariableDose(schedule) && !isLeftStopped(schedule)) {
+    if (instructions === '' && hasVariableDose(schedule) && !isStoppedWithoutRestart(schedule)) {
       const message = 'The amount varies, so write how much to give, as the prescriber told you.';
       return context.error({ message, path: ['instructions'] });
     }

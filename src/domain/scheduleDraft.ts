@@ -9,7 +9,7 @@ import { applyEditStart } from './scheduleEditStart';
 import { getSchedulePlan, listPlanSteps } from './schedulePlan';
 import {
   getScheduleValues,
-  isLeftStopped,
+  isStoppedWithoutRestart,
   type EditStart,
   type ScheduleValues,
 } from './scheduleValues';
@@ -69,7 +69,7 @@ export function createScheduleDraft(
     { ...values, editStart: null },
     getScheduleValues(baseline.schedule, baseline.openedAt),
   );
-  if (!isNew && (isUntouched || isLeftStopped(values))) return { kind: 'unchanged' };
+  if (!isNew && (isUntouched || isStoppedWithoutRestart(values))) return { kind: 'unchanged' };
 
   const from = isNew ? values.dosing.start : now;
   const parsed = parseDosings(values);
@@ -113,7 +113,7 @@ export function createScheduleDraft(
 }
 
 /** Selects the errors under `path` and removes that prefix from their keys. */
-export function selectErrors(errors: FieldErrors, path: string): FieldErrors {
+export function selectFieldErrors(errors: FieldErrors, path: string): FieldErrors {
   return Object.fromEntries(
     Object.entries(errors)
       .filter(([key]) => key.startsWith(`${path}.`))

@@ -45,22 +45,22 @@ function formatTodaysDoses(
   return `Today: ${formatList(doses)}`;
 }
 
-export interface ScheduleReadback {
+export interface SchedulePreviewText {
   sentence: string;
   /** Today's doses, the status and the next dose date. */
   notes: string[];
-  comingChanges: string[];
+  upcomingChanges: string[];
 }
 
 /** Describes `schedule` from `editStart` on, and the doses that today holds. */
-export function describeForReadback(
+export function describeSchedulePreview(
   schedule: Schedule,
   now: LocalDateTime,
   editStart: EditStart | null,
   display: TimeDisplay,
-): ScheduleReadback {
+): SchedulePreviewText {
   const start = resolveEditStart(editStart, now);
-  const { step, frequency, isDaily, statusNote, comingChanges } = describeSchedule(
+  const { step, frequency, isDaily, statusNote, upcomingChanges } = describeSchedule(
     schedule,
     start,
     display,
@@ -74,7 +74,7 @@ export function describeForReadback(
   return {
     sentence: editStart === 'tomorrow' ? `From tomorrow: ${sentence}` : sentence,
     notes: notes.filter((note) => note !== null),
-    comingChanges,
+    upcomingChanges,
   };
 }
 

@@ -1,6 +1,6 @@
 import { createDoseTime, createStep } from '../../test/support/recordFixtures';
 import { DISPLAY, NOW, replaceNoBreakSpaces } from '../../test/support/scheduleFixtures';
-import { describeForReadback } from './scheduleSentence';
+import { describeSchedulePreview } from './scheduleSentence';
 import { describeSchedule, describeStep } from './scheduleText';
 
 function createWeekdayDose(quantitiesThousandths, time = '18:00') {
@@ -118,11 +118,11 @@ describe('describeSchedule', () => {
   });
 });
 
-describe('describeForReadback', () => {
+describe('describeSchedulePreview', () => {
   test('reads a weekly step as a sentence', () => {
     const schedule = [createStep({ kind: 'weekdays', weekdays: [0] })];
 
-    const { sentence } = describeForReadback(schedule, NOW, null, DISPLAY);
+    const { sentence } = describeSchedulePreview(schedule, NOW, null, DISPLAY);
 
     expect(replaceNoBreakSpaces(sentence)).toBe('1 tablet, Sundays only at 8 AM.');
   });
@@ -137,7 +137,7 @@ describe('describeForReadback', () => {
       }),
     ];
 
-    const { notes } = describeForReadback(schedule, NOW, 'now', DISPLAY);
+    const { notes } = describeSchedulePreview(schedule, NOW, 'now', DISPLAY);
 
     expect(notes.map(replaceNoBreakSpaces)).toEqual([
       'Today: 1 tablet at 8 AM and 1 tablet at 10 AM',

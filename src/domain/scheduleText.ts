@@ -42,8 +42,8 @@ export interface ScheduleText extends StepText {
   /** `Next dose Jan 15`. Null unless the step is an interval. */
   nextDoseNote: string | null;
   /** One line for each later step: `From Jan 14: …`, `Resumes Jan 16: …`, `Last day Jan 27`. */
-  comingChanges: string[];
-  /** `statusNote`, `nextDoseNote` and `comingChanges`, in that order. All dates are absolute. */
+  upcomingChanges: string[];
+  /** `statusNote`, `nextDoseNote` and `upcomingChanges`, in that order. All dates are absolute. */
   notes: string[];
 }
 
@@ -157,15 +157,15 @@ export function describeSchedule(
   }[status];
   const nextDoseNote = isIntervalStep(step) ? formatNextDose(schedule, display) : null;
   const laterSteps = listStepsAfter(schedule, now).filter((laterStep) => laterStep !== step);
-  const comingChanges = formatStepChanges(laterSteps, schedule, display);
+  const upcomingChanges = formatStepChanges(laterSteps, schedule, display);
   return {
     ...describeStep(step, display),
     step,
     status,
     statusNote,
     nextDoseNote,
-    comingChanges,
-    notes: [statusNote, nextDoseNote, ...comingChanges].filter((note) => note !== null),
+    upcomingChanges,
+    notes: [statusNote, nextDoseNote, ...upcomingChanges].filter((note) => note !== null),
   };
 }
 

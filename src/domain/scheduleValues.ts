@@ -67,7 +67,7 @@ export function getScheduleValues(schedule: Schedule, now: LocalDateTime): Sched
 }
 
 /** True when the schedule is stopped and the values do not restart it. */
-export function isLeftStopped({ suspensions }: ScheduleValues): boolean {
+export function isStoppedWithoutRestart({ suspensions }: ScheduleValues): boolean {
   return suspensions.some(({ kind, end, isInForce }) => isInForce && kind === 'stopped' && !end);
 }
 

@@ -3,13 +3,13 @@ import { activityFeature } from '../features/activity/feature';
 import { appointmentsFeature } from '../features/appointments/feature';
 import { awayFeature } from '../features/away/feature';
 import { backupFeature } from '../features/backup/feature';
-import { circleFeature } from '../features/circle/feature';
 import { contactsFeature } from '../features/contacts/feature';
 import { documentsFeature } from '../features/documents/feature';
 import { dosesFeature } from '../features/doses/feature';
 import { homeFeature } from '../features/home/feature';
 import { logFeature } from '../features/log/feature';
 import { medicationsFeature } from '../features/medications/feature';
+import { membersFeature } from '../features/members/feature';
 import { packetFeature } from '../features/packet/feature';
 import { printoutsFeature } from '../features/printouts/feature';
 import { profileFeature } from '../features/profile/feature';
@@ -25,13 +25,13 @@ export const FEATURES: Feature[] = [
   appointmentsFeature,
   awayFeature,
   backupFeature,
-  circleFeature,
   contactsFeature,
   documentsFeature,
   dosesFeature,
   homeFeature,
   logFeature,
   medicationsFeature,
+  membersFeature,
   packetFeature,
   printoutsFeature,
   profileFeature,

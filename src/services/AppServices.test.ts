@@ -6,7 +6,7 @@ import {
   waitForSync,
 } from '../../test/support/sharedBinderFixtures';
 import { parseInstant } from '../../test/support/storeFixtures';
-import { PrintoutController } from './printoutController';
+import { PrintoutController } from './PrintoutController';
 import { startPrintoutCleanup } from './printoutFiles';
 import { createPacketPrintout } from './printoutPacket';
 import { updateReminderSettings } from './reminderSettings';
@@ -28,7 +28,7 @@ function listReminderTimes({ platform }) {
 }
 
 async function removeMember({ ownerDevice, memberDevice }) {
-  await ownerDevice.sync.circle.removeMember(ownerDevice.binderStore, memberDevice.memberId);
+  await ownerDevice.sync.members.removeMember(ownerDevice.binderStore, memberDevice.memberId);
   await waitForSync();
 }
 

@@ -63,7 +63,7 @@ export function listOpenConflicts(binderStore: BinderStore, targetId?: string): 
 }
 
 /** Keeps the chosen value and closes the conflict for every member. */
-export function settleConflict(
+export function resolveFieldConflict(
   binderStore: BinderStore,
   conflictId: string,
   choice: 'current' | 'losing',

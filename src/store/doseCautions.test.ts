@@ -9,7 +9,7 @@ import {
 } from '../../test/support/doseFixtures';
 import { addRecord, createDoseTime, createStep } from '../../test/support/recordFixtures';
 import { parseInstant } from '../../test/support/storeFixtures';
-import { canCheckOffInGroup, findRecentGivenDose } from './doseCautions';
+import { canRecordInGroup, findRecentGivenDose } from './doseCautions';
 import { listTodayDoses } from './doseOverview';
 
 const TUESDAYS = [createStep({ kind: 'weekdays', weekdays: [2] })];
@@ -45,7 +45,7 @@ describe('an open dose that was due before a change', () => {
   test('is left out of a group check-off', () => {
     const fixture = createEveningFixture([{ kind: 'stopped' }]);
 
-    expect(canCheckOffInGroup(fixture.binderStore, getEveningDose(fixture))).toBe(false);
+    expect(canRecordInGroup(fixture.binderStore, getEveningDose(fixture))).toBe(false);
   });
 
   test('stays due when the change only adds another time', () => {
@@ -123,5 +123,5 @@ test('leaves a medication that is listed twice out of a group check-off', () => 
     schedule: [createStep({ strength: '5mg' })],
   });
 
-  expect(canCheckOffInGroup(fixture.binderStore, getDose(fixture))).toBe(false);
+  expect(canRecordInGroup(fixture.binderStore, getDose(fixture))).toBe(false);
 });

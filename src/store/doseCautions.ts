@@ -17,7 +17,7 @@ export function findRecentGivenDose(binderStore: BinderStore, dose: DayDose): Do
 }
 
 /** True when another medication has the same name, strength and time, as when two members add it. */
-export function isListedTwice(binderStore: BinderStore, dose: DayDose): boolean {
+export function hasDuplicateMedication(binderStore: BinderStore, dose: DayDose): boolean {
   return listDayDoses(binderStore, dose.date, dose.scheduledAt).some(
     (other) =>
       other.time === dose.time &&
@@ -37,12 +37,12 @@ export function needsDoseForm(binderStore: BinderStore, dose: DayDose): boolean 
 }
 
 /** "Check off all" records only the open doses that have no warning and need no input. */
-export function canCheckOffInGroup(binderStore: BinderStore, dose: DayDose): boolean {
+export function canRecordInGroup(binderStore: BinderStore, dose: DayDose): boolean {
   return (
     dose.outcome === null &&
     isDoseExpected(dose) &&
     dose.unlistedGivenEvents.length === 0 &&
     !needsDoseForm(binderStore, dose) &&
-    !isListedTwice(binderStore, dose)
+    !hasDuplicateMedication(binderStore, dose)
   );
 }

@@ -11,7 +11,7 @@ const DISMISSED_EVENT_IDS_KEY: LocalKey<string[]> = {
   defaultValue: [],
 };
 
-export interface DuplicateCheckOff {
+export interface DuplicateDose {
   medication: Medication;
   /** Another member's check-off, which reached the server first. */
   outcome: DoseEvent;
@@ -39,7 +39,7 @@ function listDuplicateEvents(binderStore: BinderStore, date: LocalDate): DoseEve
   });
 }
 
-function listOwnDuplicates(binderStore: BinderStore, today: LocalDate): DuplicateCheckOff[] {
+function listOwnDuplicates(binderStore: BinderStore, today: LocalDate): DuplicateDose[] {
   return listDates(addDays(today, -NOTICE_DAY_COUNT), today)
     .flatMap((date) => listDuplicateEvents(binderStore, date))
     .filter(({ createdBy }) => createdBy === binderStore.access.memberId)
@@ -51,17 +51,14 @@ function listOwnDuplicates(binderStore: BinderStore, today: LocalDate): Duplicat
 }
 
 /** This member's undismissed check-offs of the last 30 days that came second. */
-export function listDuplicateCheckOffs(
-  binderStore: BinderStore,
-  today: LocalDate,
-): DuplicateCheckOff[] {
+export function listDuplicateDoses(binderStore: BinderStore, today: LocalDate): DuplicateDose[] {
   const dismissedIds = binderStore.localValues.get(DISMISSED_EVENT_IDS_KEY);
   return listOwnDuplicates(binderStore, today).filter(
     ({ ownEvent }) => !dismissedIds.includes(ownEvent.id),
   );
 }
 
-export function dismissDuplicateCheckOff({ localValues }: BinderStore, doseEventId: string): void {
+export function dismissDuplicateDose({ localValues }: BinderStore, doseEventId: string): void {
   localValues.set(DISMISSED_EVENT_IDS_KEY, [
     ...localValues.get(DISMISSED_EVENT_IDS_KEY),
     doseEventId,

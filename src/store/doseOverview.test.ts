@@ -6,7 +6,7 @@ import {
   TODAY,
 } from '../../test/support/doseFixtures';
 import { createStep } from '../../test/support/recordFixtures';
-import { listNextDoses, listTodayDoses, listWeekTallies } from './doseOverview';
+import { listNextDoses, listTodayDoses, listWeekDoseCounts } from './doseOverview';
 
 const sundayStep = createStep({ kind: 'weekdays', weekdays: [0] });
 
@@ -96,7 +96,7 @@ test('the week counts given doses and not skipped ones', () => {
   recordDoseAt(fixture, '2027-01-06 08:00');
   recordDoseAt(fixture, '2027-01-07 08:00', { status: 'skipped' });
 
-  const tallies = listWeekTallies(fixture.binderStore, fixture.clock.getNow());
+  const tallies = listWeekDoseCounts(fixture.binderStore, fixture.clock.getNow());
 
   expect(tallies.map(({ givenCount }) => givenCount)).toEqual([1, 0, 0, 0, 0, 0, 0]);
 });

@@ -1,5 +1,10 @@
 import { findCarriedOverDose } from '../domain/doseCarryOver';
-import { compareDayDoses, tallyDoses, type DayDose, type DoseTally } from '../domain/doseStatus';
+import {
+  compareDayDoses,
+  getDoseCounts,
+  type DayDose,
+  type DoseCounts,
+} from '../domain/doseStatus';
 import type { Medication } from '../domain/records';
 import { findStepAt } from '../domain/schedule';
 import { findNextDoseDate } from '../domain/scheduleNextDose';
@@ -43,16 +48,16 @@ export function listTodayDoses(binderStore: BinderStore, nowMs: number): DayDose
   return [...listCarriedOverDoses(binderStore, nowMs), ...listDayDoses(binderStore, today, nowMs)];
 }
 
-export interface DayTally extends DoseTally {
+export interface DayDoseCounts extends DoseCounts {
   date: LocalDate;
 }
 
 /** The seven days that end with the current date. */
-export function listWeekTallies(binderStore: BinderStore, nowMs: number): DayTally[] {
+export function listWeekDoseCounts(binderStore: BinderStore, nowMs: number): DayDoseCounts[] {
   const today = getLocalDate(nowMs, binderStore.timeZone);
   return listDatesEndingOn(today, WEEK_DAY_COUNT).map((date) => ({
     date,
-    ...tallyDoses(listDayDoses(binderStore, date, nowMs)),
+    ...getDoseCounts(listDayDoses(binderStore, date, nowMs)),
   }));
 }
 

@@ -15,7 +15,7 @@ import {
   updateRecord,
 } from '../../test/support/recordFixtures';
 import { createBinderFixture, parseInstant } from '../../test/support/storeFixtures';
-import { listDuplicateCheckOffs } from './doseDuplicates';
+import { listDuplicateDoses } from './doseDuplicates';
 import { findLastGivenDose, listDayDoses } from './doses';
 import { undoDose } from './doseWrites';
 
@@ -176,7 +176,7 @@ describe('two check-offs of one dose', () => {
 
     receiveRecord(binderStore, ownEvent, 0);
 
-    expect(listDuplicateCheckOffs(binderStore, TODAY)).toEqual([]);
+    expect(listDuplicateDoses(binderStore, TODAY)).toEqual([]);
   });
 });
 

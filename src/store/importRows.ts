@@ -5,7 +5,7 @@ import type { BinderStore } from './BinderStore';
 import type { AssetState } from './RecordTable';
 import type { WriteResult } from './writeResult';
 
-const COMMIT_ROW_COUNT = 100;
+const COMMIT_ROW_COUNT = 50;
 
 /** The restorer: an existing member, or a new one when `newDisplayName` is set. */
 export interface NewOwner {

@@ -12,7 +12,7 @@ import { findBaseline, getGivenQuantity } from './inventoryCache';
 import type { RecordWriter } from './RecordWriter';
 import type { WriteResult } from './writeResult';
 
-export interface NewAdjustment extends Quantity {
+export interface NewInventoryAdjustment extends Quantity {
   medicationId: string;
 }
 
@@ -46,10 +46,10 @@ export function getRefillStatus(
 }
 
 /** Call inside `binderStore.write`, which passes the `writer`. */
-export function recordCount(
+export function recordInventoryCount(
   writer: RecordWriter,
   binderStore: BinderStore,
-  count: NewAdjustment,
+  count: NewInventoryAdjustment,
 ): InventoryAdjustment {
   return writer.createRecord('inventoryAdjustment', {
     ...count,
@@ -61,7 +61,7 @@ export function recordCount(
 
 export function recordRefill(
   binderStore: BinderStore,
-  refill: NewAdjustment,
+  refill: NewInventoryAdjustment,
 ): WriteResult<InventoryAdjustment> {
   return binderStore.write((writer) =>
     writer.createRecord('inventoryAdjustment', {

@@ -2,7 +2,7 @@ import type { Medication, RecordFields } from '../domain/records';
 import { PROFILE_RECORD_ID } from '../domain/records/binder';
 import type { Quantity } from '../domain/refillForecast';
 import type { BinderStore } from './BinderStore';
-import { recordCount } from './inventory';
+import { recordInventoryCount } from './inventory';
 import type { WriteResult } from './writeResult';
 
 type MedicationFields = RecordFields<'medication'>;
@@ -15,7 +15,7 @@ export function createMedication(
 ): WriteResult<Medication> {
   return binderStore.write((writer) => {
     const medication = writer.createRecord('medication', fields);
-    if (count) recordCount(writer, binderStore, { ...count, medicationId: medication.id });
+    if (count) recordInventoryCount(writer, binderStore, { ...count, medicationId: medication.id });
     return medication;
   });
 }
@@ -29,7 +29,7 @@ export function updateMedication(
 ): WriteResult<Medication> {
   return binderStore.write((writer) => {
     const medication = writer.updateRecord('medication', medicationId, changedFields);
-    if (count) recordCount(writer, binderStore, { ...count, medicationId });
+    if (count) recordInventoryCount(writer, binderStore, { ...count, medicationId });
     return medication;
   });
 }

@@ -60,7 +60,7 @@ export function getMedicationGroups(binderStore: BinderStore, nowMs: number): Me
 }
 
 /** Lists the current medications named `name`, ignoring case and accents. */
-export function listMedicationsNamed(
+export function listMedicationsWithName(
   binderStore: BinderStore,
   name: string,
   nowMs: number,

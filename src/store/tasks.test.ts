@@ -1,7 +1,7 @@
 import { addRecord, updateRecord } from '../../test/support/recordFixtures';
 import { createBinderFixture } from '../../test/support/storeFixtures';
 import { applyTaskSnapshots } from '../domain/task';
-import { getTaskTally, listDoneTasks, listOpenTasks, saveTask, setTaskDone } from './tasks';
+import { getDoneTaskCounts, listDoneTasks, listOpenTasks, saveTask, setTaskDone } from './tasks';
 
 const listTitles = (tasks) => tasks.map(({ title }) => title);
 
@@ -50,7 +50,7 @@ describe('counts of done tasks', () => {
 
     setTaskDone(binderStore, task.id, true);
 
-    expect(getTaskTally(binderStore).memberCounts).toEqual([
+    expect(getDoneTaskCounts(binderStore).memberCounts).toEqual([
       { memberId: binderStore.access.memberId, doneCount: 1 },
     ]);
   });
@@ -63,7 +63,7 @@ describe('counts of done tasks', () => {
 
     updateRecord(binderStore, 'member', member.id, { status: 'removed' });
 
-    expect(getTaskTally(binderStore).totalCount).toBe(2);
+    expect(getDoneTaskCounts(binderStore).totalCount).toBe(2);
   });
 
   test.each([
@@ -75,11 +75,11 @@ describe('counts of done tasks', () => {
   ])('decreases when a done task is %s', (_change, changeTask) => {
     const { binderStore } = createBinderFixture();
     const task = addDoneTask(binderStore, binderStore.access.memberId);
-    getTaskTally(binderStore);
+    getDoneTaskCounts(binderStore);
 
     changeTask(binderStore, task.id);
 
-    expect(getTaskTally(binderStore).totalCount).toBe(0);
+    expect(getDoneTaskCounts(binderStore).totalCount).toBe(0);
   });
 
   test('counts a done task once after it is edited', () => {
@@ -88,6 +88,6 @@ describe('counts of done tasks', () => {
 
     updateRecord(binderStore, 'task', task.id, { title: 'Renamed' });
 
-    expect(getTaskTally(binderStore).totalCount).toBe(1);
+    expect(getDoneTaskCounts(binderStore).totalCount).toBe(1);
   });
 });

@@ -28,7 +28,7 @@ export function listDoneTasks(binderStore: BinderStore, limit: number): Task[] {
   });
 }
 
-export interface TaskTally {
+export interface DoneTaskCounts {
   totalCount: number;
   /** In joining order. Includes removed members and omits members with a count of 0. */
   memberCounts: { memberId: string; doneCount: number }[];
@@ -44,7 +44,7 @@ function countDoneTasks({ table }: BinderStore, memberId: string): number {
   return row?.taskCount ?? 0;
 }
 
-export function getTaskTally(binderStore: BinderStore): TaskTally {
+export function getDoneTaskCounts(binderStore: BinderStore): DoneTaskCounts {
   const memberCounts = binderStore
     .queryRecords('member', { deleted: 'include' })
     .map(({ id }) => ({ memberId: id, doneCount: countDoneTasks(binderStore, id) }))

@@ -50,7 +50,7 @@ describe('a pasted link', () => {
 
   test('has expired after the invitation is canceled', async () => {
     const { ownerDevice, device, url, memberId } = await createInvitationFixture();
-    await ownerDevice.sync.circle.removeMember(ownerDevice.binderStore, memberId);
+    await ownerDevice.sync.members.removeMember(ownerDevice.binderStore, memberId);
 
     expect(await device.sync.joining.joinWithLink(url)).toEqual({ kind: 'linkExpired' });
   });

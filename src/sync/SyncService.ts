@@ -3,7 +3,7 @@ import type { CloudEvent } from '../platform/cloud';
 import type { Unsubscribe } from '../platform/subscription';
 import type { BinderStore } from '../store/BinderStore';
 import type { Store } from '../store/Store';
-import { CircleService } from './CircleService';
+import { MemberService } from './MemberService';
 import { CloudConnection } from './CloudConnection';
 import { JoinService } from './JoinService';
 import { queueZoneUpload } from './lostZone';
@@ -17,7 +17,7 @@ export type SyncPlatform = Pick<PlatformServices, 'clock' | 'cloud' | 'device'>;
 
 /** Synchronizes the binders of one account with iCloud. */
 export class SyncService {
-  readonly circle: CircleService;
+  readonly members: MemberService;
   readonly joining: JoinService;
 
   private readonly connection: CloudConnection;
@@ -36,7 +36,7 @@ export class SyncService {
     this.engine = new SyncEngine(store, this.connection);
     this.runner = new SyncRunner(this.engine, cloud);
     this.scheduler = new SyncScheduler(platform, store, this.runner);
-    this.circle = new CircleService(this.engine, this.runner);
+    this.members = new MemberService(this.engine, this.runner);
     this.joining = new JoinService(cloud, this.engine, this.runner, this.scheduler);
   }
 

@@ -11,7 +11,7 @@ import {
 import { dismissRejectedChanges, listRejectedChanges } from '../store/rejectedChanges';
 
 function demoteMember({ ownerDevice, memberDevice }) {
-  return ownerDevice.sync.circle.changeRole(
+  return ownerDevice.sync.members.changeRole(
     ownerDevice.binderStore,
     memberDevice.memberId,
     'viewer',
@@ -27,7 +27,7 @@ describe('a failed save', () => {
     ['managedAccountRestricted', { kind: 'accountRestricted' }],
     ['badContainer', { kind: 'failed' }],
     ['quotaExceeded', { kind: 'quotaExceeded', ownerDisplayName: null }],
-    ['serverRejectedRequest', { kind: 'stuckRecords', recordCount: 1 }],
+    ['serverRejectedRequest', { kind: 'refusedRecords', recordCount: 1 }],
     ['operationCancelled', null],
   ])('with %s stays queued and sets the problem', async (code, problem) => {
     const { ownerDevice } = await createOwnerFixture();

@@ -8,7 +8,7 @@ import {
   syncBothDevices,
   syncDevices,
 } from '../../test/support/sharedBinderFixtures';
-import { listOpenConflicts, settleConflict } from '../store/conflicts';
+import { listOpenConflicts, resolveFieldConflict } from '../store/conflicts';
 
 async function createAllergyFixture() {
   const fixture = await createSharedBinderFixture();
@@ -80,7 +80,7 @@ describe('concurrent edits', () => {
     await syncBothDevices(fixture);
     const [conflict] = listOpenConflicts(fixture.ownerDevice.binderStore);
 
-    settleConflict(fixture.ownerDevice.binderStore, conflict.id, 'losing');
+    resolveFieldConflict(fixture.ownerDevice.binderStore, conflict.id, 'losing');
     await syncBothDevices(fixture);
 
     expect(fixture.findAllergy(fixture.memberDevice).reaction).toBe('rash');

@@ -9,7 +9,7 @@ export type SyncProblem =
   | { kind: 'quotaExceeded'; ownerDisplayName: string | null }
   /** The owner's binder is no longer in iCloud. It can be uploaded again or deleted. */
   | { kind: 'zoneMissing' }
-  | { kind: 'stuckRecords'; recordCount: number };
+  | { kind: 'refusedRecords'; recordCount: number };
 
 export interface SyncStatus {
   pendingChangeCount: number;
@@ -32,7 +32,7 @@ function findProblem(sync: BinderSync, accountProblem: AccountProblem | null): S
   }
   if (activity.failure) return { kind: activity.failure };
   const recordCount = activity.refusedRecordIds.length;
-  return recordCount > 0 ? { kind: 'stuckRecords', recordCount } : null;
+  return recordCount > 0 ? { kind: 'refusedRecords', recordCount } : null;
 }
 
 export function getSyncStatus(sync: BinderSync, accountProblem: AccountProblem | null): SyncStatus {

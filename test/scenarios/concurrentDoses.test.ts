@@ -1,7 +1,7 @@
 import { listScheduledDoses } from '../../src/domain/schedule';
 import { applyScheduleEdit, stopSchedule } from '../../src/domain/scheduleEdit';
 import { listOpenConflicts } from '../../src/store/conflicts';
-import { listDuplicateCheckOffs } from '../../src/store/doseDuplicates';
+import { listDuplicateDoses } from '../../src/store/doseDuplicates';
 import { listDoseEvents } from '../../src/store/doseEvents';
 import { findDayDose } from '../../src/store/doses';
 import { recordDose, undoDose } from '../../src/store/doseWrites';
@@ -110,7 +110,7 @@ describe('check-offs', () => {
 
     await syncDevices([memberDevice, ownerDevice]);
 
-    expect(listDuplicateCheckOffs(ownerDevice.binderStore, TODAY)).toMatchObject([
+    expect(listDuplicateDoses(ownerDevice.binderStore, TODAY)).toMatchObject([
       { outcome: { givenBy: memberDevice.memberId } },
     ]);
   });
@@ -134,7 +134,7 @@ describe('check-offs', () => {
   test('of an editor who was made a viewer are rolled back and listed', async () => {
     const { ownerDevice, memberDevice, getDose } = await createMedicationFixture();
     const event = recordGivenDose(memberDevice, getDose(TODAY));
-    await ownerDevice.sync.circle.changeRole(
+    await ownerDevice.sync.members.changeRole(
       ownerDevice.binderStore,
       memberDevice.memberId,
       'viewer',

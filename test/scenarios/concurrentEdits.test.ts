@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../src/domain/time';
 import { readPacketContent } from '../../src/print/packetContent';
-import { listOpenConflicts, settleConflict } from '../../src/store/conflicts';
+import { listOpenConflicts, resolveFieldConflict } from '../../src/store/conflicts';
 import { getTimeArguments, updateProfile } from '../support/printoutFixtures';
 import { addRecord } from '../support/recordFixtures';
 import {
@@ -40,7 +40,7 @@ describe('the packet', () => {
     const fixture = await createCodeStatusFixture();
     const { binderStore } = fixture.ownerDevice;
 
-    settleConflict(binderStore, listOpenConflicts(binderStore)[0].id, 'losing');
+    resolveFieldConflict(binderStore, listOpenConflicts(binderStore)[0].id, 'losing');
     await syncBothDevices(fixture);
 
     expect(readPacket(fixture.memberDevice).codeStatus).toMatchObject({

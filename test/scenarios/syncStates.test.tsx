@@ -120,7 +120,7 @@ describe('Home', () => {
   test('tells a removed member how many changes were unsent', async () => {
     const { ownerDevice, memberDevice } = await createSharedBinderFixture();
     addRecord(memberDevice.binderStore, 'logEntry');
-    await ownerDevice.sync.circle.removeMember(ownerDevice.binderStore, memberDevice.memberId);
+    await ownerDevice.sync.members.removeMember(ownerDevice.binderStore, memberDevice.memberId);
     memberDevice.platform.clock.advanceBy(HOUR_MS);
 
     await renderApp(memberDevice);
@@ -145,8 +145,8 @@ describe('a rejected change', () => {
     const { ownerDevice, memberDevice } = fixture;
     const { id: medicationId } = await addSharedRecord(fixture, 'medication');
     addRecord(memberDevice.binderStore, 'doseEvent', { medicationId });
-    const { circle } = ownerDevice.sync;
-    await circle.changeRole(ownerDevice.binderStore, memberDevice.memberId, 'viewer');
+    const { members: memberService } = ownerDevice.sync;
+    await memberService.changeRole(ownerDevice.binderStore, memberDevice.memberId, 'viewer');
     await renderBinderTab(memberDevice);
     return memberDevice;
   }

@@ -1,6 +1,6 @@
 import { BINDER_RECORD_ID } from '../../src/domain/records/binder';
 import { DAY_MS } from '../../src/domain/time';
-import { recordCount } from '../../src/store/inventory';
+import { recordInventoryCount } from '../../src/store/inventory';
 import { FakeCloudServer } from '../fakes/cloud/FakeCloudServer';
 import { FakeClock } from '../fakes/FakeClock';
 import { addRecord, updateRecord } from '../support/recordFixtures';
@@ -75,7 +75,7 @@ export class Simulation {
         quantityThousandths: INITIAL_QUANTITY_THOUSANDTHS,
         unit: 'tablet',
       };
-      binderStore.write((writer) => recordCount(writer, binderStore, count));
+      binderStore.write((writer) => recordInventoryCount(writer, binderStore, count));
       addRecord(binderStore, 'allergy');
     }
     await this.network.drainSteps();
@@ -104,7 +104,7 @@ export class Simulation {
     const role = this.random.isChosen(15) ? 'viewer' : 'editor';
     const invitation = { displayName: device.name, role, isCaredFor: false };
     const { url } = await this.network.waitForResult(
-      session.sync.circle.inviteMember(binderStore, invitation),
+      session.sync.members.inviteMember(binderStore, invitation),
     );
     await this.network.waitForResult(device.session.sync.joining.joinWithLink(url));
   }

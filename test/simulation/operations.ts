@@ -1,8 +1,8 @@
 import { PROFILE_RECORD_ID } from '../../src/domain/records/binder';
 import { listScheduledDoses } from '../../src/domain/schedule';
-import { listOpenConflicts, settleConflict } from '../../src/store/conflicts';
+import { listOpenConflicts, resolveFieldConflict } from '../../src/store/conflicts';
 import { recordDose } from '../../src/store/doseWrites';
-import { getQuantityOnHand, recordCount, recordRefill } from '../../src/store/inventory';
+import { getQuantityOnHand, recordInventoryCount, recordRefill } from '../../src/store/inventory';
 import { createDoseTime, createStep, writeRecord } from '../support/recordFixtures';
 
 export const DOSE_DATES = ['2027-01-12', '2027-01-13', '2027-01-14'];
@@ -127,7 +127,9 @@ const OPERATIONS = {
     if (!medicationId || !random.isChosen(25)) return;
     const quantityThousandths = (100 + random.nextInteger(400)) * 1000;
     const count = { medicationId, quantityThousandths, unit: 'tablet' };
-    return describeCreation(binderStore.write((writer) => recordCount(writer, binderStore, count)));
+    return describeCreation(
+      binderStore.write((writer) => recordInventoryCount(writer, binderStore, count)),
+    );
   },
 
   deleteRecord({ random, binderStore, pickRecord }) {
@@ -146,12 +148,12 @@ const OPERATIONS = {
     return { result, kind: 'restore', recordId: record.id, hasPageFile };
   },
 
-  settleConflict({ random, binderStore }) {
+  resolveFieldConflict({ random, binderStore }) {
     const conflict = random.pickItem(listOpenConflicts(binderStore));
     if (!conflict) return;
     const { id, target, fieldName, current, losing } = conflict;
     const choice = random.pickItem(['current', 'losing']);
-    const result = settleConflict(binderStore, id, choice);
+    const result = resolveFieldConflict(binderStore, id, choice);
     if (choice === 'current') return { result, kind: 'delete', recordId: id };
     if (fieldName === 'deletedAt') return { result, kind: 'delete', recordId: target.id };
     const edit = { recordId: target.id, fieldName, value: losing.value, seenValue: current.value };

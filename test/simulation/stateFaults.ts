@@ -27,7 +27,7 @@ function restrictMember(simulation, device, changeCircle) {
     .find(({ displayName }) => displayName === device.name);
   if (!member) return;
   device.wasRestricted = true;
-  void changeCircle(session.sync.circle, binderStore, member.id);
+  void changeCircle(session.sync.members, binderStore, member.id);
 }
 
 /** Faults that change the state of a device or the server. `percent` is the chance per operation. */
@@ -63,16 +63,20 @@ export const STATE_FAULTS = {
   demotion: {
     percent: 3,
     apply: (simulation, device) =>
-      restrictMember(simulation, device, (circle, binderStore, memberId) =>
-        circle.changeRole(binderStore, memberId, simulation.random.pickItem(['viewer', 'editor'])),
+      restrictMember(simulation, device, (memberService, binderStore, memberId) =>
+        memberService.changeRole(
+          binderStore,
+          memberId,
+          simulation.random.pickItem(['viewer', 'editor']),
+        ),
       ),
   },
   removal: {
     percent: 1,
     apply(simulation, device) {
       if (simulation.random.isChosen(50)) return;
-      restrictMember(simulation, device, (circle, binderStore, memberId) =>
-        circle.removeMember(binderStore, memberId),
+      restrictMember(simulation, device, (memberService, binderStore, memberId) =>
+        memberService.removeMember(binderStore, memberId),
       );
     },
   },

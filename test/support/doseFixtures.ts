@@ -1,7 +1,7 @@
 import { classifyJson } from '../../src/domain/records/classifyRecord';
 import { findDayDose } from '../../src/store/doses';
 import { recordDose } from '../../src/store/doseWrites';
-import { getQuantityOnHand, recordCount } from '../../src/store/inventory';
+import { getQuantityOnHand, recordInventoryCount } from '../../src/store/inventory';
 import { requireSaved } from '../../src/store/writeResult';
 import { addRecord, createDoseTime, createStep } from './recordFixtures';
 import { createBinderFixture, DEFAULT_NOW, parseInstant } from './storeFixtures';
@@ -28,7 +28,9 @@ export function setNow({ store }, dateTime) {
 
 export function countMedication(binderStore, medication, quantity, unit = 'tablet') {
   const count = { medicationId: medication.id, quantityThousandths: quantity * 1000, unit };
-  return requireSaved(binderStore.write((writer) => recordCount(writer, binderStore, count)));
+  return requireSaved(
+    binderStore.write((writer) => recordInventoryCount(writer, binderStore, count)),
+  );
 }
 
 /** `quantity` is counted at the moment the medication is added. */

@@ -32,7 +32,7 @@ export async function createOwnerFixture(options = {}) {
 /** Returns the `invited` result, with `memberId` and `url`. */
 export async function inviteMember(ownerDevice, { displayName = 'David', role = 'editor' } = {}) {
   const invitation = { displayName, role, isCaredFor: false };
-  const result = await ownerDevice.sync.circle.inviteMember(ownerDevice.binderStore, invitation);
+  const result = await ownerDevice.sync.members.inviteMember(ownerDevice.binderStore, invitation);
   if (result.kind !== 'invited') throw new Error(`Expected kind invited, received ${result.kind}`);
   return result;
 }

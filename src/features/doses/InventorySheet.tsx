@@ -9,7 +9,7 @@ import { formatQuantity, getPluralUnit, parseQuantity } from '../../domain/quant
 import type { InventoryAdjustment, Medication } from '../../domain/records';
 import type { ScheduleStep } from '../../domain/records/medication';
 import { capitalizeFirst } from '../../domain/text';
-import { getQuantityOnHand, recordCount, recordRefill } from '../../store/inventory';
+import { getQuantityOnHand, recordInventoryCount, recordRefill } from '../../store/inventory';
 import { Card, RowGroup } from '../../ui/Card';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { FormTextField } from '../../ui/form/TextField';
@@ -67,7 +67,7 @@ const InventoryForm = observer(function InventoryForm({
     const result =
       kind === 'refill'
         ? recordRefill(binderStore, adjustment)
-        : binderStore.write((writer) => recordCount(writer, binderStore, adjustment));
+        : binderStore.write((writer) => recordInventoryCount(writer, binderStore, adjustment));
     if (!reportWrite(result)) return false;
     const deleteAdjustment = () =>
       reportWrite(

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
 import { useServices } from '../../components/ServicesContext';
-import { tallyDoses, type DayDose } from '../../domain/doseStatus';
+import { getDoseCounts, type DayDose } from '../../domain/doseStatus';
 import type { Medication } from '../../domain/records';
 import { formatCount } from '../../domain/text';
 import { formatDatePattern, formatShortTime } from '../../domain/timeFormat';
@@ -64,7 +64,7 @@ export const RecentDaysSection = observer(function RecentDaysSection({
   const { fontScale } = useTheme();
   const days = listRecentDays(useBinderStore(), medication, useServices().device.nowMs);
   const doses = days.flatMap((day) => day.doses);
-  const { givenCount, expectedCount } = tallyDoses(
+  const { givenCount, expectedCount } = getDoseCounts(
     doses.filter(({ status }) => status !== 'upcoming'),
   );
   const asNeededCount = days.reduce((sum, day) => sum + day.asNeededCount, 0);

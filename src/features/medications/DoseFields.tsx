@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { MAX_DOSE_TIMES_PER_DAY } from '../../domain/limits';
 import type { FieldErrors } from '../../domain/scheduleDosingParser';
 import { addDoseTime, listUsedDoses, type DosingValues } from '../../domain/scheduleDosingValues';
-import { selectErrors } from '../../domain/scheduleDraft';
+import { selectFieldErrors } from '../../domain/scheduleDraft';
 import { TextButton } from '../../ui/Button';
 import { Field } from '../../ui/form/Field';
 import { HorizontalStack, VerticalStack } from '../../ui/Stack';
@@ -41,7 +41,7 @@ export function DoseFields({
             dosing={dosing}
             dose={dose}
             labelSuffix={`${doses.length > 1 ? ` ${index + 1}` : ''}${labelSuffix}`}
-            errors={selectErrors(errors, `doses.${index}`)}
+            errors={selectFieldErrors(errors, `doses.${index}`)}
             onChange={(changed) =>
               onChange({ ...dosing, doses: dosing.doses.with(index, changed) })
             }

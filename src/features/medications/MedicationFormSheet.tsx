@@ -10,7 +10,7 @@ import { useServices } from '../../components/ServicesContext';
 import { MEDICATION_FORMS, type MedicationForm } from '../../domain/records/medication';
 import { DEFAULT_UNITS, setUnit } from '../../domain/scheduleDosingValues';
 import { createScheduleDraft } from '../../domain/scheduleDraft';
-import { hasVariableDose, isLeftStopped, setDosing } from '../../domain/scheduleValues';
+import { hasVariableDose, isStoppedWithoutRestart, setDosing } from '../../domain/scheduleValues';
 import { capitalizeFirst } from '../../domain/text';
 import { getLocalDateTime } from '../../domain/time';
 import { getQuantityOnHand } from '../../store/inventory';
@@ -51,7 +51,7 @@ export const MedicationFormSheet = observer(function MedicationFormSheet({
   const errors = draft.kind === 'invalid' && form.formState.isSubmitted ? draft.errors : {};
   const quantityOnHand =
     storedMedication && getQuantityOnHand(binderStore, storedMedication, nowMs);
-  const isStopped = isLeftStopped(scheduleValues);
+  const isStopped = isStoppedWithoutRestart(scheduleValues);
   const needsInstructions = !isStopped && hasVariableDose(scheduleValues);
 
   const changeForm = (medicationForm: MedicationForm) => {

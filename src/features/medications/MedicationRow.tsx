@@ -32,7 +32,7 @@ export const MedicationRow = observer(function MedicationRow({
   const navigation = useAppNavigation();
   const now = getLocalDateTime(useServices().device.nowMs, display.timeZone);
   const refillStatus = useRefillStatus(medication);
-  const { step, status, amount, summary, statusNote, nextDoseNote, comingChanges } =
+  const { step, status, amount, summary, statusNote, nextDoseNote, upcomingChanges } =
     describeSchedule(medication.schedule, now, display);
 
   const isAsNeeded = status === 'active' && step.kind === 'asNeeded';
@@ -49,7 +49,7 @@ export const MedicationRow = observer(function MedicationRow({
   const notes = [
     lastDose && `Last given ${formatRelativeInstant(lastDose.givenAt, display)}`,
     nextDoseNote,
-    comingChanges[0],
+    upcomingChanges[0],
   ].filter(Boolean);
   const refillLabel = refillStatus?.isLow ? formatRefillStatus(refillStatus) : null;
 

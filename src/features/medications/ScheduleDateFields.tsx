@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 import { useTimeDisplay } from '../../components/BinderContext';
 import type { FieldErrors } from '../../domain/scheduleDosingParser';
-import { selectErrors } from '../../domain/scheduleDraft';
+import { selectFieldErrors } from '../../domain/scheduleDraft';
 import {
   addLaterDosing,
   addPause,
@@ -42,7 +42,7 @@ export function SuspensionCards({ values, errors, onChange }: ScheduleFieldsProp
     <SuspensionCard
       key={index}
       suspension={suspension}
-      errors={selectErrors(errors, `suspensions.${index}`)}
+      errors={selectFieldErrors(errors, `suspensions.${index}`)}
       onChange={(changed) => onChange({ ...values, suspensions: suspensions.with(index, changed) })}
       onRemove={() => onChange({ ...values, suspensions: removeItem(suspensions, index) })}
     />
@@ -84,7 +84,7 @@ export function ScheduleDateFields({
           changeNumber={index + 1}
           dosing={laterDosing}
           minimumDate={minimumDate}
-          errors={selectErrors(errors, `laterDosings.${index}`)}
+          errors={selectFieldErrors(errors, `laterDosings.${index}`)}
           onChange={(changed) =>
             onChange({
               ...values,

@@ -4,9 +4,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTimeDisplay } from '../../components/BinderContext';
 import { TimeZoneNote } from '../../components/TimeZoneNote';
 import { findStepAt } from '../../domain/schedule';
-import { selectErrors, type ScheduleBaseline } from '../../domain/scheduleDraft';
+import { selectFieldErrors, type ScheduleBaseline } from '../../domain/scheduleDraft';
 import { formatSchedule } from '../../domain/scheduleText';
-import { isLeftStopped, setDosing } from '../../domain/scheduleValues';
+import { isStoppedWithoutRestart, setDosing } from '../../domain/scheduleValues';
 import { Card } from '../../ui/Card';
 import { FieldMessage } from '../../ui/form/Field';
 import { Notice } from '../../ui/Notice';
@@ -49,7 +49,7 @@ export function ScheduleSection({
   const [opensWithSuspension] = useState(values.suspensions.length > 0);
   const dosingProps: DosingFieldsProps = {
     dosing: values.dosing,
-    errors: selectErrors(errors, 'dosing'),
+    errors: selectFieldErrors(errors, 'dosing'),
     onChange: (dosing) => onChange(setDosing(values, dosing)),
   };
   return (
@@ -61,7 +61,7 @@ export function ScheduleSection({
         />
       )}
       {opensWithSuspension && <SuspensionCards {...fieldProps} />}
-      {!isLeftStopped(values) && (
+      {!isStoppedWithoutRestart(values) && (
         <>
           <Card>
             <FrequencyFields {...dosingProps} />

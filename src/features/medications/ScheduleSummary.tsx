@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTimeDisplay } from '../../components/BinderContext';
 import type { Schedule } from '../../domain/records/medication';
 import type { ScheduleDraft } from '../../domain/scheduleDraft';
-import { describeForReadback, listReplacedChanges } from '../../domain/scheduleSentence';
+import { describeSchedulePreview, listReplacedChanges } from '../../domain/scheduleSentence';
 import type { EditStart } from '../../domain/scheduleValues';
 import type { LocalDateTime } from '../../domain/time';
 import { Notice } from '../../ui/Notice';
@@ -25,7 +25,7 @@ function useSchedulePreview({ draft, storedSchedule, now }: DraftProps) {
   const { schedule, editStart } =
     draft.kind === 'changed' ? draft : { schedule: storedSchedule, editStart: null };
   return {
-    ...describeForReadback(schedule, now, editStart, display),
+    ...describeSchedulePreview(schedule, now, editStart, display),
     editStart,
     replacedChanges: listReplacedChanges(storedSchedule, schedule, now, display),
   };
@@ -42,7 +42,7 @@ export function ScheduleSummary({
     const title = 'The schedule isn’t finished';
     return <Notice tone="neutral" icon={CalendarClock} title={title} message={message} />;
   }
-  const { sentence, notes, editStart, comingChanges, replacedChanges } = preview;
+  const { sentence, notes, editStart, upcomingChanges, replacedChanges } = preview;
   return (
     <VerticalStack gap="sm">
       {editStart && (
@@ -57,7 +57,7 @@ export function ScheduleSummary({
         tone="accent"
         icon={CalendarClock}
         title={sentence}
-        message={[...notes, ...comingChanges.slice(0, 1)].join('. ')}
+        message={[...notes, ...upcomingChanges.slice(0, 1)].join('. ')}
       />
       {replacedChanges.length > 0 && (
         <Notice title="Saving replaces" message={replacedChanges.join('\n')} />
@@ -67,14 +67,14 @@ export function ScheduleSummary({
 }
 
 export function UpcomingChangesNotice(props: DraftProps): ReactElement | null {
-  const comingChanges = useSchedulePreview(props)?.comingChanges ?? [];
-  if (comingChanges.length === 0) return null;
+  const upcomingChanges = useSchedulePreview(props)?.upcomingChanges ?? [];
+  if (upcomingChanges.length === 0) return null;
   return (
     <Notice
       tone="blue"
       icon={CalendarClock}
       title="Coming changes"
-      message={comingChanges.join('\n')}
+      message={upcomingChanges.join('\n')}
     />
   );
 }

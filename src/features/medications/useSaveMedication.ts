@@ -11,12 +11,12 @@ import type { Schedule } from '../../domain/records/medication';
 import type { Quantity } from '../../domain/refillForecast';
 import { isStoppedAt } from '../../domain/schedule';
 import { createScheduleDraft, type ScheduleBaseline } from '../../domain/scheduleDraft';
-import { describeForReadback, listReplacedChanges } from '../../domain/scheduleSentence';
+import { describeSchedulePreview, listReplacedChanges } from '../../domain/scheduleSentence';
 import { formatSchedule } from '../../domain/scheduleText';
-import { isLeftStopped, type ScheduleValues } from '../../domain/scheduleValues';
+import { isStoppedWithoutRestart, type ScheduleValues } from '../../domain/scheduleValues';
 import { compareNames } from '../../domain/text';
 import { getLocalDateTime } from '../../domain/time';
-import { listMedicationsNamed } from '../../store/medications';
+import { listMedicationsWithName } from '../../store/medications';
 import { createMedication, updateMedication } from '../../store/medicationWrites';
 import { usePlatform } from '../../ui/PlatformContext';
 
@@ -52,7 +52,7 @@ export function useSaveMedication(
   const confirmName = async (name: string) => {
     const isListed = original && !isStoppedAt(original.schedule, getNow());
     if (isListed && compareNames(original.name, name) === 0) return true;
-    const lines = listMedicationsNamed(binderStore, name, clock.getNow()).map(({ schedule }) =>
+    const lines = listMedicationsWithName(binderStore, name, clock.getNow()).map(({ schedule }) =>
       formatSchedule(schedule, getNow(), display),
     );
     return lines.length === 0 || confirmSave(`${name} is already on the list`, lines, 'Keep both');
@@ -63,7 +63,7 @@ export function useSaveMedication(
     const draft = createDraft(values);
     if (draft.kind !== 'changed' || !Keyboard.isVisible()) return true;
     Keyboard.dismiss();
-    const { sentence, notes } = describeForReadback(
+    const { sentence, notes } = describeSchedulePreview(
       draft.schedule,
       getNow(),
       draft.editStart,
@@ -85,16 +85,16 @@ export function useSaveMedication(
     const newDosings = values.laterDosings.filter(({ isStored }) => !isStored);
     const hasStoredDosings = newDosings.length < values.laterDosings.length;
     if (draft.kind !== 'changed' || draft.editStart === null || !hasStoredDosings) return values;
-    const { comingChanges } = describeForReadback(
+    const { upcomingChanges } = describeSchedulePreview(
       draft.schedule,
       getNow(),
       draft.editStart,
       display,
     );
-    if (comingChanges.length === 0) return values;
+    if (upcomingChanges.length === 0) return values;
     const choice = await dialogs.showAlert({
       title: 'Keep the changes that come later?',
-      message: ['Your edit lasts only until the next one:', ...comingChanges].join('\n'),
+      message: ['Your edit lasts only until the next one:', ...upcomingChanges].join('\n'),
       actions: [
         { value: 'replace', label: 'Replace the later doses' },
         { value: 'keep', label: 'Keep the later doses' },
@@ -151,7 +151,8 @@ export function useSaveMedication(
   };
 
   return async ({ schedule: scheduleValues, quantityOnHand, ...details }) => {
-    if (!isLeftStopped(scheduleValues) && !(await confirmName(details.name))) return false;
+    if (!isStoppedWithoutRestart(scheduleValues) && !(await confirmName(details.name)))
+      return false;
     const { unit } = scheduleValues.dosing;
     const count = quantityOnHand === null ? null : { quantityThousandths: quantityOnHand, unit };
     const request = { details, scheduleValues, count };

@@ -1,4 +1,4 @@
-import { listCurrentMembers } from '../../domain/circle';
+import { listCurrentMembers } from '../../domain/member';
 import { formatCount } from '../../domain/text';
 import { getLocalDate } from '../../domain/time';
 import { formatDate, formatRelativeDate, type TimeDisplay } from '../../domain/timeFormat';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBinderStore } from '../../components/BinderContext';
 import { getMemberTone, MemberAvatar } from '../../components/MemberAvatar';
-import { getTaskTally } from '../../store/tasks';
+import { getDoneTaskCounts } from '../../store/tasks';
 import { Card } from '../../ui/Card';
 import { HorizontalStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -13,7 +13,7 @@ import { RADII, SPACING, TONES } from '../../ui/tokens';
 export const DoneTaskCountsCard = observer(function DoneTaskCountsCard() {
   const binderStore = useBinderStore();
   const { colors } = useTheme();
-  const { totalCount, memberCounts } = getTaskTally(binderStore);
+  const { totalCount, memberCounts } = getDoneTaskCounts(binderStore);
   const getMemberColor = (memberId: string) =>
     colors[TONES[getMemberTone(binderStore, memberId)].foreground];
 

@@ -6,14 +6,14 @@ import { useComputed } from '../../components/useComputed';
 import { formatAlreadyGiven } from '../../domain/doseText';
 import { formatMedicationName } from '../../domain/medicationName';
 import { formatInstantTime, formatRelativeDate } from '../../domain/timeFormat';
-import { dismissDuplicateCheckOff, listDuplicateCheckOffs } from '../../store/doseDuplicates';
+import { dismissDuplicateDose, listDuplicateDoses } from '../../store/doseDuplicates';
 import { Notice } from '../../ui/Notice';
 
 export const DuplicateDoseNotices = observer(function DuplicateDoseNotices() {
   const binderStore = useBinderStore();
   const display = useTimeDisplay();
   const duplicates = useComputed(
-    useCallback(() => listDuplicateCheckOffs(binderStore, display.today), [binderStore, display]),
+    useCallback(() => listDuplicateDoses(binderStore, display.today), [binderStore, display]),
   );
 
   return duplicates.map(({ medication, outcome, ownEvent }) => {
@@ -28,7 +28,7 @@ export const DuplicateDoseNotices = observer(function DuplicateDoseNotices() {
         key={ownEvent.id}
         title={formatAlreadyGiven(outcome, binderStore.getMemberName(outcome.givenBy), display)}
         message={`${name}${dateText}. Your check-off at ${ownTime} is kept in its history.`}
-        onDismiss={() => dismissDuplicateCheckOff(binderStore, ownEvent.id)}
+        onDismiss={() => dismissDuplicateDose(binderStore, ownEvent.id)}
       />
     );
   });

@@ -23,7 +23,11 @@ import { Notice } from '../../ui/Notice';
 const STALE_DATA_MESSAGE = 'Doses and notes that others recorded since then aren’t shown yet.';
 
 /** After these problems the device still receives other members' changes, or has none to receive. */
-const SEND_ONLY_PROBLEMS: SyncProblem['kind'][] = ['quotaExceeded', 'stuckRecords', 'zoneMissing'];
+const SEND_ONLY_PROBLEMS: SyncProblem['kind'][] = [
+  'quotaExceeded',
+  'refusedRecords',
+  'zoneMissing',
+];
 
 /** Shows only the highest-priority state. The iCloud sync screen shows them all. */
 const PrimarySyncNotice = observer(function PrimarySyncNotice({

@@ -7,9 +7,9 @@ import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
 import { useAppNavigation } from '../../components/routes';
 import { useServices } from '../../components/ServicesContext';
 import { useComputed } from '../../components/useComputed';
-import { formatDoseTally } from '../../domain/doseStatus';
+import { formatDoseCounts } from '../../domain/doseStatus';
 import { formatDatePattern, formatDayHeading } from '../../domain/timeFormat';
-import { listWeekTallies, type DayTally } from '../../store/doseOverview';
+import { listWeekDoseCounts, type DayDoseCounts } from '../../store/doseOverview';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
@@ -49,12 +49,12 @@ function ProgressRing({ fraction, isToday }: { fraction: number; isToday: boolea
   );
 }
 
-const DayRing = observer(function DayRing({ date, ...doseCounts }: DayTally) {
+const DayRing = observer(function DayRing({ date, ...doseCounts }: DayDoseCounts) {
   const { binderId } = useBinderStore();
   const display = useTimeDisplay();
   const navigation = useAppNavigation();
   const isToday = date === display.today;
-  const label = `${formatDayHeading(date, display)}, ${formatDoseTally(doseCounts) ?? 'no doses'}`;
+  const label = `${formatDayHeading(date, display)}, ${formatDoseCounts(doseCounts) ?? 'no doses'}`;
   const content = (
     <>
       <Text variant="caption" color={isToday ? 'accent' : 'textSecondary'} maxScale={BAR_MAX_SCALE}>
@@ -93,7 +93,7 @@ export const WeekRings = observer(function WeekRings() {
   const binderStore = useBinderStore();
   const { device } = useServices();
   const weekDoseCounts = useComputed(
-    useCallback(() => listWeekTallies(binderStore, device.nowMs), [binderStore, device]),
+    useCallback(() => listWeekDoseCounts(binderStore, device.nowMs), [binderStore, device]),
   );
   return (
     <View style={styles.week}>

@@ -21,7 +21,7 @@ export const LeaveBinderScreen = observer(function LeaveBinderScreen() {
   const removal = useBinderRemoval({
     actionName: 'Leaving a binder',
     successMessage: `You left the binder for ${binder.name}`,
-    removeBinder: () => sync.circle.leaveBinder(binderStore),
+    removeBinder: () => sync.members.leaveBinder(binderStore),
   });
   if (isOwner) {
     return (

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useBinderStore } from '../../components/BinderContext';
 import { requestConfirmation } from '../../components/requestConfirmation';
 import { useSession } from '../../components/ServicesContext';
-import { formatMemberRole, getMemberAccess } from '../../domain/circle';
+import { formatMemberRole, getMemberAccess } from '../../domain/member';
 import type { Member } from '../../domain/records';
 import type { DialogAction } from '../../platform/feedback';
 import { usePlatform } from '../../ui/PlatformContext';
@@ -35,7 +35,7 @@ function listActions(member: Member): DialogAction<MemberAction>[] {
 
 export function useMemberActions(member: Member): { isBusy: boolean; openMenu: () => void } {
   const binderStore = useBinderStore();
-  const { circle } = useSession().sync;
+  const { members: memberService } = useSession().sync;
   const { dialogs, toasts } = usePlatform();
   const showFailure = useFailureAlert();
   const shareInvitation = useShareInvitation();
@@ -43,7 +43,7 @@ export function useMemberActions(member: Member): { isBusy: boolean; openMenu: (
   const { id, displayName: name } = member;
 
   const resendInvitation = async () => {
-    const result = await circle.getInvitationUrl(binderStore, id);
+    const result = await memberService.getInvitationUrl(binderStore, id);
     if (result.kind === 'available') return shareInvitation(name, result.url);
     if (result.kind !== 'notPending') {
       return showFailure(describeSharingFailure('Sending an invitation', result));
@@ -58,14 +58,14 @@ export function useMemberActions(member: Member): { isBusy: boolean; openMenu: (
 
   const changeRole = async () => {
     const role = member.role === 'viewer' ? 'editor' : 'viewer';
-    const result = await circle.changeRole(binderStore, id, role);
+    const result = await memberService.changeRole(binderStore, id, role);
     if (result.kind !== 'done')
       return showFailure(describeSharingFailure('Changing a role', result));
     toasts.show({ message: `${name} can now ${role === 'editor' ? 'make changes' : 'only view'}` });
   };
 
   const removeMember = async (actionName: string, successMessage: string) => {
-    const result = await circle.removeMember(binderStore, id);
+    const result = await memberService.removeMember(binderStore, id);
     if (result.kind !== 'done') return showFailure(describeSharingFailure(actionName, result));
     toasts.show({ message: successMessage });
   };

@@ -43,12 +43,12 @@ const ROLE_HINTS: Record<MemberRole, string> = {
 export const InviteMemberSheet = observer(function InviteMemberSheet() {
   const navigation = useAppNavigation();
   const binderStore = useBinderStore();
-  const { circle } = useSession().sync;
+  const { members: memberService } = useSession().sync;
   const showFailure = useFailureAlert();
   const shareInvitation = useShareInvitation();
 
   const inviteMember = async (invitation: Invitation) => {
-    const result = await circle.inviteMember(binderStore, invitation);
+    const result = await memberService.inviteMember(binderStore, invitation);
     switch (result.kind) {
       case 'invited':
         void shareInvitation(invitation.displayName, result.url);

@@ -1,4 +1,4 @@
-import { isSameName } from './circle';
+import { isSameName } from './member';
 
 test.each([
   ['  mom ', 'Mom'],

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MemberAvatar } from '../../components/MemberAvatar';
-import { formatMemberRole, getMemberAccess, type MemberAccess } from '../../domain/circle';
+import { formatMemberRole, getMemberAccess, type MemberAccess } from '../../domain/member';
 import type { Member } from '../../domain/records';
 import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Row';

@@ -38,7 +38,7 @@ async function leaveShare(sync: BinderSync): Promise<void> {
 }
 
 /** Changes who can open a binder. These operations need a connection and are never queued. */
-export class CircleService {
+export class MemberService {
   constructor(
     private readonly engine: SyncEngine,
     private readonly runner: SyncRunner,

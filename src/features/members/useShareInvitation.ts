@@ -1,6 +1,6 @@
 import { useBinderStore } from '../../components/BinderContext';
 import { useShareText } from '../../components/useShareText';
-import { formatInvitationMessage } from '../../domain/circle';
+import { formatInvitationMessage } from '../../domain/member';
 import { usePlatform } from '../../ui/PlatformContext';
 
 /** Returns a function that opens the system share sheet with a member's invitation. */

@@ -13,11 +13,11 @@ import { listRemovalNotices } from '../store/removalNotices';
 const INVITATION = { displayName: 'Joan', role: 'viewer', isCaredFor: false };
 
 function inviteJoan({ sync, binderStore }) {
-  return sync.circle.inviteMember(binderStore, INVITATION);
+  return sync.members.inviteMember(binderStore, INVITATION);
 }
 
 function removeMember({ sync, binderStore }, memberId) {
-  return sync.circle.removeMember(binderStore, memberId);
+  return sync.members.removeMember(binderStore, memberId);
 }
 
 function listParticipants({ cloudServer, ownerDevice }) {
@@ -81,7 +81,7 @@ describe('inviting', () => {
     const { ownerDevice } = await createOwnerFixture();
     const { memberId, url } = await inviteMember(ownerDevice);
 
-    const result = await ownerDevice.sync.circle.getInvitationUrl(
+    const result = await ownerDevice.sync.members.getInvitationUrl(
       ownerDevice.binderStore,
       memberId,
     );
@@ -94,7 +94,7 @@ describe('roles', () => {
   test('a promoted viewer can edit after the next sync', async () => {
     const { ownerDevice, memberDevice } = await createSharedBinderFixture({ role: 'viewer' });
 
-    await ownerDevice.sync.circle.changeRole(
+    await ownerDevice.sync.members.changeRole(
       ownerDevice.binderStore,
       memberDevice.memberId,
       'editor',
@@ -169,7 +169,7 @@ describe('leaving', () => {
     const { ownerDevice, memberDevice } = await createSharedBinderFixture();
     addRecord(memberDevice.binderStore, 'logEntry');
 
-    await memberDevice.sync.circle.leaveBinder(memberDevice.binderStore);
+    await memberDevice.sync.members.leaveBinder(memberDevice.binderStore);
     await ownerDevice.sync.syncNow();
 
     expect(ownerDevice.binderStore.countRecords('logEntry')).toBe(1);
@@ -178,7 +178,7 @@ describe('leaving', () => {
   test('deletes the local copy', async () => {
     const { memberDevice } = await createSharedBinderFixture();
 
-    await memberDevice.sync.circle.leaveBinder(memberDevice.binderStore);
+    await memberDevice.sync.members.leaveBinder(memberDevice.binderStore);
 
     expect(memberDevice.store.listBinders()).toEqual([]);
   });
@@ -186,7 +186,7 @@ describe('leaving', () => {
   test('makes the owner’s device remove the participant from the share', async () => {
     const fixture = await createSharedBinderFixture();
     const { ownerDevice, memberDevice } = fixture;
-    await memberDevice.sync.circle.leaveBinder(memberDevice.binderStore);
+    await memberDevice.sync.members.leaveBinder(memberDevice.binderStore);
 
     await ownerDevice.sync.syncNow();
 
@@ -199,7 +199,7 @@ describe('leaving', () => {
   test('is forbidden to the owner', async () => {
     const { ownerDevice } = await createOwnerFixture();
 
-    const result = await ownerDevice.sync.circle.leaveBinder(ownerDevice.binderStore);
+    const result = await ownerDevice.sync.members.leaveBinder(ownerDevice.binderStore);
 
     expect(result).toEqual({ kind: 'forbidden' });
   });
@@ -210,7 +210,7 @@ describe('deleting a binder', () => {
     const fixture = await createSharedBinderFixture();
     const { ownerDevice, memberDevice } = fixture;
 
-    await ownerDevice.sync.circle.deleteBinder(ownerDevice.binderStore);
+    await ownerDevice.sync.members.deleteBinder(ownerDevice.binderStore);
     await syncBothDevices(fixture);
 
     expect([ownerDevice, memberDevice].flatMap(({ store }) => store.listBinders())).toEqual([]);
@@ -220,7 +220,7 @@ describe('deleting a binder', () => {
     const { ownerDevice } = await createOwnerFixture();
     setOnline(ownerDevice, false);
 
-    await ownerDevice.sync.circle.deleteBinder(ownerDevice.binderStore);
+    await ownerDevice.sync.members.deleteBinder(ownerDevice.binderStore);
 
     expect(ownerDevice.store.listBinders()).toHaveLength(1);
   });

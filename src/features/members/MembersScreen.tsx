@@ -6,7 +6,7 @@ import { useBinderStore } from '../../components/BinderContext';
 import { useAppNavigation } from '../../components/routes';
 import { useSession } from '../../components/ServicesContext';
 import { useTierGate } from '../../components/useTierGate';
-import { listCurrentMembers } from '../../domain/circle';
+import { listCurrentMembers } from '../../domain/member';
 import { FREE_TIER_COUNTS } from '../../domain/tier';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';

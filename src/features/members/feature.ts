@@ -18,7 +18,7 @@ declare module '../../components/routes' {
   }
 }
 
-export const circleFeature: Feature = {
+export const membersFeature: Feature = {
   screens: [
     { name: 'Circle', component: MembersScreen },
     { name: 'InviteMember', component: InviteMemberSheet, presentation: 'sheet' },

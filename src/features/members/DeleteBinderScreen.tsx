@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useBinderStore } from '../../components/BinderContext';
 import { useAppNavigation } from '../../components/routes';
 import { useSession } from '../../components/ServicesContext';
-import { isSameName } from '../../domain/circle';
+import { isSameName } from '../../domain/member';
 import { Card } from '../../ui/Card';
 import { DeleteButton } from '../../ui/DeleteButton';
 import { TextField } from '../../ui/form/TextField';
@@ -19,14 +19,14 @@ import { useBinderRemoval } from './useBinderRemoval';
 export const DeleteBinderScreen = observer(function DeleteBinderScreen() {
   const navigation = useAppNavigation();
   const binderStore = useBinderStore();
-  const { circle } = useSession().sync;
+  const { members: memberService } = useSession().sync;
   const { binderId, binder, isOwner } = binderStore;
   const [typedName, setTypedName] = useState('');
   const [isMismatchShown, setIsMismatchShown] = useState(false);
   const deletion = useBinderRemoval({
     actionName: 'Deleting a binder',
     successMessage: `The binder for ${binder.name} was deleted`,
-    removeBinder: () => circle.deleteBinder(binderStore),
+    removeBinder: () => memberService.deleteBinder(binderStore),
   });
   if (!isOwner) return <OwnerOnlyScreen actionText="delete this binder" />;
 

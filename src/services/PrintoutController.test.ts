@@ -8,7 +8,7 @@ import { createDeviceWithBinder } from '../../test/support/testDevice';
 import { MINUTE_MS } from '../domain/time';
 import { A4_LAYOUT, LETTER_LAYOUT } from '../print/pageLayout';
 import { RENDER_TIMEOUT_MS } from '../print/PdfRenderer';
-import { PrintoutController } from './printoutController';
+import { PrintoutController } from './PrintoutController';
 import { startPrintoutCleanup } from './printoutFiles';
 import { createPacketPrintout } from './printoutPacket';
 
