@@ -13,7 +13,9 @@ const CHROMIUM_COMMANDS = [
 const POINTS_PER_INCH = 72;
 
 export async function launchChromium(): Promise<Browser> {
-  const commands = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : CHROMIUM_COMMANDS;
+  const commands: string[] = process.env.CHROMIUM_PATH
+    ? [String(process.env.CHROMIUM_PATH)]
+    : CHROMIUM_COMMANDS;
   const executablePath = commands
     .map((command) => which.sync(command, { nothrow: true }))
     .find(Boolean);
