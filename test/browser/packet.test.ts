@@ -170,7 +170,7 @@ test('goes from a fresh install to the shared PDF', async () => {
   await fillField('Title', 'Discharge notes');
   await page.getByRole('switch', { name: /^Include in the packet/ }).click();
   await clickButton('Save');
-  await clickButton(/^(Back|More)$/);
+  await clickButton('Back to Today');
   await clickButton(/^Emergency packet/);
 
   const [download] = await Promise.all([page.waitForEvent('download'), clickButton(/^Share$/)]);
