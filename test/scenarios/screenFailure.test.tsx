@@ -1,5 +1,4 @@
 import { render, screen } from '@testing-library/react-native';
-import { clearTimers } from 'mobx-react-lite';
 
 import { App } from '../../src/App';
 import { flushPromises, pressButton, renderBinderTab } from '../support/renderApp';
@@ -8,8 +7,6 @@ import { createDeviceWithBinder } from '../support/testDevice';
 // React logs each error that a boundary catches.
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => undefined));
 afterEach(() => jest.restoreAllMocks());
-// A render that never commits leaves mobx with a 10-second cleanup timer.
-afterAll(() => clearTimers());
 
 function throwError() {
   throw new Error('Simulated failure');

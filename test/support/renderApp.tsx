@@ -1,7 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { clearTimers } from 'mobx-react-lite';
 
 import { AppRoot } from '../../src/AppRoot';
 import { FakeDialogHost } from '../fakes/FakeDialogs';
+
+// A render that never commits leaves mobx with a 10-second cleanup timer.
+afterAll(() => clearTimers());
 
 const TAB_CHANGE_LABEL = /^Open binder| tab$/;
 const TAB_TRANSITION_MS = 80;
