@@ -1,6 +1,6 @@
 export type PickResult<Value> =
   | { kind: 'picked'; value: Value }
-  | { kind: 'cancelled' }
+  | { kind: 'canceled' }
   | { kind: 'permissionDenied' }
   | { kind: 'failed' };
 

@@ -10,7 +10,7 @@ export interface RenderedPdf {
   pageCount: number;
 }
 
-export type OutputResult = 'completed' | 'cancelled';
+export type OutputResult = 'completed' | 'canceled';
 
 export interface Printer {
   /** Never settles if the renderer's process terminates, so callers apply a timeout. */

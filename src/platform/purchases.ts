@@ -17,7 +17,7 @@ export interface ActiveSubscription {
   willRenew: boolean;
 }
 
-export type PurchaseResult = 'purchased' | 'cancelled' | 'awaitingApproval' | 'failed';
+export type PurchaseResult = 'purchased' | 'canceled' | 'awaitingApproval' | 'failed';
 
 /** Methods other than `purchasePlan` reject when the App Store is unreachable. */
 export interface Purchases {

@@ -1,7 +1,7 @@
 import type { PickedContact, PickedFile, Pickers, PickResult } from '../../src/platform/media';
 import type { FakeFiles } from './FakeFiles';
 
-/** Each picker returns the next queued result, or `cancelled` when its queue is empty. */
+/** Each picker returns the next queued result, or `canceled` when its queue is empty. */
 export class FakePickers implements Pickers {
   readonly fileResults: PickResult<PickedFile>[] = [];
   readonly contactResults: PickResult<PickedContact>[] = [];
@@ -22,10 +22,10 @@ export class FakePickers implements Pickers {
   }
 
   async pickFile(): Promise<PickResult<PickedFile>> {
-    return this.fileResults.shift() ?? { kind: 'cancelled' };
+    return this.fileResults.shift() ?? { kind: 'canceled' };
   }
 
   async pickContact(): Promise<PickResult<PickedContact>> {
-    return this.contactResults.shift() ?? { kind: 'cancelled' };
+    return this.contactResults.shift() ?? { kind: 'canceled' };
   }
 }

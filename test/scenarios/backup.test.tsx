@@ -60,14 +60,14 @@ describe('saving', () => {
 
   test.each([
     ['completed', 'Last saved today, 9:41 AM'],
-    ['cancelled', 'No backup saved from this iPhone yet'],
+    ['canceled', 'No backup saved from this iPhone yet'],
   ])('after a share with the result %s shows "%s"', async (result, expectedText) => {
     await shareBackup(result);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test.each(['completed', 'cancelled'])(
+  test.each(['completed', 'canceled'])(
     'deletes the file after a share with the result %s',
     async (result) => {
       const { platform } = await shareBackup(result);

@@ -41,7 +41,7 @@ test('hides the notice when it is dismissed', async () => {
 });
 
 test('shows no notice after a canceled print', async () => {
-  await outputPacketThenAddAllergy('Print', 'cancelled');
+  await outputPacketThenAddAllergy('Print', 'canceled');
 
   expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
 });

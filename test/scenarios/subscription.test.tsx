@@ -85,7 +85,7 @@ describe('Paywall', () => {
   });
 
   test.each([
-    ['cancelled', 'Purchase canceled'],
+    ['canceled', 'Purchase canceled'],
     ['awaitingApproval', 'Waiting for approval'],
     ['failed', 'The purchase didn’t go through'],
   ])('reports a purchase whose result is %s', async (purchaseResult, expectedText) => {

@@ -83,7 +83,7 @@ export function createBrowserPickers(files: FakeFiles, isDenied: () => boolean):
       input.click();
     });
     const file = input.files?.[0];
-    return file ? createPickedFile(file.name, await file.bytes()) : { kind: 'cancelled' };
+    return file ? createPickedFile(file.name, await file.bytes()) : { kind: 'canceled' };
   };
 
   return {

@@ -44,7 +44,7 @@ export function createBrowserOutput({
           actions,
           cancelLabel: 'Cancel',
         });
-        if (choice === null) return 'cancelled';
+        if (choice === null) return 'canceled';
         await navigator.clipboard.writeText(text);
         return 'completed';
       },

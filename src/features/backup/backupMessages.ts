@@ -7,7 +7,7 @@ import { NO_BREAK_SPACE } from '../../domain/text';
 import type { BackupFailure } from '../../services/backup/backupResult';
 
 /** `unexpected` is an error that the service rethrew. */
-export type BackupTaskFailure = Exclude<BackupFailure, 'cancelled'> | 'unexpected';
+export type BackupTaskFailure = Exclude<BackupFailure, 'canceled'> | 'unexpected';
 
 export const SIZE_LIMIT_TEXT = `A backup can be up to ${MAX_BACKUP_BYTE_COUNT / 1e9}${NO_BREAK_SPACE}GB, zipped or unpacked`;
 

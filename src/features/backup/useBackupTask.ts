@@ -41,7 +41,7 @@ export function useBackupTask(cancellationMessage: string): BackupTask {
         onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
       });
       if (result.kind === 'completed') return result.value;
-      if (result.failure === 'cancelled') toasts.show({ message: cancellationMessage });
+      if (result.failure === 'canceled') toasts.show({ message: cancellationMessage });
       else reportFailure(result.failure);
     } catch (error) {
       console.error(error);

@@ -24,7 +24,7 @@ export function useShareBackup(task: BackupTask): () => void {
   const shareFile = async ({ uri, manifest }: BackupFile) => {
     const { missingImageCount, createdAt } = manifest;
     if (missingImageCount > 0 && !(await confirmIncomplete(missingImageCount))) return;
-    if ((await shareSheet.shareFile(uri)) === 'cancelled') return;
+    if ((await shareSheet.shareFile(uri)) === 'canceled') return;
     binderStore.localValues.set(LAST_BACKUP_KEY, createdAt);
     haptics.play('success');
     toasts.show({ message: 'Backup saved.' });

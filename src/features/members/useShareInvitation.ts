@@ -12,7 +12,7 @@ export function useShareInvitation(): (memberName: string, url: string) => Promi
     const { name: binderName, ownerMemberId } = binderStore.binder;
     const ownerName = binderStore.getMemberName(ownerMemberId);
     const message = formatInvitationMessage({ binderName, ownerName, memberName }, url);
-    if ((await shareText(message)) === 'cancelled') {
+    if ((await shareText(message)) === 'canceled') {
       toasts.show({ message: `Not sent. Tap ${memberName} when you’re ready to send it.` });
     }
   };

@@ -12,7 +12,7 @@ const RESULT_NOTICES: Record<NoticeKind, { tone: Tone; title: string; message: s
     title: 'Thank you',
     message: 'The App Store is confirming your plan. If it doesn’t start soon, tap Restore.',
   },
-  cancelled: { tone: 'neutral', title: 'Purchase canceled', message: 'You weren’t charged.' },
+  canceled: { tone: 'neutral', title: 'Purchase canceled', message: 'You weren’t charged.' },
   awaitingApproval: {
     tone: 'blue',
     title: 'Waiting for approval',

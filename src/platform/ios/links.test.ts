@@ -4,7 +4,7 @@ import { links } from './links';
 
 beforeEach(() => Linking.openURL.mockRejectedValue(new Error('Unable to open URL')));
 
-test('treats a cancelled call confirmation as handled', async () => {
+test('treats a canceled call confirmation as handled', async () => {
   Linking.canOpenURL.mockResolvedValue(true);
 
   expect(await links.openUrl('tel:5550100')).toBe(true);

@@ -38,13 +38,13 @@ describe('takePhoto', () => {
     expect(value.uri).toBe('file:///cropped.jpg');
   });
 
-  test('reports a cancelled crop', async () => {
+  test('reports a canceled crop', async () => {
     ImageCropPicker.openCropper.mockRejectedValue({ code: 'E_PICKER_CANCELLED' });
 
-    expect(await pickers.takePhoto('page')).toEqual({ kind: 'cancelled' });
+    expect(await pickers.takePhoto('page')).toEqual({ kind: 'canceled' });
   });
 
-  test('deletes the uncropped photo after a cancelled crop', async () => {
+  test('deletes the uncropped photo after a canceled crop', async () => {
     ImageCropPicker.openCropper.mockRejectedValue({ code: 'E_PICKER_CANCELLED' });
 
     await pickers.takePhoto('page');
@@ -68,7 +68,7 @@ test('crops a page freely at page resolution', async () => {
 });
 
 test.each([
-  ['E_PICKER_CANCELLED', 'cancelled'],
+  ['E_PICKER_CANCELLED', 'canceled'],
   ['E_NO_CAMERA_PERMISSION', 'permissionDenied'],
   ['E_NO_LIBRARY_PERMISSION', 'permissionDenied'],
   ['E_CANNOT_SAVE_IMAGE', 'failed'],
@@ -89,16 +89,16 @@ test('returns the system copy of a file without making another', async () => {
   expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(false);
 });
 
-test('reports a cancelled file picker', async () => {
+test('reports a canceled file picker', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
-  expect(await pickers.pickFile('document')).toEqual({ kind: 'cancelled' });
+  expect(await pickers.pickFile('document')).toEqual({ kind: 'canceled' });
 });
 
-test('reports a cancelled contact picker', async () => {
+test('reports a canceled contact picker', async () => {
   presentContactPickerAsync.mockResolvedValue(undefined);
 
-  expect(await pickers.pickContact()).toEqual({ kind: 'cancelled' });
+  expect(await pickers.pickContact()).toEqual({ kind: 'canceled' });
 });
 
 test('names a business contact by its company', async () => {

@@ -23,7 +23,7 @@ const MIME_TYPES = {
 function classifyError(error: unknown): PickResult<never> {
   switch (getErrorCode(error)) {
     case 'E_PICKER_CANCELLED':
-      return { kind: 'cancelled' };
+      return { kind: 'canceled' };
     case 'E_NO_CAMERA_PERMISSION':
     case 'E_NO_LIBRARY_PERMISSION':
       return { kind: 'permissionDenied' };
@@ -76,7 +76,7 @@ export function createPickers(transitions: ModalTransitions): Pickers {
     await transitions.waitUntilIdle();
     try {
       const value = await present();
-      return value === null ? { kind: 'cancelled' } : { kind: 'picked', value };
+      return value === null ? { kind: 'canceled' } : { kind: 'picked', value };
     } catch (error) {
       return classifyError(error);
     }

@@ -21,10 +21,10 @@ test('renders with the page size and margins in points', async () => {
   });
 });
 
-test('reports a closed print dialog as cancelled', async () => {
+test('reports a closed print dialog as canceled', async () => {
   printAsync.mockRejectedValue({ code: 'ERR_PRINT_INCOMPLETE' });
 
-  expect(await printer.printPdf('file:///a.pdf')).toBe('cancelled');
+  expect(await printer.printPdf('file:///a.pdf')).toBe('canceled');
 });
 
 test('rejects when the print job fails', async () => {

@@ -22,7 +22,7 @@ export function createPrinter(transitions: ModalTransitions): Printer {
         await printAsync({ uri });
         return 'completed';
       } catch (error) {
-        if (getErrorCode(error) === 'ERR_PRINT_INCOMPLETE') return 'cancelled';
+        if (getErrorCode(error) === 'ERR_PRINT_INCOMPLETE') return 'canceled';
         throw error;
       }
     },

@@ -78,7 +78,7 @@ test('purchases the product of the given period', async () => {
 });
 
 test.each([
-  ['user-cancelled', 'cancelled'],
+  ['user-cancelled', 'canceled'],
   ['deferred-payment', 'awaitingApproval'],
   ['already-owned', 'purchased'],
   ['network-error', 'failed'],

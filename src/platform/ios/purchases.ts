@@ -15,7 +15,7 @@ import { fetchActiveSubscription, fetchPlans, type ProductIds } from './subscrip
 function classifyError(error: unknown): PurchaseResult {
   switch (getErrorCode(error)) {
     case ErrorCode.UserCancelled:
-      return 'cancelled';
+      return 'canceled';
     case ErrorCode.DeferredPayment:
     case ErrorCode.Pending:
       return 'awaitingApproval';

@@ -12,10 +12,10 @@ test('shares a file as a URL item', async () => {
   expect(share.mock.lastCall[0]).toEqual({ url: 'file:///a.pdf' });
 });
 
-test('reports a dismissed sheet as cancelled', async () => {
+test('reports a dismissed sheet as canceled', async () => {
   jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.dismissedAction });
 
-  expect(await shareSheet.shareText('Join the binder')).toBe('cancelled');
+  expect(await shareSheet.shareText('Join the binder')).toBe('canceled');
 });
 
 test('excludes the print activity', async () => {

@@ -2,7 +2,7 @@ import type { Clock } from '../../platform/clock';
 import { isStorageFailure } from '../../sync/storageFailure';
 
 export type BackupFailure =
-  | 'cancelled'
+  | 'canceled'
   | 'diskFull'
   | 'tooLarge'
   // Saving.
@@ -53,6 +53,6 @@ export const BLOCK_BYTE_COUNT = 128 * 1024;
 export function createYieldControl(clock: Clock, { signal }: TaskOptions): YieldControl {
   return async () => {
     await clock.yieldToEventLoop();
-    if (signal?.aborted) throw new BackupRejection('cancelled');
+    if (signal?.aborted) throw new BackupRejection('canceled');
   };
 }

@@ -105,7 +105,7 @@ test('leaves no file after a cancellation', async () => {
 
   const result = await runBackup(fixture.binderStore, options);
 
-  expect(result.failure).toBe('cancelled');
+  expect(result.failure).toBe('canceled');
   expect(listCacheFiles(fixture)).toEqual([]);
 });
 

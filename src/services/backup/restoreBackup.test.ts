@@ -145,7 +145,7 @@ test('leaves nothing after a cancellation', async () => {
 
   const result = await copyBinder(createSourceFixture(), { signal: controller.signal, onProgress });
 
-  expect(result.failure).toBe('cancelled');
+  expect(result.failure).toBe('canceled');
   expect(measureStorage(result.store)).toEqual(EMPTY_STORAGE);
 });
 

@@ -94,7 +94,7 @@ export function restoreBackup(
       store.stageBinder(owner.memberId, async (binderStore, publish) => {
         await importEntries(binderStore, archive, owner.memberId, options);
         await refreshInventoryCache(binderStore);
-        if (options.signal?.aborted) throw new BackupRejection('cancelled');
+        if (options.signal?.aborted) throw new BackupRejection('canceled');
         publishBinder(binderStore, owner, publish);
       }),
     );
