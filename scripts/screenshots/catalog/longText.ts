@@ -19,7 +19,7 @@ export const longTextTour: Tour = {
     document: [press(/^Open Durable power/)],
     contacts: [goBack, goBack, press(/^Contacts/)],
     profile: [goBack, press(/^Profile/)],
-    circle: [goBack, press(/^Circle/)],
+    members: [goBack, press(/^Circle/)],
     'binder-settings': [goBack, press('Binder settings')],
   },
 };

@@ -39,7 +39,7 @@ export const newBinderTour: Tour = {
     tasks: [goBack, press(/^Tasks/)],
     contacts: [goBack, press(/^Contacts/)],
     profile: [goBack, press(/^Profile/)],
-    circle: [goBack, press(/^Circle/)],
+    members: [goBack, press(/^Circle/)],
     'recently-deleted': [goBack, press('Recently deleted')],
     documents: [goBack, press(/^Documents/)],
     'camera-denied': [press('Add document'), press(/^Scan with the camera/)],

@@ -50,7 +50,7 @@ export const settingsTour: Tour = {
       chooseInvalidFile('Choose a file', 'photos.zip'),
       waitForText('isn’t a binder backup'),
     ],
-    circle: [goBack, goBack, openBinder, openTab('More'), press(/^Circle/)],
+    members: [goBack, goBack, openBinder, openTab('More'), press(/^Circle/)],
     invite: [press('Invite someone')],
     backup: [cancel, goBack, press('Back up')],
     'restore-form': [saveAndChooseBackup, waitForText('Who are you?')],
@@ -59,7 +59,7 @@ export const settingsTour: Tour = {
     'binder-names': [press(/^Binder name/)],
     'time-zone': [cancel, press(/^Time zone/)],
     'delete-binder': [cancel, press(/^Delete binder/), press('Delete for everyone')],
-    'offline-circle': [goBack, goBack, changeSettings({ network: 'offline' }), press(/^Circle/)],
+    'offline-members': [goBack, goBack, changeSettings({ network: 'offline' }), press(/^Circle/)],
     'offline-today': [
       goBack,
       openTab('Today'),

@@ -9,7 +9,7 @@ import { ReceivedInvitationSheet } from './ReceivedInvitationSheet';
 
 declare module '../../components/routes' {
   interface Routes {
-    Circle: BinderParams;
+    Members: BinderParams;
     InviteMember: BinderParams;
     JoinBinder: undefined;
     ReceivedInvitation: { invitationId: string };
@@ -20,7 +20,7 @@ declare module '../../components/routes' {
 
 export const membersFeature: Feature = {
   screens: [
-    { name: 'Circle', component: MembersScreen },
+    { name: 'Members', component: MembersScreen },
     { name: 'InviteMember', component: InviteMemberSheet, presentation: 'sheet' },
     { name: 'JoinBinder', component: JoinBinderSheet, presentation: 'sheet' },
     { name: 'ReceivedInvitation', component: ReceivedInvitationSheet, presentation: 'sheet' },

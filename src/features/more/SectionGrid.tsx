@@ -19,13 +19,13 @@ import { useTheme } from '../../ui/theme';
 import { SPACING, type Tone } from '../../ui/tokens';
 import { getSectionSummaries, type SectionName } from './sectionSummaries';
 
-const SECTIONS: { name: SectionName; icon: LucideIcon; tone: Tone }[] = [
-  { name: 'Appointments', icon: CalendarDays, tone: 'blue' },
-  { name: 'Tasks', icon: ListChecks, tone: 'accent' },
-  { name: 'Documents', icon: Files, tone: 'warning' },
-  { name: 'Contacts', icon: Phone, tone: 'violet' },
-  { name: 'Profile', icon: IdCard, tone: 'danger' },
-  { name: 'Circle', icon: Users, tone: 'accent' },
+const SECTIONS: { name: SectionName; title: string; icon: LucideIcon; tone: Tone }[] = [
+  { name: 'Appointments', title: 'Appointments', icon: CalendarDays, tone: 'blue' },
+  { name: 'Tasks', title: 'Tasks', icon: ListChecks, tone: 'accent' },
+  { name: 'Documents', title: 'Documents', icon: Files, tone: 'warning' },
+  { name: 'Contacts', title: 'Contacts', icon: Phone, tone: 'violet' },
+  { name: 'Profile', title: 'Profile', icon: IdCard, tone: 'danger' },
+  { name: 'Members', title: 'Circle', icon: Users, tone: 'accent' },
 ];
 
 /** Above this scale, "Appointments" no longer fits half of a 375 pt screen. */
@@ -41,17 +41,17 @@ export const SectionGrid = observer(function SectionGrid() {
 
   return (
     <View style={styles.grid}>
-      {SECTIONS.filter(({ name }) => name !== 'Circle' || binderStore.isOwner).map(
-        ({ name, icon, tone }) => (
+      {SECTIONS.filter(({ name }) => name !== 'Members' || binderStore.isOwner).map(
+        ({ name, title, icon, tone }) => (
           <Pressable
             key={name}
-            label={`${name}, ${summaries[name]}`}
+            label={`${title}, ${summaries[name]}`}
             onPress={() => navigation.navigate(name, { binderId: binderStore.binderId })}
             style={[cardStyle, styles.tile, { flexBasis }]}
           >
             {!isLargeText && <IconTile icon={icon} tone={tone} />}
             <View>
-              <Text variant="bodyStrong">{name}</Text>
+              <Text variant="bodyStrong">{title}</Text>
               <Text variant="secondary" color="textSecondary">
                 {summaries[name]}
               </Text>

@@ -7,7 +7,7 @@ import type { BinderStore } from '../../store/BinderStore';
 import { OPEN_TASK_GROUP } from '../../store/recordIndex';
 
 export type SectionName =
-  'Appointments' | 'Tasks' | 'Documents' | 'Contacts' | 'Profile' | 'Circle';
+  'Appointments' | 'Tasks' | 'Documents' | 'Contacts' | 'Profile' | 'Members';
 
 export function getSectionSummaries(
   binderStore: BinderStore,
@@ -35,6 +35,6 @@ export function getSectionSummaries(
       reviewedAt === null
         ? 'Allergies and more'
         : `Reviewed ${formatDate(getLocalDate(reviewedAt, display.timeZone), display)}`,
-    Circle: memberCount > 1 ? `${memberCount} people` : 'Invite your family',
+    Members: memberCount > 1 ? `${memberCount} people` : 'Invite your family',
   };
 }
