@@ -3,9 +3,10 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { PrintoutState } from '../services/PrintoutController';
+import { LoadingState } from '../ui/LoadingState';
 import { Notice } from '../ui/Notice';
 import { usePlatform } from '../ui/PlatformContext';
-import { LoadingState, ProgressBar } from '../ui/ProgressBar';
+import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { RADII, SPACING } from '../ui/tokens';

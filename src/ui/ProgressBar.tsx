@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Text } from './Text';
 import { useTheme } from './theme';
-import { RADII, SPACING, type ColorName } from './tokens';
+import { RADII, type ColorName } from './tokens';
 
 interface ProgressBarProps {
   label: string;
@@ -33,18 +32,6 @@ export function ProgressBar({ label, fraction, color = 'accent' }: ProgressBarPr
           backgroundColor: colors[color],
         }}
       />
-    </View>
-  );
-}
-
-export function LoadingState({ message }: { message: string }): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <View style={{ flexGrow: 1, justifyContent: 'center', gap: SPACING.md, padding: SPACING.xl }}>
-      <ActivityIndicator aria-hidden size="large" color={colors.accent} />
-      <Text color="textSecondary" isCentered>
-        {message}
-      </Text>
     </View>
   );
 }

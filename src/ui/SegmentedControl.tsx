@@ -1,20 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Option } from './options';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { RADII, SPACING } from './tokens';
-
-export interface Option<Value> {
-  value: Value;
-  label: string;
-}
-
-/** Converts a record of labels, in declaration order, to options. */
-export function listOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
-  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
-}
 
 interface SegmentedControlProps<Value> {
   label: string;

@@ -10,7 +10,7 @@ import {
   type ActivityScope,
 } from '../../services/activityFeed';
 import { findActivityCursor, markActivityViewed } from '../../store/activity';
-import { listOptions, type Option } from '../../ui/SegmentedControl';
+import { listOptions, type Option } from '../../ui/options';
 
 type ActivityRange = 'unviewed' | 'day' | 'week';
 

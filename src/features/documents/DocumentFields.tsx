@@ -9,7 +9,7 @@ import { Card } from '../../ui/Card';
 import { ChoiceField } from '../../ui/form/ChoiceField';
 import { FormTextField } from '../../ui/form/TextField';
 import type { SheetForm } from '../../ui/form/useSheetForm';
-import { listOptions } from '../../ui/SegmentedControl';
+import { listOptions } from '../../ui/options';
 import { SwitchRow } from '../../ui/SwitchRow';
 
 export const documentFormSchema = type({

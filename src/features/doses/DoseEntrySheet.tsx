@@ -18,7 +18,8 @@ import { FormSheet } from '../../ui/form/FormSheet';
 import { SelectField } from '../../ui/form/SelectField';
 import { FormTextField } from '../../ui/form/TextField';
 import { useSheetForm } from '../../ui/form/useSheetForm';
-import { listOptions, SegmentedControl } from '../../ui/SegmentedControl';
+import { listOptions } from '../../ui/options';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SkipReasonField } from './SkipReasonField';
 
 const schema = type({

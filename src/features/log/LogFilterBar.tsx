@@ -6,7 +6,7 @@ import type { LogFilter } from '../../domain/logFilter';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { TextBox } from '../../ui/form/TextField';
-import { listOptions } from '../../ui/SegmentedControl';
+import { listOptions } from '../../ui/options';
 import { HorizontalStack } from '../../ui/Stack';
 
 interface LogFilterBarProps {

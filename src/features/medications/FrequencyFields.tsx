@@ -13,7 +13,7 @@ import { ChoiceField } from '../../ui/form/ChoiceField';
 import { DateField } from '../../ui/form/DateTimeFields';
 import { Field } from '../../ui/form/Field';
 import { InlineField } from '../../ui/form/InlineField';
-import { listOptions } from '../../ui/SegmentedControl';
+import { listOptions } from '../../ui/options';
 import { HorizontalStack } from '../../ui/Stack';
 import type { DosingFieldsProps } from './DoseFields';
 import { NumberBox } from './QuantityBox';

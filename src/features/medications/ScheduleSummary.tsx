@@ -8,7 +8,8 @@ import { describeSchedulePreview, listReplacedChanges } from '../../domain/sched
 import type { EditStart } from '../../domain/scheduleValues';
 import type { LocalDateTime } from '../../domain/time';
 import { Notice } from '../../ui/Notice';
-import { listOptions, SegmentedControl } from '../../ui/SegmentedControl';
+import { listOptions } from '../../ui/options';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { VerticalStack } from '../../ui/Stack';
 
 const EDIT_START_OPTIONS = listOptions({ now: 'Start now', tomorrow: 'Start tomorrow' });

@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import type { RouteProps } from '../../components/routes';
 import { useSession } from '../../components/ServicesContext';
 import { EmptyState } from '../../ui/EmptyState';
-import { LoadingState } from '../../ui/ProgressBar';
+import { LoadingState } from '../../ui/LoadingState';
 import { Sheet } from '../../ui/Sheet';
 import { JoinProgress } from './JoinProgress';
 import { describeJoinFailure } from './sharingText';

@@ -12,7 +12,8 @@ import { countAttachedPages } from '../../print/packetAttachments';
 import { createPacketPrintout } from '../../services/printoutPacket';
 import { SYNC_PROGRESS_KEY } from '../../store/syncProgress';
 import { Notice } from '../../ui/Notice';
-import { listOptions, SegmentedControl } from '../../ui/SegmentedControl';
+import { listOptions } from '../../ui/options';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useTheme } from '../../ui/theme';
 import { PacketTextView } from './PacketTextView';
 

@@ -11,8 +11,8 @@ import { codeStatusSchema, profileSchema } from '../../domain/records/profile';
 import { Card, RowGroup } from '../../ui/Card';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { FormTextField } from '../../ui/form/TextField';
+import { listOptions } from '../../ui/options';
 import { Footnote } from '../../ui/Section';
-import { listOptions } from '../../ui/SegmentedControl';
 import { useProfileForm } from './useProfileForm';
 
 const schema = type({

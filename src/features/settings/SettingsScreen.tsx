@@ -10,9 +10,10 @@ import type { AppearancePreference } from '../../platform/device';
 import { APPEARANCE_KEY } from '../../services/preferences';
 import { RowGroup } from '../../ui/Card';
 import { LinkRow } from '../../ui/LinkRow';
+import { listOptions } from '../../ui/options';
 import { Screen } from '../../ui/Screen';
 import { Footnote, Section } from '../../ui/Section';
-import { listOptions, SegmentedControl } from '../../ui/SegmentedControl';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 
 const APPEARANCE_OPTIONS = listOptions<AppearancePreference>({
   system: 'System',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Chip } from '../Chip';
-import type { Option } from '../SegmentedControl';
+import type { Option } from '../options';
 import { HorizontalStack } from '../Stack';
 import { Field, type FieldProps } from './Field';
 

@@ -2,9 +2,9 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import type { ReactElement } from 'react';
 
 import { Icon } from '../Icon';
+import type { Option } from '../options';
 import { usePlatform } from '../PlatformContext';
 import { Pressable } from '../Pressable';
-import type { Option } from '../SegmentedControl';
 import { Text } from '../Text';
 import { SPACING } from '../tokens';
 import type { FieldProps } from './Field';
