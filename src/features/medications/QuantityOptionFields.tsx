@@ -11,7 +11,7 @@ import { VerticalStack } from '../../ui/Stack';
 import type { DosingFieldsProps } from './DoseFields';
 
 const QUANTITY_KIND_LABELS = {
-  fixed: 'Is fixed',
+  fixed: 'Stays the same',
   byWeekday: 'Differs by weekday',
   variable: 'Varies each time',
 };
