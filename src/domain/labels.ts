@@ -38,13 +38,19 @@ export interface LogFlag {
   label: string;
 }
 
+export const LOG_FLAG_LABELS: Record<LogFlag['kind'], string> = {
+  fall: 'Fall',
+  pain: 'Pain',
+  confusion: 'Confusion',
+};
+
 export function listLogFlags(
   entry: Pick<LogEntry, 'hasFall' | 'painScore' | 'hasConfusion'>,
 ): LogFlag[] {
   const flags: LogFlag[] = [];
-  if (entry.hasFall) flags.push({ kind: 'fall', label: 'Fall' });
+  if (entry.hasFall) flags.push({ kind: 'fall', label: LOG_FLAG_LABELS.fall });
   if (entry.painScore !== null)
-    flags.push({ kind: 'pain', label: `Pain ${entry.painScore} of 10` });
-  if (entry.hasConfusion) flags.push({ kind: 'confusion', label: 'Confusion' });
+    flags.push({ kind: 'pain', label: `${LOG_FLAG_LABELS.pain} ${entry.painScore} of 10` });
+  if (entry.hasConfusion) flags.push({ kind: 'confusion', label: LOG_FLAG_LABELS.confusion });
   return flags;
 }

@@ -1,19 +1,13 @@
 import { type } from 'arktype';
 
 import { createNoteRule, FUTURE_TIME_MESSAGE, localDateTimeRule } from './formRules';
-import { listLogFlags, type LogFlag } from './labels';
+import { listLogFlags } from './labels';
 import type { LogEntry, RecordFields } from './records';
 import { isLogEntryFlagged } from './records/care';
 import { getLocalDate, resolveInstant, type LocalDate } from './time';
 import { formatInstant, type TimeDisplay } from './timeFormat';
 
 export const PAIN_SCORES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
-
-export const LOG_FLAG_LABELS: Record<LogFlag['kind'], string> = {
-  fall: 'Fall',
-  pain: 'Pain',
-  confusion: 'Confusion',
-};
 
 const draftSchema = type({
   text: createNoteRule(),

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LOG_FLAG_STYLES } from '../../components/LogFlagBadges';
-import type { LogFlag } from '../../domain/labels';
-import { LOG_FLAG_LABELS } from '../../domain/logEntry';
+import { LOG_FLAG_LABELS, type LogFlag } from '../../domain/labels';
 import { Icon } from '../../ui/Icon';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { LogFlag } from '../../domain/labels';
-import { LOG_FLAG_LABELS } from '../../domain/logEntry';
+import { LOG_FLAG_LABELS, type LogFlag } from '../../domain/labels';
 import type { LogFilter } from '../../domain/logFilter';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
