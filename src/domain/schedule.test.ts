@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { createDoseTime, createStep } from '../../test/support/recordFixtures';
-import { listDoseSummaries, scheduleArbitrary } from '../../test/support/scheduleFixtures';
+import { scheduleArbitrary } from '../../test/support/scheduleArbitraries';
+import { listDoseSummaries } from '../../test/support/scheduleFixtures';
 import { listDoseOccurrences, listScheduledDoses } from './schedule';
 import { addDays, countDaysBetween, getLocalDateTime, HOUR_MS, listDates } from './time';
 

@@ -1,12 +1,11 @@
 import fc from 'fast-check';
 
 import {
-  createEditedDraft,
   dateArbitrary,
   dosingStepArbitrary,
-  NOW,
   scheduleArbitrary,
-} from '../../test/support/scheduleFixtures';
+} from '../../test/support/scheduleArbitraries';
+import { createEditedDraft, NOW } from '../../test/support/scheduleFixtures';
 import { scheduleSchema } from './records/medication';
 import { isDosingStep, isTimedStep, listDoseOccurrences } from './schedule';
 import { listDoseWeekdays } from './scheduleDoseTimes';
