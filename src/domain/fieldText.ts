@@ -49,7 +49,11 @@ const FIELD_FORMATS: { [Type in RecordType]?: FieldFormats<RecordFields<Type>> }
     endsAt: ['Until', formatInstantValue],
     note: ['Note'],
   },
-  binder: { name: ['Name'], timeZone: ['Time zone', formatTimeZone] },
+  binder: {
+    name: ['Name'],
+    photoId: ['Photo', () => 'An earlier one'],
+    timeZone: ['Time zone', formatTimeZone],
+  },
   condition: { name: ['Name'] },
   contact: {
     name: ['Name'],

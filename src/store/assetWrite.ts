@@ -2,6 +2,7 @@ import { isDiskFullError } from '../platform/files';
 import type { BinderStore } from './BinderStore';
 import type { LocalKey } from './LocalValues';
 import type { RecordWriter } from './RecordWriter';
+import { isAssetRetained } from './rejectedChanges';
 import type { WriteResult } from './writeResult';
 
 /** IDs of asset files whose records may not exist, because a write is in progress or was killed. */
@@ -54,7 +55,8 @@ export async function deleteUncommittedAssets(binderStore: BinderStore): Promise
   const ids = localValues.get(UNCOMMITTED_ASSET_IDS_KEY);
   if (ids.length === 0) return;
   for (const id of ids) {
-    if (!table.findRow(id)) await store.files.delete(binderStore.getAssetUri(id));
+    if (table.findRow(id) || isAssetRetained(binderStore, id)) continue;
+    await store.files.delete(binderStore.getAssetUri(id));
   }
   localValues.set(
     UNCOMMITTED_ASSET_IDS_KEY,

@@ -12,6 +12,8 @@ export interface RejectedChange {
   record: BinderRecord;
   /** The edited fields of an `update`. */
   fieldNames: string[];
+  /** The images of a document, in page order, or of a photo. Their files stay until dismissal. */
+  assetIds?: string[];
   rejectedAt: number;
 }
 
@@ -25,6 +27,11 @@ export function listRejectedChanges(binderStore: BinderStore): RejectedChange[] 
   return binderStore.localValues.get(REJECTED_CHANGES_KEY);
 }
 
+/** True when a listed change holds the file of `assetId`, whose record may no longer exist. */
+export function isAssetRetained(binderStore: BinderStore, assetId: string): boolean {
+  return listRejectedChanges(binderStore).some(({ assetIds }) => assetIds?.includes(assetId));
+}
+
 export function addRejectedChange(
   binderStore: BinderStore,
   change: Omit<RejectedChange, 'id' | 'rejectedAt'>,
@@ -36,7 +43,7 @@ export function addRejectedChange(
   ]);
 }
 
-export function dismissRejectedChanges(binderStore: BinderStore, changeIds: string[]): void {
+export function removeRejectedChanges(binderStore: BinderStore, changeIds: string[]): void {
   binderStore.localValues.set(
     REJECTED_CHANGES_KEY,
     listRejectedChanges(binderStore).filter(({ id }) => !changeIds.includes(id)),

@@ -1,5 +1,6 @@
 import type { BinderStore } from '../store/BinderStore';
 import type { LocalKey } from '../store/LocalValues';
+import { isAssetRetained } from '../store/rejectedChanges';
 
 const OBSOLETE_ASSET_IDS_KEY: LocalKey<string[]> = { name: 'obsoleteAssetIds', defaultValue: [] };
 
@@ -14,7 +15,12 @@ export async function deleteObsoleteAssets(binderStore: BinderStore): Promise<vo
   if (recordIds.length === 0) return;
   for (const recordId of recordIds) {
     const assetState = table.findRow(recordId)?.assetState ?? 'missing';
-    if (assetState === 'missing') await store.files.delete(binderStore.getAssetUri(recordId));
+    if (assetState !== 'missing' || isAssetRetained(binderStore, recordId)) continue;
+    await store.files.delete(binderStore.getAssetUri(recordId));
   }
-  localValues.set(OBSOLETE_ASSET_IDS_KEY, []);
+  // A sync pass and a dismissal can overlap, so IDs may have been added meanwhile.
+  const remainingIds = localValues
+    .get(OBSOLETE_ASSET_IDS_KEY)
+    .filter((recordId) => !recordIds.includes(recordId));
+  localValues.set(OBSOLETE_ASSET_IDS_KEY, remainingIds);
 }

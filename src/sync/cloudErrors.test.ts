@@ -8,7 +8,8 @@ import {
   getSyncStatus,
   syncBothDevices,
 } from '../../test/support/sharedBinderFixtures';
-import { dismissRejectedChanges, listRejectedChanges } from '../store/rejectedChanges';
+import { listRejectedChanges } from '../store/rejectedChanges';
+import { dismissRejectedChanges } from './dismissRejectedChanges';
 
 function demoteMember({ ownerDevice, memberDevice }) {
   return ownerDevice.sync.members.changeRole(
@@ -129,7 +130,7 @@ describe('a write by a demoted member', () => {
     await demoteMember(fixture);
     await sync.syncNow();
 
-    dismissRejectedChanges(binderStore, [listRejectedChanges(binderStore)[0].id]);
+    await dismissRejectedChanges(binderStore, [listRejectedChanges(binderStore)[0].id]);
 
     expect(listRejectedChanges(binderStore)).toEqual([]);
   });

@@ -1,13 +1,19 @@
 import { compareStructural } from 'mobx';
 
-import { hasAsset, type BinderRecord, type RecordEnvelope } from '../domain/records';
+import {
+  hasAsset,
+  type BinderRecord,
+  type DocumentPage,
+  type RecordEnvelope,
+} from '../domain/records';
 import { classifyJson } from '../domain/records/classifyRecord';
 import type { BinderStore } from '../store/BinderStore';
+import { listDocumentPages } from '../store/documents';
 import type { StoredRow } from '../store/RecordTable';
-import { addRejectedChange, type RejectedChange } from '../store/rejectedChanges';
+import { addRejectedChange, isAssetRetained, type RejectedChange } from '../store/rejectedChanges';
 import { getFieldValue, listLaterFieldNames } from './fieldTimestamps';
 
-type ChangeDescription = Pick<RejectedChange, 'action' | 'record' | 'fieldNames'>;
+type ChangeDescription = Pick<RejectedChange, 'action' | 'record' | 'fieldNames' | 'assetIds'>;
 
 /** An unsent conflict holds this member's edit when that edit lost the merge. */
 function describeLosingEdit(
@@ -23,6 +29,49 @@ function describeLosingEdit(
     : { action: 'update', record, fieldNames: [fieldName] };
 }
 
+function listPageAssetIds(binderStore: BinderStore, documentId: string): string[] {
+  return listDocumentPages(binderStore, documentId)
+    .map(({ id }) => id)
+    .filter((id) => binderStore.findAssetUri('documentPage', id) !== null);
+}
+
+/** Pages upload after their document, so a page can be rejected although its document was saved. */
+function describeUnsentPage(
+  binderStore: BinderStore,
+  page: DocumentPage,
+): ChangeDescription | null {
+  const record = binderStore.findRecordIncludingDeleted('document', page.documentId);
+  if (!record || isAssetRetained(binderStore, page.id)) return null;
+  const assetIds = listPageAssetIds(binderStore, record.id);
+  return { action: 'update', record, fieldNames: [], assetIds };
+}
+
+/** Describes a record that the server never held. */
+function describeCreation(
+  binderStore: BinderStore,
+  record: BinderRecord,
+): ChangeDescription | null {
+  if (record.type === 'fieldConflict') return describeLosingEdit(binderStore, record);
+  if (record.deletedAt !== null) return null;
+  const creation: ChangeDescription = { action: 'create', record, fieldNames: [] };
+  switch (record.type) {
+    case 'document':
+      return { ...creation, assetIds: listPageAssetIds(binderStore, record.id) };
+    case 'documentPage':
+      return describeUnsentPage(binderStore, record);
+    case 'photo':
+      return { ...creation, assetIds: [record.id] };
+    default:
+      return creation;
+  }
+}
+
+/** An unsent photo is listed as a change of its own, which covers the binder's `photoId`. */
+function hasUnsentPhoto({ table }: BinderStore, record: BinderRecord): boolean {
+  if (record.type !== 'binder' || record.photoId === null) return false;
+  return table.findRow(record.photoId)?.assetState === 'local';
+}
+
 /** Returns null when rolling back changes nothing that the user would recognize as their edit. */
 function describeChange(
   binderStore: BinderStore,
@@ -30,18 +79,17 @@ function describeChange(
   server: RecordEnvelope | null,
 ): ChangeDescription | null {
   const { validity, record } = classifyJson(row.json);
-  if (validity !== 'valid' || hasAsset(record.type)) return null;
+  if (validity !== 'valid') return null;
   const base = classifyJson(row.serverJson ?? '').record;
   const replacement = server ?? base;
-  if (!replacement) {
-    if (record.type === 'fieldConflict') return describeLosingEdit(binderStore, record);
-    return record.deletedAt === null ? { action: 'create', record, fieldNames: [] } : null;
-  }
+  if (!replacement) return describeCreation(binderStore, record);
+  if (hasAsset(record.type)) return null;
 
   const editedNames = listLaterFieldNames(record, base).filter(
     (name) => !compareStructural(getFieldValue(record, name), getFieldValue(replacement, name)),
   );
-  const fieldNames = editedNames.filter((name) => name !== 'deletedAt');
+  const omittedNames = ['deletedAt', ...(hasUnsentPhoto(binderStore, record) ? ['photoId'] : [])];
+  const fieldNames = editedNames.filter((name) => !omittedNames.includes(name));
   const isDeleted = record.deletedAt !== null;
   if (editedNames.includes('deletedAt') && isDeleted !== (replacement.deletedAt !== null)) {
     return { action: isDeleted ? 'delete' : 'restore', record, fieldNames };

@@ -2,7 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { TYPICAL_SYNC_DURATION_MS } from '../../src/components/useSustainedCondition';
 import { HOUR_MS } from '../../src/domain/time';
+import { addDocumentWithImages } from '../support/documentFixtures';
 import { createDailySchedule } from '../support/doseFixtures';
+import { getSharedHtml } from '../support/printoutFixtures';
 import { addRecord, updateRecord } from '../support/recordFixtures';
 import {
   flushPromises,
@@ -140,16 +142,20 @@ describe('Home', () => {
 });
 
 describe('a rejected change', () => {
-  async function rejectCheckOff() {
+  async function rejectEdit(editBinder) {
     const fixture = await createSharedBinderFixture();
     const { ownerDevice, memberDevice } = fixture;
     const { id: medicationId } = await addSharedRecord(fixture, 'medication');
-    addRecord(memberDevice.binderStore, 'doseEvent', { medicationId });
+    editBinder(memberDevice.binderStore, medicationId);
     const { members: memberService } = ownerDevice.sync;
     await memberService.changeRole(ownerDevice.binderStore, memberDevice.memberId, 'viewer');
     await renderBinderTab(memberDevice);
     return memberDevice;
   }
+  const rejectCheckOff = () =>
+    rejectEdit((binderStore, medicationId) =>
+      addRecord(binderStore, 'doseEvent', { medicationId }),
+    );
 
   test('shows a toast', async () => {
     await rejectCheckOff();
@@ -166,6 +172,34 @@ describe('a rejected change', () => {
     expect(platform.shareSheet.sharedTexts[0].replace(/\s+/g, ' ')).toContain(
       'Dose given Apixaban 5 mg · 1 tablet · due Jan 12, 8:00 AM When: Jan 12, 9:41 AM By: David',
     );
+  });
+
+  test('to add a document can be shared as a PDF of its pages', async () => {
+    const pageImages = [Buffer.from('first'), Buffer.from('second')];
+    const { platform } = await rejectEdit((binderStore) =>
+      addDocumentWithImages(binderStore, { title: 'Discharge notes' }, pageImages),
+    );
+    await pressButton('Review changes that couldn’t be saved');
+    await pressButton('Share as PDF: Discharge notes');
+
+    await pressButton('Share');
+
+    expect(getSharedHtml(platform).match(/(?<=base64,)[^"]+/g)).toEqual(
+      pageImages.map((image) => image.toString('base64')),
+    );
+  });
+
+  test('to add a photo can be shared as that photo', async () => {
+    const photoBytes = new Uint8Array([7]);
+    const { platform } = await rejectEdit((binderStore) => {
+      const { id } = addRecord(binderStore, 'photo', { widthPx: 600, heightPx: 600 });
+      binderStore.store.files.setBytes(binderStore.getAssetUri(id), photoBytes);
+    });
+    await pressButton('Review changes that couldn’t be saved');
+
+    await pressButton('Share photo');
+
+    expect(platform.shareSheet.sharedFiles).toMatchObject([{ bytes: photoBytes }]);
   });
 
   test('is no longer listed after it is dismissed', async () => {

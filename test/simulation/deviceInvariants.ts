@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { listDoseEvents } from '../../src/store/doseEvents';
 import { listMedicationDoses } from '../../src/store/doses';
 import { getQuantityOnHand } from '../../src/store/inventory';
+import { listRejectedChanges } from '../../src/store/rejectedChanges';
 import { modelDoses, modelQuantity } from './medicationModel';
 import { DOSE_DATES, getPageBytes } from './operations';
 import { OWNER_ACCOUNT_NAME } from './Simulation';
@@ -55,13 +56,17 @@ function checkQuantity(simulation, binderStore, medication) {
 }
 
 function checkFiles(simulation, { binderStore, platform }) {
-  const assetIds = [...simulation.zone.records]
+  const cloudAssetIds = [...simulation.zone.records]
     .filter(([, { assetBase64 }]) => assetBase64 !== null)
     .map(([id]) => id);
+  const retainedAssetIds = listRejectedChanges(binderStore).flatMap(
+    ({ assetIds = [] }) => assetIds,
+  );
+  const assetIds = [...cloudAssetIds, ...retainedAssetIds];
   assert.deepEqual(
     platform.files.contents,
     new Map(assetIds.map((id) => [binderStore.getAssetUri(id), getPageBytes(id)])),
-    'files differ from the assets in the cloud',
+    'files differ from the assets in the cloud and of rejected changes',
   );
 }
 

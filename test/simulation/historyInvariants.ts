@@ -121,14 +121,24 @@ function checkRestoredDocuments(simulation) {
   }
 }
 
-function checkRejectedRecordsAreAbsent(simulation) {
-  const changes = simulation.devices.flatMap(({ binderStore }) =>
+function listAllRejectedChanges(simulation) {
+  return simulation.devices.flatMap(({ binderStore }) =>
     binderStore ? listRejectedChanges(binderStore) : [],
   );
-  for (const { record, action, reason } of changes) {
+}
+
+function checkRejectedRecordsAreAbsent(simulation) {
+  for (const { record, action, reason } of listAllRejectedChanges(simulation)) {
     if (action !== 'create' || reason !== 'forbidden') continue;
     const cloudRecord = simulation.zone.records.get(record.id)?.record;
     assert.notEqual(cloudRecord?.payload, JSON.stringify(record), 'a saved record was rejected');
+  }
+}
+
+function checkRejectedDocumentsRetainPages(simulation) {
+  for (const { record, action, assetIds } of listAllRejectedChanges(simulation)) {
+    if (record.type !== 'document' || action !== 'create') continue;
+    assert.equal(assetIds.length, record.pageCount, `rejected document ${record.id} lost a page`);
   }
 }
 
@@ -143,6 +153,7 @@ export function checkHistory(simulation) {
   checkNoLostWrites(simulation);
   checkRestoredDocuments(simulation);
   checkRejectedRecordsAreAbsent(simulation);
+  checkRejectedDocumentsRetainPages(simulation);
   for (const record of simulation.listCloudRecords()) {
     if (!simulation.extendedRecordIds.has(record.id)) continue;
     assert.equal(record.bloodType, 'O', 'a field from a newer app version was dropped');

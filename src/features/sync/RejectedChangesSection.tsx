@@ -4,19 +4,17 @@ import { View } from 'react-native';
 
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
 import { useShareText } from '../../components/useShareText';
-import {
-  dismissRejectedChanges,
-  listRejectedChanges,
-  type RejectedChange,
-} from '../../store/rejectedChanges';
+import { listRejectedChanges, type RejectedChange } from '../../store/rejectedChanges';
+import { dismissRejectedChanges } from '../../sync/dismissRejectedChanges';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { usePlatform } from '../../ui/PlatformContext';
 import { Footnote, Section } from '../../ui/Section';
-import { HorizontalStack } from '../../ui/Stack';
+import { HorizontalStack, VerticalStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { describeRejectedChange } from './rejectedChangeText';
+import { RejectedImages } from './RejectedImages';
 
 const REASON_TEXTS: Record<RejectedChange['reason'], string> = {
   forbidden: 'You no longer had permission to make changes.',
@@ -35,6 +33,7 @@ export const RejectedChangesSection = observer(function RejectedChangesSection()
   }));
   if (changes.length === 0) return null;
 
+  const hasImages = changes.some(({ assetIds }) => assetIds?.length);
   const shareChanges = () => {
     const heading = `These weren’t saved in the binder for ${binderStore.binder.name}:`;
     const paragraphs = changes.map(({ title, lines }) => [title, ...lines].join('\n'));
@@ -43,29 +42,34 @@ export const RejectedChangesSection = observer(function RejectedChangesSection()
   const confirmDismissal = async () => {
     const choice = await dialogs.showActionSheet({
       title: 'Dismiss these changes?',
-      message: 'This list is their only copy.',
+      message: hasImages
+        ? 'This list is their only copy. Their scanned pages and photos will be deleted.'
+        : 'This list is their only copy.',
       actions: [{ value: 'dismiss', label: 'Dismiss changes', isDestructive: true }],
       cancelLabel: 'Keep the list',
     });
     const changeIds = changes.map(({ id }) => id);
-    if (choice === 'dismiss') dismissRejectedChanges(binderStore, changeIds);
+    if (choice === 'dismiss') await dismissRejectedChanges(binderStore, changeIds);
   };
 
   return (
     <Section title="Couldn’t be saved">
       <RowGroup>
-        {changes.map(({ id, title, lines, reason }) => (
-          <View key={id} accessible style={{ gap: 2, padding: SPACING.lg }}>
-            <Text variant="bodyStrong">{title}</Text>
-            {lines.map((line) => (
-              <Text key={line} variant="secondary">
-                {line}
+        {changes.map((change) => (
+          <VerticalStack key={change.id} style={{ padding: SPACING.lg }}>
+            <View accessible style={{ gap: 2 }}>
+              <Text variant="bodyStrong">{change.title}</Text>
+              {change.lines.map((line) => (
+                <Text key={line} variant="secondary">
+                  {line}
+                </Text>
+              ))}
+              <Text variant="secondary" color="warning">
+                {REASON_TEXTS[change.reason]}
               </Text>
-            ))}
-            <Text variant="secondary" color="warning">
-              {REASON_TEXTS[reason]}
-            </Text>
-          </View>
+            </View>
+            <RejectedImages change={change} />
+          </VerticalStack>
         ))}
       </RowGroup>
       <HorizontalStack overflow="stack">

@@ -40,12 +40,16 @@ function formatMedicationLine(
 /** Uses absolute dates, so that the text stays true after it is shared. */
 export function describeRejectedChange(
   binderStore: BinderStore,
-  { record, action, fieldNames }: RejectedChange,
+  { record, action, fieldNames, assetIds }: RejectedChange,
   display: TimeDisplay,
 ): RejectedChangeText {
   const kindLabel = RECORD_KIND_LABELS[record.type];
   const medicationLine = formatMedicationLine(binderStore, record, display);
   const title = formatRecordTitle(record);
+  if (action === 'update' && assetIds) {
+    const lines = ['The binder has this document without some of its pages.'];
+    return { title: joinDetails(['Pages added', title]), lines };
+  }
   const fields = describeFields(
     record,
     action === 'update' ? fieldNames : null,
