@@ -7,7 +7,6 @@ import {
 } from '../../test/support/sharedBinderFixtures';
 import { parseInstant } from '../../test/support/storeFixtures';
 import { PrintoutController } from './PrintoutController';
-import { startPrintoutCleanup } from './printoutFiles';
 import { createPacketPrintout } from './printoutPacket';
 import { updateReminderSettings } from './reminderSettings';
 
@@ -55,8 +54,7 @@ describe('removal from a binder', () => {
 
   test('deletes its PDFs', async () => {
     const fixture = await createRunningMemberFixture();
-    const { binderStore, platform, services, store } = fixture.memberDevice;
-    startPrintoutCleanup(store);
+    const { binderStore, platform, services } = fixture.memberDevice;
     const printout = createPacketPrintout(binderStore, services.device);
     new PrintoutController(platform, binderStore, printout).start();
     await waitForSync();

@@ -7,6 +7,7 @@ import { AccountService } from './AccountService';
 import { DeviceMonitor } from './DeviceMonitor';
 import { EntitlementService } from './EntitlementService';
 import { APPEARANCE_KEY, openPreferences } from './preferences';
+import { startPrintoutCleanup } from './printoutFiles';
 import { startPublishingEntitlement, withdrawEntitlement } from './publishedEntitlement';
 import { ReminderService } from './ReminderService';
 import { startForEachValue } from './startForEachValue';
@@ -44,6 +45,7 @@ export class AppServices {
         startPublishingEntitlement(store, () => this.entitlement.subscription),
       ),
       startForEachValue(getSession, ({ store }) => this.reminders.start(store)),
+      startForEachValue(getSession, ({ store }) => startPrintoutCleanup(store)),
       reaction(
         () => this.preferences.get(APPEARANCE_KEY),
         (appearance) => this.platform.device.setAppearance(appearance),

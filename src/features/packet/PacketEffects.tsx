@@ -5,7 +5,6 @@ import { useAppNavigation } from '../../components/routes';
 import { useSession } from '../../components/ServicesContext';
 import type { QuickAction } from '../../platform/notifications';
 import { PACKET_TITLE } from '../../print/packetPdf';
-import { startPrintoutCleanup } from '../../services/printoutFiles';
 import type { Store } from '../../store/Store';
 import { usePlatform } from '../../ui/PlatformContext';
 
@@ -21,13 +20,12 @@ function listQuickActions(store: Store): QuickAction[] {
     .map(({ binderId, binder }) => ({ id: binderId, title: PACKET_TITLE, subtitle: binder.name }));
 }
 
-/** Offers each binder's packet as a Home Screen quick action, and deletes leftover PDFs. */
+/** Offers each binder's packet as a Home Screen quick action. */
 export function PacketEffects(): null {
   const navigation = useAppNavigation();
   const { quickActions } = usePlatform();
   const { store } = useSession();
 
-  useEffect(() => startPrintoutCleanup(store), [store]);
   useEffect(
     () =>
       reaction(
