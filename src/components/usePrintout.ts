@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { Printout } from '../print/printout';
 import type { PrintoutContent } from '../print/printoutHeader';
@@ -17,7 +17,7 @@ const OUTPUT_FAILURE_MESSAGES: Record<OutputKind, string> = {
 
 export interface PrintoutHandle {
   state: PrintoutState;
-  /** The output that is waiting for the PDF, or whose system dialog is open. */
+  /** The output that is waiting for the PDF, or whose system dialog is opening. */
   pendingOutput: OutputKind | null;
   startOutput: (kind: OutputKind) => void;
   retryRender: () => void;
@@ -29,7 +29,6 @@ export function usePrintout<Content extends PrintoutContent>(
 ): PrintoutHandle {
   const platform = usePlatform();
   const binderStore = useBinderStore();
-  const [pendingOutput, setPendingOutput] = useState<OutputKind | null>(null);
   const controller = useMemo(
     () => new PrintoutController(platform, binderStore, printout),
     [platform, binderStore, printout],
@@ -37,16 +36,13 @@ export function usePrintout<Content extends PrintoutContent>(
   useEffect(() => controller.start(), [controller]);
 
   const startOutput = (kind: OutputKind) => {
-    if (pendingOutput !== null) return;
-    setPendingOutput(kind);
     controller
       .outputPdf(kind)
-      .catch(() => platform.toasts.show({ message: OUTPUT_FAILURE_MESSAGES[kind], isError: true }))
-      .finally(() => setPendingOutput(null));
+      .catch(() => platform.toasts.show({ message: OUTPUT_FAILURE_MESSAGES[kind], isError: true }));
   };
   return {
     state: controller.state,
-    pendingOutput,
+    pendingOutput: controller.pendingOutput,
     startOutput,
     retryRender: () => controller.retryRender(),
   };

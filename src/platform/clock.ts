@@ -16,3 +16,18 @@ export const systemClock: Clock = {
   },
   yieldToEventLoop: () => new Promise((resolve) => setTimeout(resolve, 0)),
 };
+
+/** Resolves when `promise` settles or `timeoutMs` passes, whichever is first. Never rejects. */
+export function waitUntilSettled(
+  clock: Clock,
+  promise: Promise<unknown>,
+  timeoutMs: number,
+): Promise<void> {
+  return new Promise((resolve) => {
+    const cancelTimer = clock.startTimer(resolve, timeoutMs);
+    void Promise.allSettled([promise]).then(() => {
+      cancelTimer();
+      resolve();
+    });
+  });
+}

@@ -15,9 +15,11 @@ export type OutputResult = 'completed' | 'canceled';
 export interface Printer {
   /** Never settles if the renderer's process terminates, so callers apply a timeout. */
   renderPdf(html: string, layout: PageLayout): Promise<RenderedPdf>;
+  /** May never settle after its dialog closes. */
   printPdf(uri: string): Promise<OutputResult>;
 }
 
+/** A result may never settle: iOS reports nothing when the sheet closes with a canceled activity. */
 export interface ShareSheet {
   shareFile(uri: string): Promise<OutputResult>;
   shareText(text: string): Promise<OutputResult>;

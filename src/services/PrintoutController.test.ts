@@ -8,7 +8,7 @@ import { createDeviceWithBinder } from '../../test/support/testDevice';
 import { MINUTE_MS } from '../domain/time';
 import { A4_LAYOUT, LETTER_LAYOUT } from '../print/pageLayout';
 import { RENDER_TIMEOUT_MS } from '../print/PdfRenderer';
-import { PrintoutController } from './PrintoutController';
+import { PRESENTATION_TIMEOUT_MS, PrintoutController } from './PrintoutController';
 import { startPrintoutCleanup } from './printoutFiles';
 import { createPacketPrintout } from './printoutPacket';
 
@@ -131,6 +131,74 @@ test.each([
   );
 
   expect(printer.renderRequests[0].layout).toEqual(expectedLayout);
+});
+
+describe.each([
+  ['share', ({ shareSheet }) => jest.spyOn(shareSheet, 'shareFile')],
+  ['print', ({ printer }) => jest.spyOn(printer, 'printPdf')],
+])('a %s dialog that has not settled', (kind, spyOnDialog) => {
+  async function openDialog() {
+    const fixture = await startController();
+    const dialog = Promise.withResolvers();
+    const dialogSpy = spyOnDialog(fixture.platform).mockReturnValueOnce(dialog.promise);
+    const pendingResult = fixture.controller.outputPdf(kind);
+    await flushTasks();
+    return { ...fixture, dialog, dialogSpy, pendingResult, uri: dialogSpy.mock.lastCall[0] };
+  }
+
+  async function advancePastPresentation({ clock }) {
+    clock.advanceBy(PRESENTATION_TIMEOUT_MS);
+    await flushTasks();
+  }
+
+  test('is not opened again by a double tap', async () => {
+    const { controller, dialogSpy, platform } = await openDialog();
+
+    void controller.outputPdf(kind);
+    await advancePastPresentation(platform);
+
+    expect(dialogSpy).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not block a later output of the current content', async () => {
+    const { controller, binderStore, platform } = await openDialog();
+    await advancePastPresentation(platform);
+    addRecord(binderStore, 'allergy', { substance: 'Latex' });
+
+    await controller.outputPdf('print');
+
+    expect(getPrintedText(platform)).toContain('Latex');
+  });
+
+  test('keeps its file after the controller stops', async () => {
+    const { platform, stopController, uri } = await openDialog();
+
+    stopController();
+    await advancePastPresentation(platform);
+
+    expect(listCacheFiles(platform)).toEqual([uri]);
+  });
+
+  test('keeps its outdated file until it settles', async () => {
+    const { controller, binderStore, dialog, platform, uri } = await openDialog();
+    addRecord(binderStore, 'allergy');
+    await advancePastPresentation(platform);
+    expect(listCacheFiles(platform)).toEqual([uri, controller.state.uri]);
+
+    dialog.resolve('completed');
+    await flushTasks();
+
+    expect(listCacheFiles(platform)).toEqual([controller.state.uri]);
+  });
+
+  test('reports a failure that follows the presentation timeout', async () => {
+    const { dialog, pendingResult, platform } = await openDialog();
+    await advancePastPresentation(platform);
+
+    dialog.reject(new Error('The job failed'));
+
+    await expect(pendingResult).rejects.toThrow('The job failed');
+  });
 });
 
 describe('generated files', () => {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { RENDER_TIMEOUT_MS } from '../../src/print/PdfRenderer';
+import { PRESENTATION_TIMEOUT_MS } from '../../src/services/PrintoutController';
 import { SYNC_PROGRESS_KEY } from '../../src/store/syncProgress';
 import {
   addPacketDocument,
@@ -88,6 +89,19 @@ describe('packet screen', () => {
     await pressButton('Print');
 
     expect(getPrintedText(device.platform)).toContain('Latex');
+  });
+
+  test('shares again after a share sheet that never settles', async () => {
+    const device = await createDeviceWithBinder();
+    const { clock, shareSheet } = device.platform;
+    jest.spyOn(shareSheet, 'shareFile').mockReturnValueOnce(new Promise(() => undefined));
+    await renderPacket(device);
+    await pressButton('Share');
+    await runAndFlush(() => clock.advanceBy(PRESENTATION_TIMEOUT_MS));
+
+    await pressButton('Share');
+
+    expect(shareSheet.sharedFiles).toHaveLength(1);
   });
 
   test('offers the summary alone after a timeout, and says so on the page', async () => {

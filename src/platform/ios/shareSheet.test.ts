@@ -18,10 +18,20 @@ test('reports a dismissed sheet as canceled', async () => {
   expect(await shareSheet.shareText('Join the binder')).toBe('canceled');
 });
 
-test('excludes the print activity', async () => {
+test('offers the print activity for a file', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
 
   await shareSheet.shareFile('file:///a.pdf');
+
+  expect(share.mock.lastCall[1].excludedActivityTypes).not.toContain(
+    'com.apple.UIKit.activity.Print',
+  );
+});
+
+test('excludes the print activity for text', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+
+  await shareSheet.shareText('Join the binder');
 
   expect(share.mock.lastCall[1].excludedActivityTypes).toContain('com.apple.UIKit.activity.Print');
 });
