@@ -5,6 +5,7 @@ import {
   formatEventTime,
   getReplacementLabel,
 } from '../domain/doseText';
+import { getInstructionsAt } from '../domain/medicationInstructions';
 import type { DoseEvent } from '../domain/records';
 import type { ScheduleStep } from '../domain/records/medication';
 import { isDosingStep } from '../domain/schedule';
@@ -48,7 +49,7 @@ export function describeDoseRow(
 
   if (!outcome) {
     const { replacingStep, medication } = dose;
-    const directions = formatDoseDirections(dose, medication);
+    const directions = formatDoseDirections(dose, medication, dose);
     const formatUnlisted = (event: DoseEvent) =>
       event.doseTime === null
         ? `An as-needed dose was given ${formatGiven(event)}.`
@@ -64,7 +65,7 @@ export function describeDoseRow(
       summary: replacingStep
         ? joinDetails([
             `Was ${formatDoseQuantity(dose) ?? 'an amount that varies'}`,
-            medication.instructions,
+            getInstructionsAt(medication, dose),
           ])
         : directions,
       statusLabel:

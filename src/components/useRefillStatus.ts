@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import type { Medication } from '../domain/records';
 import type { RefillStatus } from '../domain/refillForecast';
-import { getRefillStatus } from '../store/inventory';
+import { getSupplyStatus } from '../store/medicationSupply';
 import { useBinderStore } from './BinderContext';
 import { useServices } from './ServicesContext';
 import { useComputed } from './useComputed';
@@ -13,7 +13,7 @@ export function useRefillStatus(medication: Medication): RefillStatus | null {
   const { device } = useServices();
   return useComputed(
     useCallback(
-      () => getRefillStatus(binderStore, medication, device.nowMs),
+      () => getSupplyStatus(binderStore, medication, device.nowMs),
       [binderStore, medication, device],
     ),
   );

@@ -1,3 +1,4 @@
+import { getInstructionsAt } from './medicationInstructions';
 import { formatQuantity } from './quantity';
 import type { DoseEvent, Medication } from './records';
 import type { ScheduleStep } from './records/medication';
@@ -49,8 +50,11 @@ export function formatDoseTime(
 /** `1 drop · left eye · shake first`. A variable dose has only its instructions. */
 export function formatDoseDirections(
   dose: Pick<ScheduledDose, 'quantityThousandths' | 'unit'>,
-  { route, instructions }: Pick<Medication, 'route' | 'instructions'>,
+  medication: Pick<Medication, 'route' | 'instructions' | 'schedule'>,
+  dateTime: LocalDateTime,
 ): string {
+  const { route } = medication;
+  const instructions = getInstructionsAt(medication, dateTime);
   const quantityText = formatDoseQuantity(dose) ?? 'Amount varies';
   return joinDetails([quantityText, route.toLowerCase() !== 'by mouth' && route, instructions]);
 }

@@ -2,16 +2,19 @@ import { type, type Out, type Type } from 'arktype';
 
 import { createNameRule, createNoteRule } from './formRules';
 import { MAX_REFILL_WARNING_DAYS } from './limits';
+import { getInstructionErrors, getInstructionValues } from './medicationInstructionEdit';
 import { parseQuantity } from './quantity';
 import type { Medication, RecordFields } from './records';
 import { MEDICATION_FORMS } from './records/medication';
-import { hasVariableDose, isStoppedWithoutRestart, type ScheduleValues } from './scheduleValues';
+import type { ScheduleValues } from './scheduleValues';
+import type { LocalDateTime } from './time';
 
 const DEFAULT_REFILL_WARNING_DAYS = 7;
 
-export type MedicationDetails = Omit<RecordFields<'medication'>, 'schedule'>;
+export type MedicationDetails = Omit<RecordFields<'medication'>, 'instructions' | 'schedule'>;
 
 export interface MedicationValues extends Omit<MedicationDetails, 'refillWarningDays'> {
+  instructions: string;
   refillWarningDays: string;
   /** Blank records no count. */
   quantityOnHand: string;
@@ -19,6 +22,7 @@ export interface MedicationValues extends Omit<MedicationDetails, 'refillWarning
 }
 
 export interface ParsedMedicationValues extends MedicationDetails {
+  instructions: string;
   /** In thousandths. */
   quantityOnHand: number | null;
   schedule: ScheduleValues;
@@ -60,12 +64,9 @@ export function createMedicationSchema(
   isScheduleValid: (schedule: ScheduleValues) => boolean,
 ): MedicationValuesSchema {
   return fieldsSchema.pipe((values, context) => {
-    const { schedule, instructions } = values;
-    if (instructions === '' && hasVariableDose(schedule) && !isStoppedWithoutRestart(schedule)) {
-      const message = 'The amount varies, so write how much to give, as the prescriber told you.';
-      return context.error({ message, path: ['instructions'] });
-    }
-    if (isScheduleValid(schedule)) return values;
+    const { instructions: message, ...laterErrors } = getInstructionErrors(values);
+    if (message) return context.error({ message, path: ['instructions'] });
+    if (Object.keys(laterErrors).length === 0 && isScheduleValid(values.schedule)) return values;
     return context.error({ message: 'Check the schedule.', path: ['schedule'] });
   });
 }
@@ -74,17 +75,19 @@ export function createMedicationSchema(
 export function getMedicationValues(
   medication: Medication | null,
   schedule: ScheduleValues,
+  now: LocalDateTime,
 ): MedicationValues {
   return {
     name: medication?.name ?? '',
     form: medication?.form ?? 'tablet',
     route: medication?.route ?? '',
     purpose: medication?.purpose ?? '',
-    instructions: medication?.instructions ?? '',
     refillWarningDays: String(medication?.refillWarningDays ?? DEFAULT_REFILL_WARNING_DAYS),
     quantityOnHand: '',
     prescriberId: medication?.prescriberId ?? null,
     pharmacyId: medication?.pharmacyId ?? null,
-    schedule,
+    ...(medication
+      ? getInstructionValues(medication, schedule, now)
+      : { instructions: '', schedule }),
   };
 }

@@ -1,4 +1,5 @@
 import { findAsNeededQuantity } from './doseAsNeeded';
+import { isStrengthChange } from './medicationStrength';
 import type { Medication } from './records';
 import type { DoseUnit, Schedule } from './records/medication';
 import { getDisplayedStep, isStoppedAt, isTimedStep, listDoseOccurrences } from './schedule';
@@ -25,6 +26,8 @@ export interface RefillStatus extends Quantity {
   warningDate: LocalDate | null;
 }
 
+export const OUTDATED_COUNT_LABEL = 'Needs a new count';
+
 export const NO_FORECAST = {
   daysRemaining: null,
   runOutDate: null,
@@ -32,21 +35,23 @@ export const NO_FORECAST = {
   warningDate: null,
 };
 
-/** Counts the whole days, all of `today` included, that `quantity` covers under `schedule`. */
+/** Counts the whole days, all of today included, that `quantity` covers under `schedule`. */
 function calculateDaysRemaining(
   schedule: Schedule,
   quantity: Quantity,
-  today: LocalDate,
+  now: LocalDateTime,
   maxDayCount: number,
 ): number | null {
+  const { strength } = getDisplayedStep(schedule, now);
   const lastStep = schedule.at(-1);
   const endDate = lastStep && !isTimedStep(lastStep) ? lastStep.startDate : null;
   let remainingThousandths = quantity.quantityThousandths;
   for (let dayCount = 0; dayCount <= maxDayCount; dayCount += 1) {
-    const date = addDays(today, dayCount);
+    const date = addDays(now.date, dayCount);
     if (endDate !== null && date > endDate) return null;
     for (const { step, quantityThousandths } of listDoseOccurrences(schedule, date)) {
-      if (step.unit !== quantity.unit) continue;
+      const isLaterStrength = dayCount > 0 && isStrengthChange(step.strength, strength);
+      if (step.unit !== quantity.unit || isLaterStrength) continue;
       if (quantityThousandths === null) return null;
       remainingThousandths -= quantityThousandths;
       if (remainingThousandths < 0) return dayCount;
@@ -75,7 +80,7 @@ export function calculateRefillStatus(
   const hasForecast =
     !isStoppedAt(schedule, now) && getDisplayedStep(schedule, now).kind !== 'asNeeded';
   const daysRemaining = hasForecast
-    ? calculateDaysRemaining(schedule, quantity, now.date, refillWarningDays + FORECAST_DAY_COUNT)
+    ? calculateDaysRemaining(schedule, quantity, now, refillWarningDays + FORECAST_DAY_COUNT)
     : null;
   if (daysRemaining === null) {
     const isLow = isLowWithoutForecast(schedule, quantity, now);

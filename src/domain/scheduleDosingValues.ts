@@ -113,6 +113,10 @@ export function listUsedDoses({ frequency, doses }: DosingValues): DoseValues[] 
   return frequency === 'asNeeded' ? doses.slice(0, 1) : doses;
 }
 
+export function hasVariableDose(dosing: DosingValues): boolean {
+  return listUsedDoses(dosing).some(({ quantityKind }) => quantityKind === 'variable');
+}
+
 /** Adds a dose with the last dose's quantity, at a time that is not yet used. */
 export function addDoseTime(dosing: DosingValues): DosingValues {
   const { doses } = dosing;

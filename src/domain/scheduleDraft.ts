@@ -65,8 +65,9 @@ export function createScheduleDraft(
   storedSchedule: Schedule = baseline.schedule,
 ): ScheduleDraft {
   const isNew = baseline.schedule.length === 0;
+  const laterDosings = values.laterDosings.map((dosing) => ({ ...dosing, instructions: null }));
   const isUntouched = compareStructural(
-    { ...values, editStart: null },
+    { ...values, laterDosings, editStart: null },
     getScheduleValues(baseline.schedule, baseline.openedAt),
   );
   if (!isNew && (isUntouched || isStoppedWithoutRestart(values))) return { kind: 'unchanged' };

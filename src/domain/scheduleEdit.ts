@@ -41,12 +41,13 @@ function getStepContent(step: ScheduleStep): object {
     ...step,
     startDate: null,
     startTime: null,
+    instructions: null,
     ...(isTimedStep(step) && { doseTimes: sortDoseTimes(step.doseTimes) }),
     ...(step.kind === 'weekdays' && { weekdays: [...new Set(step.weekdays)].sort() }),
   };
 }
 
-/** Compares two steps, ignoring their starts and the order of their times and weekdays. */
+/** Compares two steps, ignoring starts, instructions and the order of times and weekdays. */
 export function hasSameContent(first: ScheduleStep, second?: ScheduleStep | null): boolean {
   if (!second) return false;
   return compareStructural(getStepContent(first), getStepContent(second));

@@ -102,7 +102,10 @@ describe('describeSchedule', () => {
 
   test.each([
     ['Next dose Jan 13', { kind: 'dayInterval', intervalDays: 3, anchorDate: '2027-01-01' }],
-    ['Due Jan 12, then Jan 15', { kind: 'dayInterval', intervalDays: 3, anchorDate: '2027-01-09' }],
+    [
+      'Scheduled Jan 12, then Jan 15',
+      { kind: 'dayInterval', intervalDays: 3, anchorDate: '2027-01-09' },
+    ],
     ['Next dose Feb 28', { kind: 'monthInterval', intervalMonths: 2, anchorDate: '2026-12-31' }],
   ])('notes "%s" for an interval', (expected, overrides) => {
     expect(listNotes([createStep(overrides)])).toEqual([expected]);

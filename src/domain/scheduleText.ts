@@ -20,6 +20,9 @@ import { formatShortDate, formatShortTime, type ClockStyle, type TimeDisplay } f
 
 const DAILY_TEXT = 'Daily';
 
+/** Whether today has a dose left to record. Text says that a dose is due only for `open`. */
+type TodayStatus = 'open' | 'recorded' | 'unknown';
+
 export interface StepText {
   /** `1 tablet`, `2 tablets at 8 AM, 1 tablet at 6 PM`. Empty for a paused or stopped step. */
   amount: string;
@@ -123,16 +126,22 @@ export function formatStepChanges(
   return steps.map((step) => formatStepChange(step, schedule[schedule.indexOf(step) - 1], display));
 }
 
-/** `Next dose Jan 15`, or `Due Jan 12, then Jan 15` when `display.today` has a dose. */
-export function formatNextDose(schedule: Schedule, display: TimeDisplay): string | null {
-  const date = findNextDoseDate(schedule, display.today);
+/** `Next dose Jan 15`, or `Due Jan 12, then Jan 15` when `display.today` has an open dose. */
+export function formatNextDose(
+  schedule: Schedule,
+  display: TimeDisplay,
+  todayStatus: TodayStatus = 'unknown',
+): string | null {
+  const fromDate = todayStatus === 'recorded' ? addDays(display.today, 1) : display.today;
+  const date = findNextDoseDate(schedule, fromDate);
   if (date === null) return null;
   const dateText = formatShortDate(date, display);
   if (date !== display.today) return `Next dose ${dateText}`;
   const followingDate = findNextDoseDate(schedule, addDays(date, 1));
+  const todayText = `${todayStatus === 'open' ? 'Due' : 'Scheduled'} ${dateText}`;
   return followingDate === null
-    ? `Due ${dateText}`
-    : `Due ${dateText}, then ${formatShortDate(followingDate, display)}`;
+    ? todayText
+    : `${todayText}, then ${formatShortDate(followingDate, display)}`;
 }
 
 function getScheduleStatus(schedule: Schedule, now: LocalDateTime): ScheduleText['status'] {
@@ -145,6 +154,7 @@ export function describeSchedule(
   schedule: Schedule,
   now: LocalDateTime,
   display: TimeDisplay,
+  todayStatus: TodayStatus = 'unknown',
 ): ScheduleText {
   const step = getDisplayedStep(schedule, now);
   const status = getScheduleStatus(schedule, now);
@@ -155,7 +165,7 @@ export function describeSchedule(
     paused: `Paused since ${startDate}`,
     stopped: `Stopped ${startDate}`,
   }[status];
-  const nextDoseNote = isIntervalStep(step) ? formatNextDose(schedule, display) : null;
+  const nextDoseNote = isIntervalStep(step) ? formatNextDose(schedule, display, todayStatus) : null;
   const laterSteps = listStepsAfter(schedule, now).filter((laterStep) => laterStep !== step);
   const upcomingChanges = formatStepChanges(laterSteps, schedule, display);
   return {
@@ -176,7 +186,9 @@ export function formatSchedule(
   display: TimeDisplay,
 ): string {
   const { step, summary, notes } = describeSchedule(schedule, now, display);
-  const lines = isDosingStep(step) ? [joinDetails([step.strength, summary]), ...notes] : notes;
+  const lines = isDosingStep(step)
+    ? [joinDetails([step.strength, summary, step.instructions]), ...notes]
+    : notes;
   return lines.join('. ');
 }
 

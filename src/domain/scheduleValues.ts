@@ -2,7 +2,6 @@ import type { Schedule } from './records/medication';
 import {
   createDosingValues,
   getDosingValues,
-  listUsedDoses,
   setUnit,
   type DosingValues,
 } from './scheduleDosingValues';
@@ -23,6 +22,8 @@ export type EditStart = 'now' | 'tomorrow';
 export interface LaterDosingValues extends DosingValues {
   /** False for a change that was added in this form. */
   isStored: boolean;
+  /** Null while it shares the instructions of the first dosing. */
+  instructions: string | null;
 }
 
 export interface SuspensionValues extends Suspension {
@@ -56,7 +57,11 @@ export function getScheduleValues(schedule: Schedule, now: LocalDateTime): Sched
   );
   return {
     dosing,
-    laterDosings: laterDosings.map((laterDosing) => ({ ...laterDosing, isStored: true })),
+    laterDosings: laterDosings.map((laterDosing) => ({
+      ...laterDosing,
+      isStored: true,
+      instructions: null,
+    })),
     suspensions: suspensions.map((suspension) => ({
       ...suspension,
       isInForce: compareLocalDateTimes(suspension.start, now) <= 0,
@@ -69,12 +74,6 @@ export function getScheduleValues(schedule: Schedule, now: LocalDateTime): Sched
 /** True when the schedule is stopped and the values do not restart it. */
 export function isStoppedWithoutRestart({ suspensions }: ScheduleValues): boolean {
   return suspensions.some(({ kind, end, isInForce }) => isInForce && kind === 'stopped' && !end);
-}
-
-export function hasVariableDose({ dosing, laterDosings }: ScheduleValues): boolean {
-  return [dosing, ...laterDosings]
-    .flatMap(listUsedDoses)
-    .some(({ quantityKind }) => quantityKind === 'variable');
 }
 
 /** A change added in this form follows the first step's strength and unit until it has its own. */
@@ -104,6 +103,7 @@ export function proposeLastDay(values: ScheduleValues, today: LocalDate): LocalD
 
 export function addLaterDosing(values: ScheduleValues, today: LocalDate): ScheduleValues {
   const laterDosing = {
+    instructions: null,
     ...(values.laterDosings.at(-1) ?? values.dosing),
     start: getMidnight(proposeNextStartDate(values, today)),
     isStored: false,

@@ -1,16 +1,17 @@
 import { getRangeStartingOn, type DateRange } from '../domain/dateRange';
 import type { DayDose } from '../domain/doseStatus';
 import { formatDoseQuantity, getReplacementLabel } from '../domain/doseText';
+import { getInstructionsAt } from '../domain/medicationInstructions';
 import { formatMedicationName } from '../domain/medicationName';
 import type { DoseEvent, Medication } from '../domain/records';
 import { findStepAt, isDosingStep } from '../domain/schedule';
-import { describeSchedule } from '../domain/scheduleText';
 import { compareNames, joinDetails } from '../domain/text';
 import { getLocalDateTime, getStartOfDay, listDates, type LocalDate } from '../domain/time';
 import { formatInstantTime, formatShortTime, type TimeDisplay } from '../domain/timeFormat';
 import type { BinderStore } from '../store/BinderStore';
 import { listAsNeededDoses, listDayDoses } from '../store/doses';
 import { listCurrentMedications } from '../store/medications';
+import { describeMedication } from '../store/medicationText';
 import { readAllergyList, type AllergyList } from './allergyList';
 import { listMedicationConflictTexts } from './conflictText';
 import { readPrintoutHeader, type PrintoutContent } from './printoutHeader';
@@ -86,16 +87,18 @@ function createAsNeededCell(
   return { kind: 'asNeeded', givenTexts };
 }
 
-/** A medication whose strength changes during the week gets one row for each strength. */
+/** A medication gets another row when its strength or instructions change during the week. */
 function createRows(timeDoses: DayDose[], dates: LocalDate[], display: TimeDisplay) {
-  const getRowKey = ({ medicationId, strength }: DayDose) => `${medicationId} ${strength}`;
+  const getRowKey = (dose: DayDose) =>
+    `${dose.medicationId} ${dose.strength} ${getInstructionsAt(dose.medication, dose)}`;
   return [...new Map(timeDoses.map((dose) => [getRowKey(dose), dose]))]
     .sort(([, first], [, second]) => compareNames(first.medication.name, second.medication.name))
-    .map(([rowKey, { medication, strength }]) => {
+    .map(([rowKey, lastDose]) => {
+      const { medication, strength } = lastDose;
       const rowDoses = timeDoses.filter((dose) => getRowKey(dose) === rowKey);
       return {
         name: formatMedicationName(medication.name, strength),
-        details: joinDetails([medication.route, medication.instructions]),
+        details: joinDetails([medication.route, getInstructionsAt(medication, lastDose)]),
         cells: dates.map((date) =>
           createCell(
             rowDoses.find((dose) => dose.date === date),
@@ -123,15 +126,21 @@ export function readDoseChartContent(
   const isAsNeeded = (medication: Medication) =>
     dates.some((date) => isAsNeededOn(medication, date));
   const hasDose = ({ id }: Medication) => doses.some(({ medicationId }) => medicationId === id);
-  const describeMedication = ({ name, route, instructions, schedule }: Medication) => {
-    const { step, summary, notes } = describeSchedule(schedule, start, display);
+  const createChartMedication = (medication: Medication) => {
+    const { name, route } = medication;
+    const { step, summary, instructions, notes } = describeMedication(
+      binderStore,
+      medication,
+      start,
+      display,
+    );
     return {
       name: formatMedicationName(name, step.strength),
       details: joinDetails([isDosingStep(step) && summary, route, instructions, ...notes]),
     };
   };
   const createAsNeededRow = (medication: Medication): ChartRow => ({
-    ...describeMedication(medication),
+    ...createChartMedication(medication),
     cells: dates.map((date) => createAsNeededCell(binderStore, medication, date, display)),
   });
 
@@ -152,6 +161,6 @@ export function readDoseChartContent(
     asNeeded: medications.filter(isAsNeeded).map(createAsNeededRow),
     notDue: medications
       .filter((item) => !isAsNeeded(item) && !hasDose(item))
-      .map(describeMedication),
+      .map(createChartMedication),
   };
 }

@@ -140,3 +140,22 @@ describe('conflict', () => {
     expect(readList().conflicts).toEqual([]);
   });
 });
+
+test('does not print a recorded interval dose as due', () => {
+  const { getText, addDose } = createMedicationFixture([
+    { kind: 'dayInterval', intervalDays: 3, anchorDate: '2027-01-12' },
+  ]);
+
+  addDose();
+
+  expect(getText()).toContain('Next dose Jan 15');
+});
+
+test('prints the current instructions with the dose, and later ones with their date', () => {
+  const { getText } = createMedicationFixture(
+    [{ instructions: 'Take 1' }, { startDate: '2027-01-13', strength: '10 mg' }],
+    { instructions: 'Take the blue one' },
+  );
+
+  expect(getText()).toMatch(/1 tablet\. Take 1 .*Instructions from Jan 13: Take the blue one/);
+});

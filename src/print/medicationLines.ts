@@ -3,13 +3,14 @@ import { formatQuantity } from '../domain/quantity';
 import type { DoseEvent, Medication } from '../domain/records';
 import type { ScheduleStep } from '../domain/records/medication';
 import { isTimedStep } from '../domain/schedule';
-import { describeSchedule, formatLastDosing } from '../domain/scheduleText';
+import { formatLastDosing } from '../domain/scheduleText';
 import { capitalizeFirst } from '../domain/text';
 import { getLocalDateTime } from '../domain/time';
 import { formatInstant, type TimeDisplay } from '../domain/timeFormat';
 import type { BinderStore } from '../store/BinderStore';
 import { findLastGivenDose } from '../store/doses';
 import { listCurrentMedications } from '../store/medications';
+import { describeMedication } from '../store/medicationText';
 import { listMedicationConflictTexts } from './conflictText';
 
 export interface MedicationLine {
@@ -55,13 +56,14 @@ function formatLastDoseAmount(event: DoseEvent, step: ScheduleStep): string | nu
 
 function createMedicationLine(
   binderStore: BinderStore,
-  { id, name, route, instructions, purpose, schedule }: Medication,
+  medication: Medication,
   display: TimeDisplay,
   nowMs: number,
 ): MedicationLine {
+  const { id, name, route, purpose, schedule } = medication;
   const now = getLocalDateTime(nowMs, display.timeZone);
-  const text = describeSchedule(schedule, now, display);
-  const { step, status, amount, times } = text;
+  const text = describeMedication(binderStore, medication, now, display);
+  const { step, status, amount, times, instructions } = text;
   const lastDosing = status === 'paused' ? formatLastDosing(schedule, now, display) : null;
   const event = findLastGivenDose(binderStore, id);
   const hasNotStarted = status === 'notStarted';

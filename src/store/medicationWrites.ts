@@ -7,11 +7,15 @@ import type { WriteResult } from './writeResult';
 
 type MedicationFields = RecordFields<'medication'>;
 
+interface Count extends Quantity {
+  strength: string;
+}
+
 /** Stores the medication and its optional `count` in one transaction. */
 export function createMedication(
   binderStore: BinderStore,
   fields: MedicationFields,
-  count: Quantity | null,
+  count: Count | null,
 ): WriteResult<Medication> {
   return binderStore.write((writer) => {
     const medication = writer.createRecord('medication', fields);
@@ -25,7 +29,7 @@ export function updateMedication(
   binderStore: BinderStore,
   medicationId: string,
   changedFields: Partial<MedicationFields>,
-  count: Quantity | null = null,
+  count: Count | null = null,
 ): WriteResult<Medication> {
   return binderStore.write((writer) => {
     const medication = writer.updateRecord('medication', medicationId, changedFields);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
 import {
@@ -140,6 +140,87 @@ describe('editing', () => {
     await pressButton('Save');
 
     expect(screen.getByText(/^2 tablets, daily at 8 AM\. Today/)).toBeOnTheScreen();
+  });
+});
+
+describe('instructions', () => {
+  async function editInstructions() {
+    const device = await createDeviceWithMedications([
+      { schedule: [TAPER_SCHEDULE[0]], instructions: 'Take 4' },
+    ]);
+    await renderBinderTab(device, 'Meds');
+    await pressButton(/^Apixaban/);
+    await pressButton(/^Edit/);
+    await enterText('Instructions', 'Take 1');
+    return device;
+  }
+
+  test('stay with today’s dose when the edited dose starts tomorrow', async () => {
+    await editInstructions();
+    await enterText('Amount', '1');
+    await pressControl('radio', 'Start tomorrow');
+
+    await pressButton('Save');
+    await pressButton(/^Back/);
+    await pressButton('Today tab');
+
+    expect(screen.getByText('4 tablets · Take 4')).toBeOnTheScreen();
+  });
+
+  test('can start with a dose change that was added for a later date', async () => {
+    await editInstructions();
+    await pressButton('Start, end, taper or pause');
+    await pressButton('Add a dose change');
+    await enterText('Amount, change 1', '1');
+
+    await pressButton('Save');
+    await pressButton('With the change on Jan 19');
+
+    expect(screen.getByText('Take 4')).toBeOnTheScreen();
+    expect(screen.getByText('Instructions from Jan 19: Take 1')).toBeOnTheScreen();
+  });
+
+  test('are not saved without their dose when another member’s schedule is kept', async () => {
+    const { binderStore, medication } = await editInstructions();
+    await enterText('Amount', '1');
+    await act(() =>
+      updateRecord(binderStore, 'medication', medication.id, { schedule: TAPER_SCHEDULE }),
+    );
+
+    await pressButton('Save');
+    await pressButton('Keep their schedule');
+
+    expect(screen.getByText('Take 4')).toBeOnTheScreen();
+  });
+});
+
+describe('a strength change', () => {
+  async function editStrength() {
+    await renderBinderTab(await createDeviceWithMedications([{ quantity: 60 }]), 'Meds');
+    await pressButton(/^Apixaban/);
+    await pressButton(/^Edit/);
+    await enterText('Strength', '50 mg');
+  }
+
+  test.each([
+    ['Count the new supply later', 'Needs a new count'],
+    ['Same supply, keep the count', '60 days left'],
+  ])('follows the answer "%s"', async (answer, expectedText) => {
+    await editStrength();
+
+    await pressButton('Save');
+    await pressButton(answer);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('takes a count that is entered with it', async () => {
+    await editStrength();
+    await enterText('On hand (tablets of 50 mg)', '30');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('30 days left')).toBeOnTheScreen();
   });
 });
 

@@ -77,6 +77,8 @@ const stepBaseSchema = type({
   startTime: timeSchema,
   strength: shortTextSchema,
   unit: doseUnitSchema,
+  /** Overrides the medication's instructions. Read both through `getInstructionsAt`. */
+  'instructions?': noteSchema,
 });
 
 const scheduleStepSchema = type.or(
@@ -130,6 +132,7 @@ export const medicationSchema = type({
   /** Free text, such as `by mouth` or `left eye`. */
   route: shortTextSchema,
   purpose: shortTextSchema,
+  /** Applies to each step that has no `instructions` of its own, the latest dosing included. */
   instructions: noteSchema,
   schedule: scheduleSchema,
   refillWarningDays: type('number.integer >= 0').atMost(MAX_REFILL_WARNING_DAYS),
@@ -169,4 +172,6 @@ export const inventoryAdjustmentSchema = type({
   occurredAt: instantSchema,
   /** For a count: the unsuperseded counts that its device held, whatever their `occurredAt`. */
   supersededCountIds: idSchema.array(),
+  /** The strength that was counted. When absent, it is the schedule's at `occurredAt`. */
+  'strength?': shortTextSchema,
 });

@@ -5,6 +5,7 @@ import type { RouteProps } from '../../components/routes';
 import { toRecordDoseResults, useDoseFeedback } from '../../components/useDoseFeedback';
 import { findAsNeededQuantity } from '../../domain/doseAsNeeded';
 import { formatDoseDirections } from '../../domain/doseText';
+import { getStepStart } from '../../domain/schedule';
 import { formatRelativeInstant } from '../../domain/timeFormat';
 import { findLastGivenDose } from '../../store/doses';
 import { recordAsNeededDose } from '../../store/doseWrites';
@@ -34,7 +35,7 @@ export const AsNeededDoseSheet = observer(function AsNeededDoseSheet({
           <DoseSummaryRow
             medication={medication}
             strength={step.strength}
-            subtitle={formatDoseDirections(quantity, medication)}
+            subtitle={formatDoseDirections(quantity, medication, getStepStart(step))}
             detail={
               lastDose
                 ? `Last given ${formatRelativeInstant(lastDose.givenAt, display)}`

@@ -4,12 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
 import { useAppNavigation } from '../../components/routes';
+import { useServices } from '../../components/ServicesContext';
 import { useRefillStatus } from '../../components/useRefillStatus';
 import { formatQuantity } from '../../domain/quantity';
 import type { InventoryAdjustment, Medication } from '../../domain/records';
-import { formatRefillStatus } from '../../domain/refillForecast';
+import { formatRefillStatus, OUTDATED_COUNT_LABEL } from '../../domain/refillForecast';
 import { capitalizeFirst } from '../../domain/text';
 import { formatWeekdayDate } from '../../domain/timeFormat';
+import { findOutdatedCountStrength } from '../../store/medicationSupply';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card, RowGroup } from '../../ui/Card';
@@ -26,7 +28,9 @@ export const InventoryCard = observer(function InventoryCard({
 }: {
   medication: Medication;
 }) {
-  const { binderId, canEdit } = useBinderStore();
+  const binderStore = useBinderStore();
+  const { binderId, canEdit } = binderStore;
+  const { device } = useServices();
   const display = useTimeDisplay();
   const navigation = useAppNavigation();
   const status = useRefillStatus(medication);
@@ -34,11 +38,16 @@ export const InventoryCard = observer(function InventoryCard({
     navigation.navigate('InventoryForm', { binderId, medicationId: medication.id, kind });
 
   if (!status) {
+    const countedStrength = findOutdatedCountStrength(binderStore, medication, device.nowMs);
     return (
       <RowGroup>
         <Row
-          title="Not counted yet"
-          subtitle="With a count, everyone can see when to refill."
+          title={countedStrength === null ? 'Not counted yet' : OUTDATED_COUNT_LABEL}
+          subtitle={
+            countedStrength === null
+              ? 'With a count, everyone can see when to refill.'
+              : `The strength changed after the last count, of ${countedStrength}.`
+          }
           trailing={
             canEdit && (
               <Button

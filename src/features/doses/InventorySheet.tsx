@@ -9,7 +9,8 @@ import { formatQuantity, getPluralUnit, parseQuantity } from '../../domain/quant
 import type { InventoryAdjustment, Medication } from '../../domain/records';
 import type { ScheduleStep } from '../../domain/records/medication';
 import { capitalizeFirst } from '../../domain/text';
-import { getQuantityOnHand, recordInventoryCount, recordRefill } from '../../store/inventory';
+import { recordInventoryCount, recordRefill } from '../../store/inventory';
+import { getSupply } from '../../store/medicationSupply';
 import { Card, RowGroup } from '../../ui/Card';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { FormTextField } from '../../ui/form/TextField';
@@ -63,7 +64,7 @@ const InventoryForm = observer(function InventoryForm({
   const { unit, strength } = step;
 
   const saveQuantity = (quantityThousandths: number) => {
-    const adjustment = { medicationId: medication.id, quantityThousandths, unit };
+    const adjustment = { medicationId: medication.id, quantityThousandths, unit, strength };
     const result =
       kind === 'refill'
         ? recordRefill(binderStore, adjustment)
@@ -85,7 +86,7 @@ const InventoryForm = observer(function InventoryForm({
     defaultValues: { quantity: '' },
     save: ({ quantity }) => saveQuantity(quantity),
   });
-  const onHand = getQuantityOnHand(binderStore, medication);
+  const onHand = getSupply(binderStore, medication);
   const onHandText = onHand
     ? capitalizeFirst(`${formatQuantity(onHand.quantityThousandths, onHand.unit)} on hand`)
     : 'Not counted yet';

@@ -7,8 +7,8 @@ import { ContactRow } from '../../components/ContactRow';
 import { useAppNavigation, type RouteProps } from '../../components/routes';
 import { useServices } from '../../components/ServicesContext';
 import type { Medication } from '../../domain/records';
-import { describeSchedule } from '../../domain/scheduleText';
 import { getLocalDateTime } from '../../domain/time';
+import { describeMedication } from '../../store/medicationText';
 import { Button, TextButton } from '../../ui/Button';
 import { Card, RowGroup } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
@@ -50,7 +50,7 @@ export const MedicationDetailScreen = observer(function MedicationDetailScreen({
 
   const { canEdit } = binderStore;
   const now = getLocalDateTime(device.nowMs, display.timeZone);
-  const scheduleText = describeSchedule(medication.schedule, now, display);
+  const scheduleText = describeMedication(binderStore, medication, now, display);
   const isAsNeeded = scheduleText.status === 'active' && scheduleText.step.kind === 'asNeeded';
 
   return (

@@ -6,8 +6,8 @@ import { MedicationIcon } from '../../components/MedicationIcon';
 import { formatMedicationName } from '../../domain/medicationName';
 import type { Medication } from '../../domain/records';
 import { isDosingStep } from '../../domain/schedule';
-import type { ScheduleText } from '../../domain/scheduleText';
 import { capitalizeFirst, joinDetails } from '../../domain/text';
+import type { MedicationText } from '../../store/medicationText';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { HorizontalStack } from '../../ui/Stack';
@@ -16,7 +16,7 @@ import { useTheme } from '../../ui/theme';
 
 interface MedicationHeaderProps {
   medication: Medication;
-  scheduleText: ScheduleText;
+  scheduleText: MedicationText;
 }
 
 /** The name, the schedule with its pauses and upcoming changes, and the typed instructions. */
@@ -25,8 +25,8 @@ export function MedicationHeader({
   scheduleText,
 }: MedicationHeaderProps): ReactElement {
   const { isLargeText } = useTheme();
-  const { name, route, purpose, instructions } = medication;
-  const { step, status, summary, notes } = scheduleText;
+  const { name, route, purpose } = medication;
+  const { step, status, summary, notes, instructions } = scheduleText;
   const [firstNote, ...otherNotes] = notes;
   const subtitles = [
     isDosingStep(step) ? summary : '',

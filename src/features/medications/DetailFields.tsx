@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { ContactField } from '../../components/ContactField';
@@ -7,13 +7,22 @@ import { Disclosure } from '../../ui/Disclosure';
 import { FormTextField } from '../../ui/form/TextField';
 import type { MedicationSheetForm } from './useMedicationForm';
 
-export function InstructionsField({ form }: { form: MedicationSheetForm }): ReactElement {
+interface InstructionsFieldProps {
+  form: MedicationSheetForm;
+  startsTomorrow: boolean;
+}
+
+export function InstructionsField({ form, startsTomorrow }: InstructionsFieldProps): ReactElement {
   return (
     <FormTextField
       control={form.control}
       name="instructions"
       label="Instructions"
-      hint="Copy them from the label. They print in full on the emergency page."
+      hint={
+        startsTomorrow
+          ? 'These start tomorrow, with the new dose. Today keeps the earlier ones.'
+          : 'Copy them from the label. They print in full on the emergency page.'
+      }
       autoCorrect={false}
       multiline
     />
@@ -23,20 +32,22 @@ export function InstructionsField({ form }: { form: MedicationSheetForm }): Reac
 interface DetailFieldsProps {
   form: MedicationSheetForm;
   /** False when the schedule shows the instructions, for a dose that varies. */
-  hasInstructions: boolean;
+  instructionsField: ReactNode;
 }
 
-export function DetailFields({ form, hasInstructions }: DetailFieldsProps): ReactElement {
+export function DetailFields({ form, instructionsField }: DetailFieldsProps): ReactElement {
   const { errors, defaultValues } = form.formState;
   return (
     <Disclosure
       label="Instructions, purpose and prescriber"
       // Instructions often name an amount, so they stay in view while the dose is edited.
       isInitiallyExpanded={Boolean(defaultValues?.instructions)}
-      hasError={Boolean(errors.purpose ?? errors.route ?? (hasInstructions && errors.instructions))}
+      hasError={Boolean(
+        errors.purpose ?? errors.route ?? (instructionsField && errors.instructions),
+      )}
     >
       <Card>
-        {hasInstructions && <InstructionsField form={form} />}
+        {instructionsField}
         <FormTextField control={form.control} name="purpose" label="What it’s for" />
         <FormTextField
           control={form.control}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { getMidnight } from '../../domain/scheduleValues';
 import { Disclosure } from '../../ui/Disclosure';
@@ -15,17 +15,36 @@ interface LaterDosingCardProps extends Omit<DosingFieldsProps, 'labelSuffix'> {
   /** Counted from 1. */
   changeNumber: number;
   minimumDate: string;
+  instructions: string;
+  onChangeInstructions: (instructions: string) => void;
   onRemove: () => void;
 }
 
 export function LaterDosingCard({
   changeNumber,
   minimumDate,
+  instructions,
+  onChangeInstructions,
   onRemove,
   ...props
 }: LaterDosingCardProps): ReactElement {
   const { dosing, errors, onChange } = props;
   const fieldProps = { ...props, labelSuffix: `, change ${changeNumber}` };
+  // Instructions often name an amount, so they stay in view while the dose is edited.
+  const [showsInstructions] = useState(instructions !== '');
+  const instructionsField = (
+    <TextField
+      label={`Instructions${fieldProps.labelSuffix}`}
+      error={errors.instructions}
+      value={instructions}
+      autoCorrect={false}
+      multiline
+      onChange={onChangeInstructions}
+    />
+  );
+  const hasCollapsedError =
+    COLLAPSED_FIELD_PATHS.some((path) => path in errors) ||
+    (!showsInstructions && 'instructions' in errors);
   return (
     <ScheduleChangeCard title={`Dose change ${changeNumber}`} onRemove={onRemove}>
       <DateField
@@ -36,9 +55,10 @@ export function LaterDosingCard({
         onChange={(date) => onChange({ ...dosing, start: getMidnight(date) })}
       />
       <DoseFields {...fieldProps} />
+      {showsInstructions && instructionsField}
       <Disclosure
-        label="Days and strength"
-        hasError={COLLAPSED_FIELD_PATHS.some((path) => path in errors)}
+        label={showsInstructions ? 'Days and strength' : 'Days, strength and instructions'}
+        hasError={hasCollapsedError}
       >
         <FrequencyFields {...fieldProps} />
         <TextField
@@ -50,6 +70,7 @@ export function LaterDosingCard({
           onChange={(strength) => onChange({ ...dosing, strength })}
         />
         <QuantityOptionFields {...fieldProps} />
+        {!showsInstructions && instructionsField}
       </Disclosure>
     </ScheduleChangeCard>
   );

@@ -1,19 +1,19 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 
 import { useBinderStore } from '../../components/BinderContext';
 import { ConflictNotice } from '../../components/ConflictNotice';
 import type { RouteProps } from '../../components/routes';
 import { useServices } from '../../components/ServicesContext';
+import { getInstructionErrors } from '../../domain/medicationInstructionEdit';
 import { MEDICATION_FORMS, type MedicationForm } from '../../domain/records/medication';
-import { DEFAULT_UNITS, setUnit } from '../../domain/scheduleDosingValues';
+import { DEFAULT_UNITS, hasVariableDose, setUnit } from '../../domain/scheduleDosingValues';
 import { createScheduleDraft } from '../../domain/scheduleDraft';
-import { hasVariableDose, isStoppedWithoutRestart, setDosing } from '../../domain/scheduleValues';
+import { isStoppedWithoutRestart, setDosing } from '../../domain/scheduleValues';
 import { capitalizeFirst } from '../../domain/text';
 import { getLocalDateTime } from '../../domain/time';
-import { getQuantityOnHand } from '../../store/inventory';
 import { Card } from '../../ui/Card';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { SelectField } from '../../ui/form/SelectField';
@@ -43,16 +43,22 @@ export const MedicationFormSheet = observer(function MedicationFormSheet({
   const [original] = useState(storedMedication);
   const { form, baseline, scheduleValues, setScheduleValues } = useMedicationForm(original, intent);
   const { field: formField } = useController({ control: form.control, name: 'form' });
+  const instructions = useWatch({ control: form.control, name: 'instructions' });
 
   const { dosing } = scheduleValues;
   const now = getLocalDateTime(nowMs, binderStore.timeZone);
   const storedSchedule = storedMedication?.schedule ?? baseline.schedule;
   const draft = createScheduleDraft(scheduleValues, baseline, now, storedSchedule);
-  const errors = draft.kind === 'invalid' && form.formState.isSubmitted ? draft.errors : {};
-  const quantityOnHand =
-    storedMedication && getQuantityOnHand(binderStore, storedMedication, nowMs);
+  const errors = form.formState.isSubmitted
+    ? {
+        ...getInstructionErrors({ instructions, schedule: scheduleValues }),
+        ...(draft.kind === 'invalid' && draft.errors),
+      }
+    : {};
   const isStopped = isStoppedWithoutRestart(scheduleValues);
-  const needsInstructions = !isStopped && hasVariableDose(scheduleValues);
+  const needsInstructions = !isStopped && hasVariableDose(dosing);
+  const startsTomorrow = draft.kind === 'changed' && draft.editStart === 'tomorrow';
+  const instructionsField = <InstructionsField form={form} startsTomorrow={startsTomorrow} />;
 
   const changeForm = (medicationForm: MedicationForm) => {
     formField.onChange(medicationForm);
@@ -130,15 +136,11 @@ export const MedicationFormSheet = observer(function MedicationFormSheet({
         draft={draft}
         now={now}
         summary={isLargeText && summary}
-        instructionsField={needsInstructions && <InstructionsField form={form} />}
+        instructionsField={needsInstructions && instructionsField}
+        instructions={instructions}
       />
-      <DetailFields form={form} hasInstructions={!needsInstructions} />
-      <RefillFields
-        form={form}
-        unit={dosing.unit}
-        quantityOnHand={quantityOnHand?.unit === dosing.unit ? quantityOnHand : null}
-        isAsNeeded={dosing.frequency === 'asNeeded'}
-      />
+      <DetailFields form={form} instructionsField={!needsInstructions && instructionsField} />
+      <RefillFields form={form} medication={storedMedication} dosing={dosing} draft={draft} />
     </FormSheet>
   );
 });

@@ -11,12 +11,14 @@ import { useServices } from '../../components/ServicesContext';
 import { useRefillStatus } from '../../components/useRefillStatus';
 import { formatMedicationName } from '../../domain/medicationName';
 import type { Medication } from '../../domain/records';
-import { formatRefillStatus } from '../../domain/refillForecast';
-import { describeSchedule, formatLastDosing } from '../../domain/scheduleText';
+import { formatRefillStatus, OUTDATED_COUNT_LABEL } from '../../domain/refillForecast';
+import { formatLastDosing } from '../../domain/scheduleText';
 import { joinDetails } from '../../domain/text';
 import { getLocalDateTime } from '../../domain/time';
 import { formatRelativeInstant } from '../../domain/timeFormat';
 import { findLastGivenDose } from '../../store/doses';
+import { findOutdatedCountStrength } from '../../store/medicationSupply';
+import { describeMedication } from '../../store/medicationText';
 import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -30,10 +32,11 @@ export const MedicationRow = observer(function MedicationRow({
   const binderStore = useBinderStore();
   const display = useTimeDisplay();
   const navigation = useAppNavigation();
-  const now = getLocalDateTime(useServices().device.nowMs, display.timeZone);
+  const { nowMs } = useServices().device;
+  const now = getLocalDateTime(nowMs, display.timeZone);
   const refillStatus = useRefillStatus(medication);
   const { step, status, amount, summary, statusNote, nextDoseNote, upcomingChanges } =
-    describeSchedule(medication.schedule, now, display);
+    describeMedication(binderStore, medication, now, display);
 
   const isAsNeeded = status === 'active' && step.kind === 'asNeeded';
   const lastDose = isAsNeeded ? findLastGivenDose(binderStore, medication.id) : null;
@@ -51,7 +54,12 @@ export const MedicationRow = observer(function MedicationRow({
     nextDoseNote,
     upcomingChanges[0],
   ].filter(Boolean);
-  const refillLabel = refillStatus?.isLow ? formatRefillStatus(refillStatus) : null;
+  const needsCount =
+    status !== 'stopped' &&
+    !binderStore.isArchived &&
+    findOutdatedCountStrength(binderStore, medication, nowMs) !== null;
+  const lowSupplyLabel = refillStatus?.isLow ? formatRefillStatus(refillStatus) : null;
+  const refillLabel = needsCount ? OUTDATED_COUNT_LABEL : lowSupplyLabel;
 
   return (
     <Row

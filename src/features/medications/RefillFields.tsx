@@ -1,10 +1,15 @@
-import type { ReactElement } from 'react';
+import { observer } from 'mobx-react-lite';
 import { Controller } from 'react-hook-form';
 
+import { useBinderStore } from '../../components/BinderContext';
 import { ContactField } from '../../components/ContactField';
-import { formatQuantity, getPluralUnit } from '../../domain/quantity';
-import type { DoseUnit } from '../../domain/records/medication';
-import type { Quantity } from '../../domain/refillForecast';
+import { useServices } from '../../components/ServicesContext';
+import { describeCountField } from '../../domain/medicationCountText';
+import type { Medication } from '../../domain/records';
+import type { DosingValues } from '../../domain/scheduleDosingValues';
+import type { ScheduleDraft } from '../../domain/scheduleDraft';
+import { getLocalDateTime } from '../../domain/time';
+import { getSupply } from '../../store/medicationSupply';
 import { Card } from '../../ui/Card';
 import { Disclosure } from '../../ui/Disclosure';
 import { FormTextField } from '../../ui/form/TextField';
@@ -13,35 +18,43 @@ import type { MedicationSheetForm } from './useMedicationForm';
 
 interface RefillFieldsProps {
   form: MedicationSheetForm;
-  unit: DoseUnit;
-  quantityOnHand: Quantity | null;
-  isAsNeeded: boolean;
+  /** Null for a new medication. */
+  medication: Medication | null;
+  dosing: DosingValues;
+  draft: ScheduleDraft;
 }
 
-export function RefillFields({
+export const RefillFields = observer(function RefillFields({
   form,
-  unit,
-  quantityOnHand,
-  isAsNeeded,
-}: RefillFieldsProps): ReactElement {
+  medication,
+  dosing,
+  draft,
+}: RefillFieldsProps) {
+  const binderStore = useBinderStore();
+  const { nowMs } = useServices().device;
   const { errors } = form.formState;
-  const quantityHint = quantityOnHand
-    ? `Now ${formatQuantity(quantityOnHand.quantityThousandths, quantityOnHand.unit)}. Leave this blank to keep that count.`
-    : 'Optional. With a count, everyone sees when it’s running low.';
+  const supply = medication && getSupply(binderStore, medication, nowMs);
+  const { label, hint, hasStrengthChange } = describeCountField(
+    { supply, storedSchedule: medication?.schedule ?? null, dosing, draft },
+    getLocalDateTime(nowMs, binderStore.timeZone),
+  );
+  const needsAttention = hasStrengthChange && supply !== null;
   return (
     <Disclosure
+      key={String(needsAttention)}
       label="Supply and refills"
+      isInitiallyExpanded={needsAttention}
       hasError={Boolean(errors.quantityOnHand ?? errors.refillWarningDays)}
     >
       <Card>
         <FormTextField
           control={form.control}
           name="quantityOnHand"
-          label={`On hand (${getPluralUnit(unit)})`}
-          hint={quantityHint}
+          label={label}
+          hint={hint}
           {...QUANTITY_INPUT_PROPS}
         />
-        {(!isAsNeeded || errors.refillWarningDays) && (
+        {(dosing.frequency !== 'asNeeded' || errors.refillWarningDays) && (
           <FormTextField
             control={form.control}
             name="refillWarningDays"
@@ -60,4 +73,4 @@ export function RefillFields({
       </Card>
     </Disclosure>
   );
-}
+});

@@ -9,8 +9,9 @@ import { useAppNavigation } from '../../components/routes';
 import { useScheduleActions } from '../../components/useScheduleActions';
 import { formatMedicationName } from '../../domain/medicationName';
 import type { ReviewItem } from '../../domain/medicationReview';
-import { describeSchedule, formatLastDosing } from '../../domain/scheduleText';
+import { formatLastDosing } from '../../domain/scheduleText';
 import type { LocalDateTime } from '../../domain/time';
+import { describeMedication } from '../../store/medicationText';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -35,20 +36,21 @@ export const ReviewCard = observer(function ReviewCard({
   now,
   onToggleKeep,
 }: ReviewCardProps) {
-  const { binderId, canEdit } = useBinderStore();
+  const binderStore = useBinderStore();
+  const { binderId, canEdit } = binderStore;
   const display = useTimeDisplay();
   const navigation = useAppNavigation();
   const { isLargeText } = useTheme();
   const { stopMedication, restartMedication } = useScheduleActions(medication);
-  const { id, name, schedule, instructions } = medication;
-  const { step, notes } = describeSchedule(schedule, now, display);
+  const { id, name, schedule } = medication;
+  const { step, notes, instructions } = describeMedication(binderStore, medication, now, display);
   const title = formatMedicationName(name, step.strength);
   const isStopped = decision === 'stopped';
   const isKept = decision === 'kept';
   const lines = [
     formatLastDosing(schedule, now, display),
-    ...(isStopped ? [] : notes),
     instructions,
+    ...(isStopped ? [] : notes),
   ];
 
   const getButtonProps = (label: string, onPress: () => void) =>

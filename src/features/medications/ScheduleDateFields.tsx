@@ -11,6 +11,7 @@ import {
   getMidnight,
   proposeLastDay,
   setLastDay,
+  type LaterDosingValues,
   type ScheduleValues,
 } from '../../domain/scheduleValues';
 import { TextButton } from '../../ui/Button';
@@ -30,6 +31,8 @@ export interface ScheduleFieldsProps {
 interface ScheduleDateFieldsProps extends ScheduleFieldsProps {
   /** Only `new` allows dates in the past, and `started` hides the start date. */
   phase: 'new' | 'notStarted' | 'started';
+  /** The first dosing's, which a later dosing shows until it has its own. */
+  instructions: string;
 }
 
 function removeItem<Item>(items: Item[], index: number): Item[] {
@@ -51,6 +54,7 @@ export function SuspensionCards({ values, errors, onChange }: ScheduleFieldsProp
 
 export function ScheduleDateFields({
   phase,
+  instructions,
   children,
   ...props
 }: PropsWithChildren<ScheduleDateFieldsProps>): ReactElement {
@@ -59,7 +63,11 @@ export function ScheduleDateFields({
   const { dosing, laterDosings } = values;
   const minimumDate = phase === 'started' ? today : dosing.start.date;
   const hasDates = phase === 'notStarted' || laterDosings.length > 0 || values.end !== null;
-  const hasError = Object.keys(errors).some((path) => !path.startsWith('dosing.'));
+  const hasError = Object.keys(errors).some(
+    (path) => path !== 'instructions' && !path.startsWith('dosing.'),
+  );
+  const setLaterDosing = (index: number, laterDosing: LaterDosingValues) =>
+    onChange({ ...values, laterDosings: laterDosings.with(index, laterDosing) });
   return (
     <Disclosure
       label="Start, end, taper or pause"
@@ -85,11 +93,10 @@ export function ScheduleDateFields({
           dosing={laterDosing}
           minimumDate={minimumDate}
           errors={selectFieldErrors(errors, `laterDosings.${index}`)}
-          onChange={(changed) =>
-            onChange({
-              ...values,
-              laterDosings: laterDosings.with(index, { ...laterDosing, ...changed }),
-            })
+          instructions={laterDosing.instructions ?? instructions}
+          onChange={(changed) => setLaterDosing(index, { ...laterDosing, ...changed })}
+          onChangeInstructions={(text) =>
+            setLaterDosing(index, { ...laterDosing, instructions: text })
           }
           onRemove={() => onChange({ ...values, laterDosings: removeItem(laterDosings, index) })}
         />

@@ -27,6 +27,7 @@ interface ScheduleSectionProps extends ScheduleFieldsProps, DraftProps {
   summary: ReactNode;
   /** Shown below the amounts when one of them varies. */
   instructionsField: ReactNode;
+  instructions: string;
 }
 
 function getPhase({ schedule, openedAt }: ScheduleBaseline) {
@@ -41,6 +42,7 @@ export function ScheduleSection({
   now,
   summary,
   instructionsField,
+  instructions,
   ...fieldProps
 }: ScheduleSectionProps): ReactElement {
   const { values, errors, onChange } = fieldProps;
@@ -71,7 +73,11 @@ export function ScheduleSection({
             <FieldMessage error={dosingProps.errors.start} />
           </Card>
           <TimeZoneNote />
-          <ScheduleDateFields {...fieldProps} phase={getPhase(baseline)}>
+          <ScheduleDateFields
+            {...fieldProps}
+            phase={getPhase(baseline)}
+            instructions={instructions}
+          >
             {!opensWithSuspension && <SuspensionCards {...fieldProps} />}
           </ScheduleDateFields>
           {summary}

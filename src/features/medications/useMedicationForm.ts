@@ -51,6 +51,7 @@ export function useMedicationForm(
       defaultValues: getMedicationValues(
         original,
         intent ? INTENT_EDITS[intent](values, openedAt.date) : values,
+        openedAt,
       ),
     };
   });

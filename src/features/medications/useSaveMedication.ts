@@ -1,29 +1,32 @@
 import { compareStructural } from 'mobx';
-import { Keyboard } from 'react-native';
 
-import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
-import { requestConfirmation } from '../../components/requestConfirmation';
+import { useBinderStore } from '../../components/BinderContext';
 import { useWriteFeedback } from '../../components/useWriteFeedback';
+import {
+  applyInstructionEdit,
+  hasEditedInstructions,
+  isDosingEdited,
+  type InstructionValues,
+} from '../../domain/medicationInstructionEdit';
+import { getInstructionsAt } from '../../domain/medicationInstructions';
+import { getCountedStrength, isStrengthChange } from '../../domain/medicationStrength';
 import type { MedicationDetails, ParsedMedicationValues } from '../../domain/medicationValues';
 import type { Medication } from '../../domain/records';
 import { getChangedFields } from '../../domain/records/editRecord';
-import type { Schedule } from '../../domain/records/medication';
-import type { Quantity } from '../../domain/refillForecast';
-import { isStoppedAt } from '../../domain/schedule';
+import { getDisplayedStep } from '../../domain/schedule';
 import { createScheduleDraft, type ScheduleBaseline } from '../../domain/scheduleDraft';
-import { describeSchedulePreview, listReplacedChanges } from '../../domain/scheduleSentence';
-import { formatSchedule } from '../../domain/scheduleText';
 import { isStoppedWithoutRestart, type ScheduleValues } from '../../domain/scheduleValues';
-import { compareNames } from '../../domain/text';
 import { getLocalDateTime } from '../../domain/time';
-import { listMedicationsWithName } from '../../store/medications';
+import { getSupply } from '../../store/medicationSupply';
 import { createMedication, updateMedication } from '../../store/medicationWrites';
 import { usePlatform } from '../../ui/PlatformContext';
+import { useSaveQuestions } from './useSaveQuestions';
 
 interface SaveRequest {
   details: MedicationDetails;
-  scheduleValues: ScheduleValues;
-  count: Quantity | null;
+  values: InstructionValues;
+  /** In thousandths. Null records no count. */
+  quantityOnHand: number | null;
 }
 
 /** `original` is the medication as the form opened it, or null for a new one. */
@@ -32,130 +35,109 @@ export function useSaveMedication(
   baseline: ScheduleBaseline,
 ): (values: ParsedMedicationValues) => Promise<boolean> {
   const binderStore = useBinderStore();
-  const display = useTimeDisplay();
-  const { clock, dialogs, toasts } = usePlatform();
+  const { clock, toasts } = usePlatform();
   const reportWrite = useWriteFeedback();
-  const getNow = () => getLocalDateTime(clock.getNow(), display.timeZone);
-  const getStoredSchedule = () =>
-    binderStore.findRecord('medication', original?.id)?.schedule ?? baseline.schedule;
+  const getNow = () => getLocalDateTime(clock.getNow(), binderStore.timeZone);
+  const findStored = () => binderStore.findRecord('medication', original?.id);
+  const getStoredSchedule = () => findStored()?.schedule ?? baseline.schedule;
   const createDraft = (values: ScheduleValues) =>
     createScheduleDraft(values, baseline, getNow(), getStoredSchedule());
+  const questions = useSaveQuestions({ getNow, getStoredSchedule, createDraft });
 
-  const confirmSave = (title: string, lines: string[], confirmLabel: string) =>
-    requestConfirmation(dialogs, {
-      title,
-      message: lines.join('\n'),
-      confirmLabel,
-      cancelLabel: 'Keep editing',
-    });
-
-  const confirmName = async (name: string) => {
-    const isListed = original && !isStoppedAt(original.schedule, getNow());
-    if (isListed && compareNames(original.name, name) === 0) return true;
-    const lines = listMedicationsWithName(binderStore, name, clock.getNow()).map(({ schedule }) =>
-      formatSchedule(schedule, getNow(), display),
-    );
-    return lines.length === 0 || confirmSave(`${name} is already on the list`, lines, 'Keep both');
+  const createCount = ({ values, quantityOnHand }: SaveRequest) => {
+    if (quantityOnHand === null) return null;
+    const draft = createDraft(values.schedule);
+    const { schedule } = draft.kind === 'changed' ? draft : baseline;
+    const { dosing } = values.schedule;
+    const strength = getCountedStrength(schedule, dosing, getNow());
+    return { quantityThousandths: quantityOnHand, unit: dosing.unit, strength };
   };
 
-  /** The keyboard covers the schedule preview, so saving while typing shows it in an alert. */
-  const confirmHiddenPreview = async (values: ScheduleValues) => {
-    const draft = createDraft(values);
-    if (draft.kind !== 'changed' || !Keyboard.isVisible()) return true;
-    Keyboard.dismiss();
-    const { sentence, notes } = describeSchedulePreview(
-      draft.schedule,
-      getNow(),
-      draft.editStart,
-      display,
-    );
-    return confirmSave('Save this schedule?', [sentence, ...notes], 'Save schedule');
-  };
-
-  const confirmDiscardedChanges = async (values: ScheduleValues) => {
-    const draft = createDraft(values);
-    if (draft.kind !== 'changed' || !draft.hasDiscardedChange) return true;
-    const lines = listReplacedChanges(getStoredSchedule(), draft.schedule, getNow(), display);
-    return confirmSave('This replaces a coming change', lines, 'Replace it');
-  };
-
-  /** A stored later dosing would undo an edit of the dosing in force, so the user decides. */
-  const chooseUpcomingChanges = async (values: ScheduleValues): Promise<ScheduleValues | null> => {
-    const draft = createDraft(values);
-    const newDosings = values.laterDosings.filter(({ isStored }) => !isStored);
-    const hasStoredDosings = newDosings.length < values.laterDosings.length;
-    if (draft.kind !== 'changed' || draft.editStart === null || !hasStoredDosings) return values;
-    const { upcomingChanges } = describeSchedulePreview(
-      draft.schedule,
-      getNow(),
-      draft.editStart,
-      display,
-    );
-    if (upcomingChanges.length === 0) return values;
-    const choice = await dialogs.showAlert({
-      title: 'Keep the changes that come later?',
-      message: ['Your edit lasts only until the next one:', ...upcomingChanges].join('\n'),
-      actions: [
-        { value: 'replace', label: 'Replace the later doses' },
-        { value: 'keep', label: 'Keep the later doses' },
-      ],
-      cancelLabel: 'Keep editing',
-    });
-    if (choice === null) return null;
-    return choice === 'keep' ? values : { ...values, laterDosings: newDosings };
-  };
-
-  /** Asks again if the stored schedule changes while the question is open. */
-  const chooseSchedule = async (seenSchedule: Schedule): Promise<'own' | 'stored' | null> => {
-    const storedSchedule = getStoredSchedule();
-    if (compareStructural(storedSchedule, seenSchedule)) return 'own';
-    const choice = await dialogs.showAlert({
-      title: 'Someone else just changed this schedule',
-      message: formatSchedule(storedSchedule, getNow(), display),
-      actions: [
-        { value: 'stored', label: 'Keep their schedule' },
-        { value: 'own', label: 'Replace it with mine', isDestructive: true },
-      ],
-      cancelLabel: 'Keep editing',
-    });
-    return choice === 'own' ? chooseSchedule(storedSchedule) : choice;
-  };
-
-  const saveNewMedication = ({ details, scheduleValues, count }: SaveRequest) => {
-    const draft = createDraft(scheduleValues);
+  const saveNewMedication = (request: SaveRequest) => {
+    const { details, values } = request;
+    const draft = createDraft(values.schedule);
     if (draft.kind !== 'changed') return false;
-    return reportWrite(
-      createMedication(binderStore, { ...details, schedule: draft.schedule }, count),
-    );
+    const edit = { ...draft, values, stored: null, isCorrection: false };
+    const fields = { ...details, ...applyInstructionEdit(edit, getNow()) };
+    return reportWrite(createMedication(binderStore, fields, createCount(request)));
   };
 
-  const saveEditedMedication = async (medication: Medication, request: SaveRequest) => {
-    const { details, count } = request;
-    if (!(await confirmHiddenPreview(request.scheduleValues))) return false;
-    const scheduleValues = await chooseUpcomingChanges(request.scheduleValues);
-    if (!scheduleValues || !(await confirmDiscardedChanges(scheduleValues))) return false;
-    const isScheduleEdited = createDraft(scheduleValues).kind !== 'unchanged';
-    const choice = isScheduleEdited ? await chooseSchedule(baseline.schedule) : 'stored';
-    if (choice === null) return false;
+  const isCorrection = ({ schedule }: InstructionValues) =>
+    !isDosingEdited(schedule, baseline.schedule, baseline.openedAt);
 
-    // The draft is built after the last question, so that an edit never starts in the past.
-    const draft = choice === 'own' ? createDraft(scheduleValues) : null;
-    if (draft?.kind === 'invalid') return false;
-    const changedDraft = draft?.kind === 'changed' ? draft : null;
-    const fields = { ...getChangedFields(medication, details), schedule: changedDraft?.schedule };
-    if (!reportWrite(updateMedication(binderStore, medication.id, fields, count))) return false;
-    if (changedDraft?.editStart) {
-      toasts.show({ message: `Saved. The change starts ${changedDraft.editStart}.` });
+  /** Returns the values that the answers lead to, or null to keep editing. */
+  const askAboutChanges = async (medication: Medication, typedValues: InstructionValues) => {
+    if (!(await questions.confirmHiddenPreview(typedValues.schedule))) return null;
+    const schedule = await questions.chooseUpcomingChanges(typedValues.schedule);
+    if (!schedule || !(await questions.confirmDiscardedChanges(schedule))) return null;
+    const values = { ...typedValues, schedule };
+    const previousInstructions = getInstructionsAt(medication, baseline.openedAt);
+    return isCorrection(values) && values.instructions !== previousInstructions
+      ? questions.chooseInstructionsStart(values, previousInstructions)
+      : values;
+  };
+
+  /** A count carries over to a new strength only as a new count. Returns null to keep editing. */
+  const askAboutSupply = async (medication: Medication, request: SaveRequest) => {
+    const draft = createDraft(request.values.schedule);
+    const supply = getSupply(binderStore, medication);
+    if (draft.kind !== 'changed' || !supply || request.quantityOnHand !== null) return request;
+    const previousStrength = getDisplayedStep(medication.schedule, getNow()).strength;
+    const { strength, unit } = getDisplayedStep(draft.schedule, getNow());
+    if (unit !== supply.unit || !isStrengthChange(previousStrength, strength)) return request;
+    const choice = await questions.chooseSupply(supply, previousStrength, strength);
+    if (choice === null) return null;
+    return choice === 'keep' ? { ...request, quantityOnHand: supply.quantityThousandths } : request;
+  };
+
+  /** Whose schedule and instructions to store, or null to keep editing. */
+  const chooseDosing = async (medication: Medication, values: InstructionValues) => {
+    const areInstructionsEdited = hasEditedInstructions(values, medication, baseline.openedAt);
+    if (createDraft(values.schedule).kind !== 'unchanged') {
+      return questions.chooseSchedule(baseline.schedule, areInstructionsEdited);
     }
+    if (!areInstructionsEdited) return 'stored';
+    const { instructions } = findStored() ?? medication;
+    if (instructions === medication.instructions) return 'own';
+    return (await questions.confirmReplacedInstructions(instructions)) ? 'own' : null;
+  };
+
+  // The draft is built after the last question, so that an edit never starts in the past.
+  const saveOwnDosing = (medication: Medication, request: SaveRequest) => {
+    const { details, values } = request;
+    const draft = createDraft(values.schedule);
+    if (draft.kind === 'invalid') return false;
+    const stored = findStored() ?? medication;
+    const { schedule, editStart } =
+      draft.kind === 'changed' ? draft : { schedule: stored.schedule, editStart: null };
+    const edit = { values, schedule, editStart, stored, isCorrection: isCorrection(values) };
+    // Instructions that another member saved with a schedule are replaced together with it.
+    const replaced = compareStructural(stored.schedule, baseline.schedule) ? medication : stored;
+    const fields = {
+      ...getChangedFields(medication, details),
+      ...getChangedFields(replaced, applyInstructionEdit(edit, getNow())),
+    };
+    const count = createCount(request);
+    if (!reportWrite(updateMedication(binderStore, medication.id, fields, count))) return false;
+    if (editStart) toasts.show({ message: `Saved. The change starts ${editStart}.` });
     return true;
   };
 
-  return async ({ schedule: scheduleValues, quantityOnHand, ...details }) => {
-    if (!isStoppedWithoutRestart(scheduleValues) && !(await confirmName(details.name)))
-      return false;
-    const { unit } = scheduleValues.dosing;
-    const count = quantityOnHand === null ? null : { quantityThousandths: quantityOnHand, unit };
-    const request = { details, scheduleValues, count };
+  const saveEditedMedication = async (medication: Medication, typedRequest: SaveRequest) => {
+    const values = await askAboutChanges(medication, typedRequest.values);
+    const request = values && (await askAboutSupply(medication, { ...typedRequest, values }));
+    const choice = request && (await chooseDosing(medication, request.values));
+    if (!request || !choice) return false;
+    if (choice === 'own') return saveOwnDosing(medication, request);
+    const fields = getChangedFields(medication, request.details);
+    const count = createCount(typedRequest);
+    return reportWrite(updateMedication(binderStore, medication.id, fields, count));
+  };
+
+  return async ({ schedule, instructions, quantityOnHand, ...details }) => {
+    const needsUniqueName = !isStoppedWithoutRestart(schedule);
+    if (needsUniqueName && !(await questions.confirmName(details.name, original))) return false;
+    const request = { details, values: { instructions, schedule }, quantityOnHand };
     return original ? saveEditedMedication(original, request) : saveNewMedication(request);
   };
 }

@@ -26,12 +26,10 @@ const AsNeededRow = observer(function AsNeededRow({ medication }: { medication: 
   const navigation = useAppNavigation();
   const { device } = useServices();
   const { binderId, canEdit } = binderStore;
-  const step = getDisplayedStep(
-    medication.schedule,
-    getLocalDateTime(device.nowMs, display.timeZone),
-  );
+  const now = getLocalDateTime(device.nowMs, display.timeZone);
+  const step = getDisplayedStep(medication.schedule, now);
   const quantity = { quantityThousandths: findAsNeededQuantity(step), unit: step.unit };
-  const directions = joinDetails([step.strength, formatDoseDirections(quantity, medication)]);
+  const directions = joinDetails([step.strength, formatDoseDirections(quantity, medication, now)]);
   const lastDose = findLastGivenDose(binderStore, medication.id);
   const lastDoseText = lastDose
     ? `Last given ${formatEventTime(lastDose, display.today, display)} by${NO_BREAK_SPACE}${binderStore.getMemberName(lastDose.givenBy)}`
