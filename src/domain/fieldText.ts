@@ -1,8 +1,9 @@
 import { formatAwayReason } from './awayPeriod';
-import { CODE_STATUS_LABELS, CONTACT_KIND_LABELS, DOCUMENT_CATEGORY_LABELS } from './labels';
+import { formatCodeStatus } from './codeStatusText';
+import { CONTACT_KIND_LABELS, DOCUMENT_CATEGORY_LABELS } from './labels';
 import { fieldSchemas, type BinderRecord, type RecordFields, type RecordType } from './records';
 import { formatSchedule } from './scheduleText';
-import { capitalizeFirst, formatCount, joinDetails } from './text';
+import { capitalizeFirst, formatCount } from './text';
 import type { LocalDateTime } from './time';
 import { formatDate, formatInstant, formatTimeZone, type TimeDisplay } from './timeFormat';
 
@@ -104,15 +105,7 @@ const FIELD_FORMATS: { [Type in RecordType]?: FieldFormats<RecordFields<Type>> }
     sex: ['Sex'],
     address: ['Address'],
     language: ['Language'],
-    codeStatus: [
-      'Code status',
-      ({ kind, note, orderLocation }) =>
-        joinDetails([
-          CODE_STATUS_LABELS[kind],
-          note,
-          orderLocation && `Signed order: ${orderLocation}`,
-        ]),
-    ],
+    codeStatus: ['Code status', formatCodeStatus],
     healthCareAgentId: ['Health care agent', formatContactId],
     hasNoKnownAllergies: ['No known allergies', formatYesOrNo],
     familyAlerts: ['Family alerts'],

@@ -1,9 +1,9 @@
+import { formatCodeStatus, listCodeStatusDetails } from '../domain/codeStatusText';
 import { CODE_STATUS_LABELS } from '../domain/labels';
 import { PROFILE_RECORD_ID } from '../domain/records/binder';
 import { scheduleSchema } from '../domain/records/medication';
-import { codeStatusSchema, type CodeStatus } from '../domain/records/profile';
+import { codeStatusSchema } from '../domain/records/profile';
 import { formatSchedule } from '../domain/scheduleText';
-import { joinDetails } from '../domain/text';
 import { getLocalDateTime } from '../domain/time';
 import type { TimeDisplay } from '../domain/timeFormat';
 import type { BinderStore } from '../store/BinderStore';
@@ -23,10 +23,6 @@ export function listUrgentConflicts(binderStore: BinderStore, targetId: string):
   return listOpenConflicts(binderStore, targetId).filter(({ isUrgent }) => isUrgent);
 }
 
-function listCodeStatusDetails({ note, orderLocation }: CodeStatus): string[] {
-  return [note, orderLocation && `Signed order: ${orderLocation}`].filter(Boolean);
-}
-
 export function readCodeStatusText(binderStore: BinderStore): CodeStatusText {
   const { codeStatus } = binderStore.profile;
   const conflicts = listUrgentConflicts(binderStore, PROFILE_RECORD_ID);
@@ -35,7 +31,7 @@ export function readCodeStatusText(binderStore: BinderStore): CodeStatusText {
     details: listCodeStatusDetails(codeStatus),
     conflicts: conflicts.map(({ losing: { value, memberId } }) => {
       const valueText = codeStatusSchema.allows(value)
-        ? joinDetails([CODE_STATUS_LABELS[value.kind], ...listCodeStatusDetails(value)])
+        ? formatCodeStatus(value)
         : UNREADABLE_VALUE_TEXT;
       return `Two versions, not settled. ${binderStore.getMemberName(memberId)} entered: ${valueText}`;
     }),
