@@ -8,13 +8,11 @@ import { extractPageTexts } from '../../dev/server/pdf';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../src/domain/limits';
 import { createPacketPrintout } from '../../src/services/printoutPacket';
 import {
-  addFlaggedNotes,
-  addMedications,
   addPacketDocument,
   createPrintoutFixture,
-  fillProfile,
   updateProfile,
 } from '../support/printoutFixtures';
+import { addFlaggedNotes, addMedications, fillProfile } from '../support/printoutSamples';
 import { addRecord, createStep } from '../support/recordFixtures';
 import { assertContainsAll, PAPER_SIZES, renderPageTexts } from './printoutRendering';
 

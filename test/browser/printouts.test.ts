@@ -7,12 +7,8 @@ import {
   createDoseChartPrintout,
   createVisitSheetPrintout,
 } from '../../src/services/printoutSheets';
-import {
-  addFlaggedNotes,
-  addMedications,
-  createPrintoutFixture,
-  getTimeArguments,
-} from '../support/printoutFixtures';
+import { createPrintoutFixture, getTimeArguments } from '../support/printoutFixtures';
+import { addFlaggedNotes, addMedications } from '../support/printoutSamples';
 import { addRecord } from '../support/recordFixtures';
 import { assertContainsAll, PAPER_SIZES, renderPageTexts } from './printoutRendering';
 

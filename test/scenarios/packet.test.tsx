@@ -3,12 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { RENDER_TIMEOUT_MS } from '../../src/print/PdfRenderer';
 import { PRESENTATION_TIMEOUT_MS } from '../../src/services/PrintoutController';
 import { SYNC_PROGRESS_KEY } from '../../src/store/syncProgress';
-import {
-  addPacketDocument,
-  fillProfile,
-  getPrintedText,
-  listCacheFiles,
-} from '../support/printoutFixtures';
+import { addPacketDocument, getPrintedText, listCacheFiles } from '../support/printoutFixtures';
+import { fillProfile } from '../support/printoutSamples';
 import { addRecord } from '../support/recordFixtures';
 import {
   flushPromises,
