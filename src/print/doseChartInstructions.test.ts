@@ -15,7 +15,7 @@ test('the chart has a row for each set of instructions, with only its own doses'
   const { groups } = readDoseChartContent(binderStore, ...getTimeArguments(binderStore), TODAY);
 
   expect(groups[0].rows.map(({ details, cells }) => [details, cells[0], cells[1]])).toMatchObject([
-    ['Take 2', { amount: '2 tablets' }, { kind: 'none' }],
-    ['Take 1', { kind: 'none' }, { amount: '1 tablet' }],
+    ['Take 2', { amount: '2\u00A0tablets' }, { kind: 'none' }],
+    ['Take 1', { kind: 'none' }, { amount: '1\u00A0tablet' }],
   ]);
 });
