@@ -1,6 +1,6 @@
 import { createStep } from '../../test/support/recordFixtures';
 import { NOW } from '../../test/support/scheduleFixtures';
-import { listReviewItems } from './medicationReview';
+import { createReviewState, listReviewItems, toggleKept } from './medicationReview';
 
 const MEDICATION = {
   id: 'm1',
@@ -9,7 +9,10 @@ const MEDICATION = {
   schedule: [createStep()],
   fieldTimestamps: {},
 };
-const STATE = { memberId: 'anna', initialMedications: [MEDICATION], keptMedications: [MEDICATION] };
+const STATE = toggleKept(createReviewState([MEDICATION], 'anna', NOW), {
+  medication: MEDICATION,
+  decision: null,
+});
 
 function createEditByMember(memberId) {
   return { ...MEDICATION, name: 'Eliquis', fieldTimestamps: { name: { memberId, updatedAt: 1 } } };
@@ -26,5 +29,5 @@ test('clears the decision to keep after an edit by another member', () => {
 test('omits a medication that was stopped before the review', () => {
   const stopped = { ...MEDICATION, schedule: [createStep({ kind: 'stopped' })] };
 
-  expect(listReviewItems([stopped], { ...STATE, initialMedications: [stopped] }, NOW)).toEqual([]);
+  expect(listReviewItems([stopped], createReviewState([stopped], 'anna', NOW), NOW)).toEqual([]);
 });

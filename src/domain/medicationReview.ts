@@ -7,13 +7,17 @@ import type { LocalDateTime } from './time';
 
 export type ReviewDecision = 'kept' | 'changed' | 'stopped' | 'added';
 
+/** By medication ID. A medication's field timestamps identify its version. */
+type MedicationVersions = Partial<Record<string, Medication['fieldTimestamps']>>;
+
 export interface ReviewState {
   /** The reviewing member. */
   memberId: string | null;
-  /** Every medication, stopped ones included, as it was when the review began. */
-  initialMedications: readonly Medication[];
-  /** Each kept medication as it was when the member kept it. */
-  keptMedications: readonly Medication[];
+  /** Every medication, stopped ones included, when the review began. */
+  initialVersions: MedicationVersions;
+  initiallyStoppedIds: string[];
+  /** Each kept medication when the member kept it. */
+  keptVersions: MedicationVersions;
 }
 
 export interface ReviewItem {
@@ -22,21 +26,40 @@ export interface ReviewItem {
   decision: ReviewDecision | null;
 }
 
+export function createReviewState(
+  medications: readonly Medication[],
+  memberId: string | null,
+  now: LocalDateTime,
+): ReviewState {
+  return {
+    memberId,
+    initialVersions: Object.fromEntries(medications.map((item) => [item.id, item.fieldTimestamps])),
+    initiallyStoppedIds: medications
+      .filter(({ schedule }) => isStoppedAt(schedule, now))
+      .map(({ id }) => id),
+    keptVersions: {},
+  };
+}
+
+export function toggleKept(state: ReviewState, { medication, decision }: ReviewItem): ReviewState {
+  const version = decision === 'kept' ? undefined : medication.fieldTimestamps;
+  return { ...state, keptVersions: { ...state.keptVersions, [medication.id]: version } };
+}
+
 function getReviewDecision(
-  medication: Medication,
-  { memberId, initialMedications, keptMedications }: ReviewState,
+  { id, createdBy, fieldTimestamps, schedule }: Medication,
+  { memberId, initialVersions, keptVersions }: ReviewState,
   now: LocalDateTime,
 ): ReviewDecision | null {
-  if (isStoppedAt(medication.schedule, now)) return 'stopped';
-  const initial = initialMedications.find(({ id }) => id === medication.id);
-  if (!initial && medication.createdBy === memberId) return 'added';
-  const hasOwnEdit = Object.entries(medication.fieldTimestamps).some(
+  if (isStoppedAt(schedule, now)) return 'stopped';
+  const initialVersion = initialVersions[id];
+  if (!initialVersion && createdBy === memberId) return 'added';
+  const hasOwnEdit = Object.entries(fieldTimestamps).some(
     ([fieldName, timestamp]) =>
-      timestamp.memberId === memberId &&
-      !compareStructural(timestamp, initial?.fieldTimestamps[fieldName]),
+      timestamp.memberId === memberId && !compareStructural(timestamp, initialVersion?.[fieldName]),
   );
   if (hasOwnEdit) return 'changed';
-  return keptMedications.some((kept) => compareStructural(kept, medication)) ? 'kept' : null;
+  return compareStructural(keptVersions[id], fieldTimestamps) ? 'kept' : null;
 }
 
 /** Omits the medications that were already stopped when the review began and still are. */
@@ -45,12 +68,17 @@ export function listReviewItems(
   state: ReviewState,
   now: LocalDateTime,
 ): ReviewItem[] {
-  const wasStopped = (medication: Medication) =>
-    state.initialMedications.some(
-      ({ id, schedule }) => id === medication.id && isStoppedAt(schedule, now),
-    );
   return medications
     .map((medication) => ({ medication, decision: getReviewDecision(medication, state, now) }))
-    .filter(({ medication, decision }) => decision !== 'stopped' || !wasStopped(medication))
+    .filter(
+      ({ medication, decision }) =>
+        decision !== 'stopped' || !state.initiallyStoppedIds.includes(medication.id),
+    )
     .sort((first, second) => compareNames(first.medication.name, second.medication.name));
+}
+
+/** `2 of 6 reviewed`. */
+export function formatReviewProgress(items: readonly ReviewItem[]): string {
+  const reviewedCount = items.filter(({ decision }) => decision !== null).length;
+  return `${reviewedCount} of ${items.length} reviewed`;
 }

@@ -138,6 +138,19 @@ describe('the medication review', () => {
     expect(screen.getByText('1 of 2 reviewed')).toBeOnTheScreen();
   });
 
+  test('keeps its decisions after the screen is closed', async () => {
+    await openReview();
+    await pressButton(/^Keep Apixaban/);
+    await pressButton(/^Change Metformin/);
+    await enterText('Amount', '2');
+    await pressButton('Save');
+
+    await pressButton(/^Back/);
+    await pressButton('Review medications, Continue: 2 of 2 reviewed');
+
+    expect(screen.getByText('2 of 2 reviewed')).toBeOnTheScreen();
+  });
+
   test('asks before finishing with a medication that has no decision', async () => {
     const { binderStore } = await openReview();
     await pressButton(/^Keep Apixaban/);

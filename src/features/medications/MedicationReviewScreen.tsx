@@ -1,7 +1,7 @@
 import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { AddButton } from '../../components/AddButton';
 import { useBinderStore } from '../../components/BinderContext';
@@ -10,10 +10,15 @@ import { useAppNavigation } from '../../components/routes';
 import { useServices } from '../../components/ServicesContext';
 import { TimeZoneNote } from '../../components/TimeZoneNote';
 import { useWriteFeedback } from '../../components/useWriteFeedback';
-import { listReviewItems, type ReviewItem } from '../../domain/medicationReview';
-import type { Medication } from '../../domain/records';
+import { formatReviewProgress, toggleKept, type ReviewItem } from '../../domain/medicationReview';
 import { formatCount, formatList } from '../../domain/text';
 import { getLocalDateTime } from '../../domain/time';
+import {
+  createReview,
+  findUnfinishedReview,
+  getReviewItems,
+  storeReview,
+} from '../../store/medicationReviews';
 import { completeMedicationReview } from '../../store/medicationWrites';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -27,23 +32,23 @@ export const MedicationReviewScreen = observer(function MedicationReviewScreen()
   const navigation = useAppNavigation();
   const { dialogs, haptics, toasts } = usePlatform();
   const reportWrite = useWriteFeedback();
-  const now = getLocalDateTime(useServices().device.nowMs, binderStore.timeZone);
-  const medications = binderStore.listRecords('medication');
-  const [initialMedications] = useState(medications);
-  const [keptMedications, setKeptMedications] = useState<Medication[]>([]);
-  const { binderId, canEdit, access } = binderStore;
-  const state = { memberId: access.memberId, initialMedications, keptMedications };
-  const items = listReviewItems(medications, state, now);
+  const { nowMs } = useServices().device;
+  const now = getLocalDateTime(nowMs, binderStore.timeZone);
+  const [review, setReview] = useState(
+    () => findUnfinishedReview(binderStore, nowMs) ?? createReview(binderStore, nowMs),
+  );
+  useEffect(() => storeReview(binderStore, review), [binderStore, review]);
+  const { binderId, canEdit } = binderStore;
+  const items = getReviewItems(binderStore, review, nowMs);
   const undecidedNames = items
     .filter(({ decision }) => decision === null)
     .map(({ medication }) => medication.name);
 
   const openNewForm = () => navigation.navigate('MedicationForm', { binderId });
 
-  const toggleKeep = ({ medication, decision }: ReviewItem) => {
+  const toggleKeep = (item: ReviewItem) => {
     haptics.play('selection');
-    const others = keptMedications.filter(({ id }) => id !== medication.id);
-    setKeptMedications(decision === 'kept' ? others : [...others, medication]);
+    setReview({ ...review, state: toggleKept(review.state, item) });
   };
 
   const confirmKeepingRest = () =>
@@ -62,11 +67,10 @@ export const MedicationReviewScreen = observer(function MedicationReviewScreen()
     navigation.goBack();
   };
 
-  const reviewedCount = items.length - undecidedNames.length;
   return (
     <Screen
       title="Review medications"
-      subtitle={items.length > 0 ? `${reviewedCount} of ${items.length} reviewed` : undefined}
+      subtitle={items.length > 0 ? formatReviewProgress(items) : undefined}
       barRight={canEdit && <AddButton label="Add medication" onPress={openNewForm} />}
       footer={canEdit && <Button label="Finish review" onPress={() => void finishReview()} />}
     >
