@@ -64,9 +64,8 @@ test('a check-off renders only its row and the totals', async () => {
 
   const countRenders = (name) =>
     reactionNames.filter((reactionName) => reactionName === `observer${name}`).length;
-  expect(['DoseRow', 'DayRing', 'DoseDayTitle', 'ScheduledDoses'].map(countRenders)).toEqual([
-    1, 1, 1, 0,
-  ]);
+  const names = ['DoseRow', 'DayRing', 'DoseDayTitle', 'CollapsibleDoseGroup', 'ScheduledDoses'];
+  expect(names.map(countRenders)).toEqual([1, 1, 1, 0, 0]);
 });
 
 test('a double tap leaves the dose given', async () => {

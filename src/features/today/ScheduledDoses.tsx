@@ -5,7 +5,6 @@ import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
 
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
-import { DoseGroupSection } from '../../components/DoseGroupSection';
 import { useAppNavigation } from '../../components/routes';
 import { useServices } from '../../components/ServicesContext';
 import { TimeZoneNote } from '../../components/TimeZoneNote';
@@ -20,6 +19,9 @@ import { IconTile } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Footnote } from '../../ui/Section';
 import { useTheme } from '../../ui/theme';
+import { CollapsibleDoseGroup } from './CollapsibleDoseGroup';
+import { findCurrentGroupIndex } from './finishedGroupText';
+import { useViewStartTime } from './useViewStartTime';
 import { WeekRings } from './WeekRings';
 
 const NoMedicationsCard = observer(function NoMedicationsCard() {
@@ -55,15 +57,23 @@ export const ScheduledDoses = observer(function ScheduledDoses() {
   const groups = useComputed(
     useCallback(() => groupDoses(listTodayDoses(binderStore, device.nowMs)), [binderStore, device]),
   );
-  const { binderId, canEdit } = binderStore;
+  // Groups collapse only when Today comes into view, so that no row moves during a tap.
+  const viewStartedAt = useViewStartTime();
+  const { binderId, canEdit, timeZone } = binderStore;
+  const currentGroupIndex = findCurrentGroupIndex(groups, viewStartedAt, timeZone);
   if (binderStore.listRecords('medication').length === 0) return <NoMedicationsCard />;
 
   return (
     <>
       {!isLargeText && <WeekRings />}
       <TimeZoneNote />
-      {groups.map((group) => (
-        <DoseGroupSection key={group.date + group.time} group={group} listDate={today} />
+      {groups.map((group, index) => (
+        <CollapsibleDoseGroup
+          key={group.date + group.time}
+          group={group}
+          isSuperseded={index < currentGroupIndex}
+          viewStartedAt={viewStartedAt}
+        />
       ))}
       {groups.length === 0 && (
         <RowGroup>
