@@ -58,11 +58,7 @@ export const CollapsibleDoseGroup = observer(function CollapsibleDoseGroup({
         style={styles.toggle}
       >
         {!isLargeText && (
-          <IconTile
-            icon={isAllGiven ? Check : Minus}
-            tone={isAllGiven ? 'accent' : 'neutral'}
-            size={32}
-          />
+          <IconTile icon={isAllGiven ? Check : Minus} tone={isAllGiven ? 'accent' : 'neutral'} />
         )}
         <View style={styles.text}>
           <Text variant="bodyStrong">{title}</Text>
@@ -86,13 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.md,
   },
-  text: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: SPACING.sm,
-  },
+  text: { flex: 1 },
 });
