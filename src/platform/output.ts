@@ -4,6 +4,12 @@ export interface PageLayout {
   marginPt: number;
 }
 
+/** Printed with `Page N of M` in the bottom margin of every page after the first. */
+export interface PageFooter {
+  personName: string;
+  details: string;
+}
+
 /** A temporary PDF that the caller moves or deletes. */
 export interface RenderedPdf {
   uri: string;
@@ -14,7 +20,7 @@ export type OutputResult = 'completed' | 'canceled';
 
 export interface Printer {
   /** Never settles if the renderer's process terminates, so callers apply a timeout. */
-  renderPdf(html: string, layout: PageLayout): Promise<RenderedPdf>;
+  renderPdf(html: string, layout: PageLayout, footer?: PageFooter): Promise<RenderedPdf>;
   /** May never settle after its dialog closes. */
   printPdf(uri: string): Promise<OutputResult>;
 }

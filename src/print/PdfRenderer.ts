@@ -1,11 +1,16 @@
 import type { PlatformServices } from '../platform';
-import type { PageLayout, Printer, RenderedPdf } from '../platform/output';
+import type { PageFooter, PageLayout, Printer, RenderedPdf } from '../platform/output';
 import type { Html } from './html';
 
 export const RENDER_TIMEOUT_MS = 30_000;
 
 interface RenderPlatform extends Pick<PlatformServices, 'clock' | 'files'> {
   printer: Pick<Printer, 'renderPdf'>;
+}
+
+export interface RenderOptions {
+  footer?: PageFooter;
+  timeoutMs?: number;
 }
 
 export class RenderTimeoutError extends Error {
@@ -22,9 +27,12 @@ export class PdfRenderer {
   ) {}
 
   /** Rejects with `RenderTimeoutError` after `timeoutMs`, and deletes a file that arrives later. */
-  renderPdf(document: Html, timeoutMs = RENDER_TIMEOUT_MS): Promise<RenderedPdf> {
+  renderPdf(
+    document: Html,
+    { footer, timeoutMs = RENDER_TIMEOUT_MS }: RenderOptions = {},
+  ): Promise<RenderedPdf> {
     const { clock, printer } = this.platform;
-    const pendingPdf = printer.renderPdf(document.markup, this.layout);
+    const pendingPdf = printer.renderPdf(document.markup, this.layout, footer);
     return new Promise((resolve, reject) => {
       const cancelTimer = clock.startTimer(() => {
         reject(new RenderTimeoutError(timeoutMs));
@@ -32,17 +40,6 @@ export class PdfRenderer {
       }, timeoutMs);
       pendingPdf.finally(cancelTimer).then(resolve, reject);
     });
-  }
-
-  /** Renders a document that states its own length, until the stated `pageCount` is the real one. */
-  async renderWithPageCount(
-    createDocument: (pageCount: number) => Html,
-    pageCount = 1,
-  ): Promise<RenderedPdf> {
-    const pdf = await this.renderPdf(createDocument(pageCount));
-    if (pdf.pageCount <= pageCount) return pdf;
-    await this.deletePdf(pdf);
-    return this.renderWithPageCount(createDocument, pdf.pageCount);
   }
 
   deletePdf({ uri }: RenderedPdf): Promise<void> {

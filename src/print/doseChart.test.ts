@@ -3,9 +3,10 @@ import { addRecord, createDoseTime, createStep } from '../../test/support/record
 import { createBinderFixture } from '../../test/support/storeFixtures';
 import { readDoseChartContent } from './doseChartContent';
 import { createDoseChartHtml } from './doseChartHtml';
+import { DEFAULT_DENSITY } from './styles';
 
 /** The chart runs from Tuesday, January 12, to Monday, January 18. */
-function renderChartText(steps, doseEventFields = null) {
+function renderChartText(steps, doseEventFields = null, pageCount = 1) {
   const { binderStore } = createBinderFixture({ now: '2027-01-12 09:41' });
   const { id } = addRecord(binderStore, 'medication', {
     schedule: steps.map((step) => createStep(step)),
@@ -14,7 +15,7 @@ function renderChartText(steps, doseEventFields = null) {
     addRecord(binderStore, 'doseEvent', { medicationId: id, ...doseEventFields });
   }
   const content = readDoseChartContent(binderStore, ...getTimeArguments(binderStore), '2027-01-12');
-  const { markup } = createDoseChartHtml(content, [], 1);
+  const { markup } = createDoseChartHtml(content, [], { density: DEFAULT_DENSITY, pageCount });
   return extractHtmlText(markup.replaceAll('<span class="checkbox">', '☐'));
 }
 
@@ -22,6 +23,12 @@ test('has a box only on the day of a weekly dose', () => {
   const text = renderChartText([{ kind: 'weekdays', weekdays: [0] }]);
 
   expect(text).toContain(`Apixaban 5 mg ${'No dose '.repeat(5)}☐1 tablet No dose`);
+});
+
+test('names the time and the day in each row of a chart of several pages', () => {
+  const text = renderChartText([{}], null, 2);
+
+  expect(text).toContain('8 AM Apixaban 5 mg Tue Jan 12 ☐1 tablet Wed Jan 13 ☐1 tablet');
 });
 
 test('follows a taper to its last day', () => {

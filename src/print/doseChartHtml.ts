@@ -1,8 +1,10 @@
 import { NO_BREAK_SPACE } from '../domain/text';
+import type { LocalDate } from '../domain/time';
 import { formatDatePattern } from '../domain/timeFormat';
 import { createAllergyBand } from './allergyList';
 import type { ChartCell, ChartRow, DoseChartContent } from './doseChartContent';
 import { html, type Html, type HtmlValue } from './html';
+import type { PageFit } from './pageFit';
 import {
   CHECKBOX,
   createContinuationBand,
@@ -15,45 +17,62 @@ import {
   createWarningBand,
 } from './pageParts';
 import { formatPrintedRange } from './printoutHeader';
-import { MIN_FONT_SIZE_PT } from './styles';
+import { MIN_FONT_SIZE_PT, type Density } from './styles';
 
 export const DOSE_CHART_TITLE = 'Weekly dose chart';
 
-/** WebKit does not repeat table headings on a new page, so each short grid has its own, with the name. */
-const MAX_GRID_ROW_COUNT = 6;
 /** Longer details take the row's full width, where they need fewer lines. */
 const MAX_INLINE_DETAILS_LENGTH = 90;
 
-const CSS = `
-  .grid { margin: 9pt 1pt 0; break-inside: avoid; }
-  .grid td {
-    padding: 3pt 1pt; border: 0.5pt solid #777;
-    font-size: ${MIN_FONT_SIZE_PT}pt; text-align: center; vertical-align: middle;
-  }
-  .grid td:first-child { width: 27%; padding: 3pt 5pt; font-size: 1em; text-align: left; }
-  .grid .dates td { border-bottom: 1.25pt solid #111; background: #f1f0ea; }
-  .grid .none { color: #555; background: #e4e4e4; }
-  .grid .blank { height: 48pt; vertical-align: top; }
-  .grid .checkbox { display: block; margin: 0 auto 1pt; }
-`;
+/** A row is a block that holds a table, so that a page can end after any row. */
+function createCss({ gapPt }: Density): string {
+  return `
+    .group { margin-top: ${gapPt * 2}pt; }
+    .grid { margin: -1px 1pt 0; break-inside: avoid; }
+    .grid td {
+      padding: ${gapPt * 0.75}pt 1pt; border: 1px solid #777;
+      font-size: ${MIN_FONT_SIZE_PT}pt; text-align: center; vertical-align: middle;
+    }
+    .grid td:first-child {
+      width: 26%; padding-left: 5pt; padding-right: 3pt; font-size: 1em; text-align: left;
+    }
+    .grid.dates td { background: #f1f0ea; }
+    .grid .none { color: #555; background: #e4e4e4; }
+    .grid .blank { height: ${28 + gapPt * 5}pt; vertical-align: top; }
+    .grid .checkbox { display: block; margin: 0 auto 1pt; }
+  `;
+}
 
-function createCell(cell: ChartCell): Html {
+interface GridOptions {
+  /** A time, or `As needed`. */
+  title: string;
+  dates: LocalDate[];
+  /** WebKit does not repeat headings on a new page, so a longer chart names them in every row. */
+  hasRowLabels: boolean;
+}
+
+function createCell(cell: ChartCell, label: HtmlValue): Html {
   switch (cell.kind) {
     case 'none':
-      return html`<td class="none">No dose</td>`;
+      return html`<td class="none">${label}No dose</td>`;
     case 'recorded':
-      return html`<td><b>${cell.text}</b></td>`;
+      return html`<td>${label}<b>${cell.text}</b></td>`;
     case 'asNeeded':
-      return html`<td class="blank"><b>${cell.givenTexts.join('\n')}</b></td>`;
+      return html`<td class="blank">${label}<b>${cell.givenTexts.join('\n')}</b></td>`;
     case 'open': {
       const amount = cell.amount?.replace(NO_BREAK_SPACE, ' ') ?? 'Amount: ______';
       const note = cell.note && html`<p><b>${cell.note}</b></p>`;
-      return html`<td>${CHECKBOX}${amount}${note}</td>`;
+      return html`<td>${label}${CHECKBOX}${amount}${note}</td>`;
     }
   }
 }
 
-function createGridRow({ name, details, cells }: ChartRow): Html {
+function createGridRow(
+  { name, details, cells }: ChartRow,
+  { title, dates, hasRowLabels }: GridOptions,
+): Html {
+  const createLabel = (text: HtmlValue) => hasRowLabels && html`<p class="small">${text}</p>`;
+  const dayLabels = dates.map((date) => createLabel(formatDatePattern(date, 'EEE MMM d')));
   const isInline = details.length <= MAX_INLINE_DETAILS_LENGTH;
   const detailsBlock = html`<p class="small">${details}</p>`;
   const detailsRow = html`<tr>
@@ -61,49 +80,57 @@ function createGridRow({ name, details, cells }: ChartRow): Html {
       <p class="small"><b>${name}:</b> ${details}</p>
     </td>
   </tr>`;
-  return html`<tr>
-      <td><b>${name}</b>${isInline && detailsBlock}</td>
-      ${cells.map(createCell)}
-    </tr>
-    ${!isInline && detailsRow}`;
+  return html`<div class="grid">
+    <table>
+      <tr>
+        <td>${createLabel(html`<b>${title}</b>`)}<b>${name}</b>${isInline && detailsBlock}</td>
+        ${cells.map((cell, index) => createCell(cell, dayLabels[index]))}
+      </tr>
+      ${!isInline && detailsRow}
+    </table>
+  </div>`;
 }
 
-function createGrids(
-  title: string,
-  { header, dates }: DoseChartContent,
-  rows: ChartRow[],
-): HtmlValue {
+/** The first heading of the chart has the dates, and the others only the weekdays. */
+function createHeading({ title, dates }: GridOptions, hasDates: boolean): Html {
   const dateCells = dates.map(
     (date) =>
       html`<td>
-        <b>${formatDatePattern(date, 'EEEE')}</b><br />${formatDatePattern(date, 'MMM d')}
+        <b>${formatDatePattern(date, 'EEEE')}</b>
+        ${hasDates && html`<p>${formatDatePattern(date, 'MMM d')}</p>`}
       </td>`,
   );
-  return Array.from({ length: Math.ceil(rows.length / MAX_GRID_ROW_COUNT) }, (_, gridIndex) => {
-    const firstRowIndex = gridIndex * MAX_GRID_ROW_COUNT;
-    return html`<div class="grid">
-      <table>
-        <tr class="dates">
-          <td>
-            <b class="large">${title}</b>${gridIndex > 0 && ' continued'}
-            <p class="small truncated">${header.personName}</p>
-          </td>
-          ${dateCells}
-        </tr>
-        ${rows.slice(firstRowIndex, firstRowIndex + MAX_GRID_ROW_COUNT).map(createGridRow)}
-      </table>
-    </div>`;
-  });
+  return html`<div class="grid dates">
+    <table>
+      <tr>
+        <td><b class="large">${title}</b></td>
+        ${dateCells}
+      </tr>
+    </table>
+  </div>`;
+}
+
+function createGrids({ dates, groups, asNeeded }: DoseChartContent, pageCount: number): Html[] {
+  return [...groups, { time: 'As needed', rows: asNeeded }]
+    .filter(({ rows }) => rows.length > 0)
+    .map(({ time, rows }, groupIndex) => {
+      const options = { title: time, dates, hasRowLabels: pageCount > 1 };
+      const [firstRow, ...otherRows] = rows.map((row) => createGridRow(row, options));
+      return html`<div class="group unbroken">
+          ${createHeading(options, groupIndex === 0)}${firstRow}
+        </div>
+        ${otherRows}`;
+    });
 }
 
 export function createDoseChartHtml(
   content: DoseChartContent,
   stampLines: string[],
-  pageCount: number,
+  { density, pageCount }: PageFit,
 ): Html {
   const { header, range, groups, asNeeded, notDue } = content;
   const notDueRows = notDue.map(({ name, details }) => createRow(html`<b>${name}</b> ${details}`));
-  return createDocument({ title: DOSE_CHART_TITLE, css: CSS }, [
+  return createDocument({ title: DOSE_CHART_TITLE, density, css: createCss(density) }, [
     createHeader(header, {
       label: DOSE_CHART_TITLE,
       stampLines,
@@ -113,8 +140,7 @@ export function createDoseChartHtml(
     createAllergyBand(content.allergies),
     createWarningBand(content.conflicts),
     groups.length === 0 && createParagraph('No doses are scheduled on these days.'),
-    groups.map(({ time, rows }) => createGrids(time, content, rows)),
-    createGrids('As needed', content, asNeeded),
+    createGrids(content, pageCount),
     asNeeded.length > 0 && html`<p class="small text">Write the time of each as-needed dose.</p>`,
     notDue.length > 0 && createSection('No dose on these days', notDueRows),
     createFooter(header, 'End of dose chart'),

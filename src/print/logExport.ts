@@ -10,7 +10,12 @@ import { html, type Html } from './html';
 import { createDocument, createFooter, createHeader, createParagraph } from './pageParts';
 import { RENDER_TIMEOUT_MS } from './PdfRenderer';
 import type { Printout, RenderContext } from './printout';
-import { formatPrintedRange, readPrintoutHeader, type PrintoutContent } from './printoutHeader';
+import {
+  formatPrintedRange,
+  getPageFooter,
+  readPrintoutHeader,
+  type PrintoutContent,
+} from './printoutHeader';
 
 const TITLE = 'Care log';
 const CHUNK_ENTRY_COUNT = 100;
@@ -92,9 +97,9 @@ export function createLogExportPrintout(
       revision: getLogRangeRevision(binderStore, range),
     }),
     renderPdf: async (content, context) =>
-      context.renderer.renderPdf(
-        await createLogExportHtml(binderStore, content, context),
-        RENDER_TIMEOUT_MS + content.revision.entryCount * TIMEOUT_PER_ENTRY_MS,
-      ),
+      context.renderer.renderPdf(await createLogExportHtml(binderStore, content, context), {
+        footer: getPageFooter(content.header),
+        timeoutMs: RENDER_TIMEOUT_MS + content.revision.entryCount * TIMEOUT_PER_ENTRY_MS,
+      }),
   };
 }

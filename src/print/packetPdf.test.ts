@@ -180,6 +180,22 @@ describe('pagination', () => {
     expect(getFontSizePt(await renderHtml())).toBe(8.5);
   });
 
+  test.each([
+    [2, undefined],
+    [3, { personName: 'Margaret Ellis', details: 'Birth date not recorded' }],
+  ])(
+    'gives a packet with a summary of %i pages the footer %j',
+    async (pageCount, expectedFooter) => {
+      const { binderStore, printer, renderHtml } = createPacketFixture();
+      addPacketDocument(binderStore);
+      printer.countPages = () => pageCount;
+
+      await renderHtml();
+
+      expect(printer.renderRequests.at(-1).footer).toEqual(expectedFooter);
+    },
+  );
+
   test('counts a page that the continuation notice adds', async () => {
     const { binderStore, printer, renderText } = createPacketFixture();
     addPacketDocument(binderStore);

@@ -3,25 +3,19 @@ import { html, type Html } from './html';
 import { countAttachedPages } from './packetAttachments';
 import type { PacketContent } from './packetContent';
 import { createSummary, createSummaryCss, type SummaryOptions } from './packetSummary';
+import { getRenderOptions, renderFittedPdf, type PageFit } from './pageFit';
 import { getSafeContentHeightPx } from './pageLayout';
 import { createDocument, createJpegImage } from './pageParts';
 import type { PdfRenderer } from './PdfRenderer';
 import type { RenderContext } from './printout';
 import { formatBirthDate, type PrintoutHeader } from './printoutHeader';
-import { DEFAULT_DENSITY, MIN_FONT_SIZE_PT, type Density } from './styles';
+import { TIGHTEST_DENSITY, type Density } from './styles';
 
 export const PACKET_TITLE = 'Emergency packet';
 
 const ACCENT_COLOR = '#b3261e';
 /** The caption of an attached page, with spare height. */
 const CAPTION_HEIGHT_PX = 72;
-
-const PREFERRED_DENSITIES: Density[] = [
-  DEFAULT_DENSITY,
-  { fontSizePt: 9.5, lineHeight: 1.2, gapPt: 3 },
-  { fontSizePt: 9, lineHeight: 1.15, gapPt: 2 },
-];
-const TIGHTEST_DENSITY: Density = { fontSizePt: MIN_FONT_SIZE_PT, lineHeight: 1.12, gapPt: 1.25 };
 
 interface PacketOptions extends SummaryOptions {
   density: Density;
@@ -45,25 +39,6 @@ function createPacketHtml(
     createSummary(content, options),
     attachedPages,
   ]);
-}
-
-/** Tightens the summary until it fits one page. At `TIGHTEST_DENSITY`, it continues on further pages. */
-async function fitSummary(
-  content: PacketContent,
-  baseOptions: Omit<PacketOptions, 'density' | 'summaryPageCount'>,
-  renderer: PdfRenderer,
-): Promise<{ pdf: RenderedPdf; options: PacketOptions }> {
-  for (const density of PREFERRED_DENSITIES) {
-    const options = { ...baseOptions, density, summaryPageCount: 1 };
-    const pdf = await renderer.renderPdf(createPacketHtml(content, options));
-    if (pdf.pageCount === 1) return { pdf, options };
-    await renderer.deletePdf(pdf);
-  }
-  const options = { ...baseOptions, density: TIGHTEST_DENSITY };
-  const pdf = await renderer.renderWithPageCount((summaryPageCount) =>
-    createPacketHtml(content, { ...options, summaryPageCount }),
-  );
-  return { pdf, options: { ...options, summaryPageCount: pdf.pageCount } };
 }
 
 /** One line whatever the name's length, so that the image below it always fits its page. */
@@ -106,13 +81,28 @@ export async function renderPacketPdf(
   content: PacketContent,
   { renderer, stampLines }: Pick<RenderContext, 'renderer' | 'stampLines'>,
 ): Promise<RenderedPdf> {
-  const { photoUri, attachments } = content;
+  const { header, photoUri, attachments } = content;
   const { platform, layout } = renderer;
   const photo =
     photoUri === null ? null : createJpegImage(await platform.files.readBase64(photoUri));
-  const { pdf, options } = await fitSummary(content, { stampLines, photo, layout }, renderer);
+  const getOptions = ({ density, pageCount }: PageFit): PacketOptions => ({
+    stampLines,
+    photo,
+    layout,
+    density,
+    summaryPageCount: pageCount,
+  });
+  const { pdf, fit } = await renderFittedPdf(
+    renderer,
+    header,
+    (summaryFit) => createPacketHtml(content, getOptions(summaryFit)),
+    TIGHTEST_DENSITY,
+  );
   if (countAttachedPages(attachments) === 0) return pdf;
   await renderer.deletePdf(pdf);
-  const attachedPages = await createAttachedPages(content, options.summaryPageCount, renderer);
-  return renderer.renderPdf(createPacketHtml(content, options, attachedPages));
+  const attachedPages = await createAttachedPages(content, fit.pageCount, renderer);
+  return renderer.renderPdf(
+    createPacketHtml(content, getOptions(fit), attachedPages),
+    getRenderOptions(header, fit),
+  );
 }

@@ -7,6 +7,7 @@ import {
   formatTimeZone,
   type TimeDisplay,
 } from '../domain/timeFormat';
+import type { PageFooter } from '../platform/output';
 import type { BinderStore } from '../store/BinderStore';
 import { SYNC_PROGRESS_KEY } from '../store/syncProgress';
 
@@ -51,6 +52,10 @@ export function readPrintoutHeader(binderStore: BinderStore, display: TimeDispla
 /** `Born October 14, 1942`. */
 export function formatBirthDate({ birthDate }: PrintoutHeader): string {
   return birthDate === null ? 'Birth date not recorded' : `Born ${birthDate}`;
+}
+
+export function getPageFooter(header: PrintoutHeader): PageFooter {
+  return { personName: header.personName, details: formatBirthDate(header) };
 }
 
 /** `Born October 14, 1942 (84) · Female`. */

@@ -9,6 +9,19 @@ export interface Density {
 }
 
 export const DEFAULT_DENSITY: Density = { fontSizePt: 10, lineHeight: 1.25, gapPt: 4 };
+export const TIGHTEST_DENSITY: Density = {
+  fontSizePt: MIN_FONT_SIZE_PT,
+  lineHeight: 1.12,
+  gapPt: 1.25,
+};
+
+/** Loosest first. */
+export const DENSITIES: Density[] = [
+  DEFAULT_DENSITY,
+  { fontSizePt: 9.5, lineHeight: 1.2, gapPt: 3 },
+  { fontSizePt: 9, lineHeight: 1.15, gapPt: 2 },
+  TIGHTEST_DENSITY,
+];
 
 /**
  * Block and table layout only, which WebKit paginates reliably. It ignores `break-inside` on table

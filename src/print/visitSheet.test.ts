@@ -1,6 +1,7 @@
 import { extractHtmlText, getTimeArguments } from '../../test/support/printoutFixtures';
 import { addRecord, createStep } from '../../test/support/recordFixtures';
 import { createBinderFixture, parseInstant } from '../../test/support/storeFixtures';
+import { DEFAULT_DENSITY } from './styles';
 import { readVisitSheetContent } from './visitSheetContent';
 import { createVisitSheetHtml } from './visitSheetHtml';
 
@@ -19,7 +20,10 @@ function createVisitFixture({ hasEarlierVisit = true } = {}) {
     readContent,
     addMedication: (steps) =>
       addRecord(binderStore, 'medication', { schedule: steps.map((step) => createStep(step)) }),
-    renderText: () => extractHtmlText(createVisitSheetHtml(readContent(), [], 1).markup),
+    renderText: () =>
+      extractHtmlText(
+        createVisitSheetHtml(readContent(), [], { density: DEFAULT_DENSITY, pageCount: 1 }).markup,
+      ),
   };
 }
 

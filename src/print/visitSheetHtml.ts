@@ -2,6 +2,7 @@ import { createAllergyBand } from './allergyList';
 import { createFlaggedNoteRows, DATED_ROW_WIDTH_PERCENTS } from './flaggedNotes';
 import { html, type Html } from './html';
 import { createMedicationSection } from './medicationSection';
+import type { PageFit } from './pageFit';
 import {
   CHECKBOX,
   createCells,
@@ -29,7 +30,7 @@ const CSS = `
 export function createVisitSheetHtml(
   content: VisitSheetContent,
   stampLines: string[],
-  pageCount: number,
+  { density, pageCount }: PageFit,
 ): Html {
   const { header, periodText } = content;
   const questionRows = content.questions.map(({ text, isAsked }) =>
@@ -42,7 +43,10 @@ export function createVisitSheetHtml(
     { length: BLANK_LINE_COUNT },
     () => html`<div class="blank-line"></div>`,
   );
-  return createDocument({ title: VISIT_SHEET_TITLE, css: CSS }, [
+  const notesSection = createSection('What the doctor said', [
+    [createTextBlocks([content.notesAfter]), blankLines],
+  ]);
+  return createDocument({ title: VISIT_SHEET_TITLE, density, css: CSS }, [
     createHeader(header, { label: VISIT_SHEET_TITLE, stampLines }),
     createContinuationBand('sheet', pageCount),
     html`<p class="visit"><b class="large">${content.title}</b><br />${content.details}</p>`,
@@ -51,7 +55,6 @@ export function createVisitSheetHtml(
     createMedicationSection(content.medications),
     createSection(`Medication changes ${periodText}`, changeRows),
     createSection(`Flagged ${periodText}`, createFlaggedNoteRows(content.flaggedNotes)),
-    createSection('What the doctor said', [[createTextBlocks([content.notesAfter]), blankLines]]),
-    createFooter(header, 'End of visit sheet'),
+    html`<div class="unbroken">${notesSection}${createFooter(header, 'End of visit sheet')}</div>`,
   ]);
 }

@@ -2,6 +2,7 @@ import type { Appointment } from '../domain/records';
 import type { LocalDate } from '../domain/time';
 import { readDoseChartContent, type DoseChartContent } from '../print/doseChartContent';
 import { createDoseChartHtml, DOSE_CHART_TITLE } from '../print/doseChartHtml';
+import { renderFittedPdf } from '../print/pageFit';
 import type { Printout } from '../print/printout';
 import { readVisitSheetContent, type VisitSheetContent } from '../print/visitSheetContent';
 import { createVisitSheetHtml, VISIT_SHEET_TITLE } from '../print/visitSheetHtml';
@@ -23,10 +24,12 @@ export function createDoseChartPrintout(
         device.nowMs,
         firstDate,
       ),
-    renderPdf: (content, { renderer, stampLines }) =>
-      renderer.renderWithPageCount((pageCount) =>
-        createDoseChartHtml(content, stampLines, pageCount),
-      ),
+    async renderPdf(content, { renderer, stampLines }) {
+      const { pdf } = await renderFittedPdf(renderer, content.header, (fit) =>
+        createDoseChartHtml(content, stampLines, fit),
+      );
+      return pdf;
+    },
   };
 }
 
@@ -45,9 +48,11 @@ export function createVisitSheetPrintout(
         device.nowMs,
         binderStore.findRecord('appointment', appointment.id) ?? appointment,
       ),
-    renderPdf: (content, { renderer, stampLines }) =>
-      renderer.renderWithPageCount((pageCount) =>
-        createVisitSheetHtml(content, stampLines, pageCount),
-      ),
+    async renderPdf(content, { renderer, stampLines }) {
+      const { pdf } = await renderFittedPdf(renderer, content.header, (fit) =>
+        createVisitSheetHtml(content, stampLines, fit),
+      );
+      return pdf;
+    },
   };
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import { addPageFooter } from '../../dev/addPageFooter';
 import { createChromiumRenderer } from '../../dev/server/createChromiumRenderer';
 import { extractPageTexts } from '../../dev/server/pdf';
 import { A4_LAYOUT, LETTER_LAYOUT } from '../../src/print/pageLayout';
@@ -20,7 +21,10 @@ function createScaledRenderer(browser, files, layout, pixelsPerPoint) {
   const scaleLength = (lengthPt) =>
     ((lengthPt - 2 * marginPt) * pixelsPerPoint) / CHROMIUM_PIXELS_PER_POINT + 2 * marginPt;
   const scaledLayout = { widthPt: scaleLength(widthPt), heightPt: scaleLength(heightPt), marginPt };
-  const printer = { renderPdf: (html) => platform.printer.renderPdf(html, scaledLayout) };
+  const printer = {
+    renderPdf: (html, _layout, footer) =>
+      platform.printer.renderPdf(addPageFooter(html, footer), scaledLayout),
+  };
   return new PdfRenderer({ ...platform, printer }, layout);
 }
 

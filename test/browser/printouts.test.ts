@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { after, before, describe, test } from 'node:test';
 
 import { launchChromium } from '../../dev/server/chromium';
 import { createLogExportPrintout } from '../../src/print/logExport';
@@ -24,47 +24,66 @@ async function renderDoseChart(medicationCount, layout) {
 }
 
 for (const [paperName, layout] of PAPER_SIZES) {
-  test(`fits a dose chart of 6 medications on one ${paperName} page`, async () => {
-    const { pageTexts } = await renderDoseChart(6, layout);
+  test(`fits a dose chart of 14 medications on one ${paperName} page`, async () => {
+    const { pageTexts } = await renderDoseChart(14, layout);
 
     assert.equal(pageTexts.length, 1);
   });
 
-  test(`charts all of 40 medications on ${paperName}`, async () => {
-    const { names, pageTexts } = await renderDoseChart(40, layout);
+  describe(`a dose chart of 40 medications on ${paperName}`, () => {
+    let names, pageTexts;
+    before(async () => ({ names, pageTexts } = await renderDoseChart(40, layout)));
 
-    assertContainsAll(pageTexts, [...names, `Page 1 of ${pageTexts.length}.`]);
+    test('charts every medication', () => {
+      assertContainsAll(pageTexts, [...names, `Page 1 of ${pageTexts.length}.`]);
+    });
+
+    test('names the person and the days on every page', () => {
+      assert.ok(pageTexts.length > 2);
+      pageTexts.forEach((text) => assertContainsAll([text], ['Margaret Ellis', 'Wed Jan 13']));
+    });
   });
 }
 
-test('names the person and the days on every page of a long dose chart', async () => {
-  const { pageTexts } = await renderDoseChart(40);
-
-  assert.ok(pageTexts.length > 2);
-  pageTexts.forEach((text) => assertContainsAll([text], ['Margaret Ellis', 'Wednesday Jan 13']));
-});
-
-test('prints every medication and flagged note on a long visit sheet', async () => {
+async function renderVisitSheet(medicationCount, noteCount, sentenceCount) {
   const { binderStore, device } = createPrintoutFixture();
   const expectedTexts = [
-    ...addMedications(binderStore, 40),
-    ...addFlaggedNotes(binderStore, 20, 12),
+    ...addMedications(binderStore, medicationCount),
+    ...addFlaggedNotes(binderStore, noteCount, sentenceCount),
   ];
-  const printout = createVisitSheetPrintout(
-    binderStore,
-    device,
-    addRecord(binderStore, 'appointment'),
-  );
+  const appointment = addRecord(binderStore, 'appointment');
+  const printout = createVisitSheetPrintout(binderStore, device, appointment);
+  return { expectedTexts, pageTexts: await renderPageTexts(browser, binderStore, printout) };
+}
 
-  assertContainsAll(await renderPageTexts(browser, binderStore, printout), expectedTexts);
-});
-
-test('prints every note of a long log export', async () => {
+async function renderLogExport() {
   const { binderStore } = createPrintoutFixture();
-  const noteTexts = addFlaggedNotes(binderStore, 250, 3);
+  const expectedTexts = addFlaggedNotes(binderStore, 250, 3);
   const [display] = getTimeArguments(binderStore);
   const range = { firstDate: '2026-01-01', lastDate: '2027-01-12' };
   const printout = createLogExportPrintout(binderStore, display, range);
+  return { expectedTexts, pageTexts: await renderPageTexts(browser, binderStore, printout) };
+}
 
-  assertContainsAll(await renderPageTexts(browser, binderStore, printout), noteTexts);
+test('fits a visit sheet of 7 medications and 3 flagged notes on one page', async () => {
+  const { pageTexts } = await renderVisitSheet(7, 3, 1);
+
+  assert.equal(pageTexts.length, 1);
 });
+
+for (const [printoutName, renderPrintout] of [
+  ['visit sheet', () => renderVisitSheet(40, 20, 12)],
+  ['log export', renderLogExport],
+]) {
+  describe(`a long ${printoutName}`, () => {
+    let expectedTexts, pageTexts;
+    before(async () => ({ expectedTexts, pageTexts } = await renderPrintout()));
+
+    test('prints every entry', () => assertContainsAll(pageTexts, expectedTexts));
+
+    test('names the person on every page', () => {
+      assert.ok(pageTexts.length > 2);
+      pageTexts.forEach((text) => assertContainsAll([text], ['Margaret Ellis']));
+    });
+  });
+}

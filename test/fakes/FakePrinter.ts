@@ -1,11 +1,17 @@
 import { strFromU8, strToU8 } from 'fflate';
 
-import type { OutputResult, PageLayout, Printer, RenderedPdf } from '../../src/platform/output';
+import type {
+  OutputResult,
+  PageFooter,
+  PageLayout,
+  Printer,
+  RenderedPdf,
+} from '../../src/platform/output';
 import type { FakeFiles } from './FakeFiles';
 
 /** Its "PDF" is the HTML itself. The browser tests cover real pagination. */
 export class FakePrinter implements Printer {
-  readonly renderRequests: { html: string; layout: PageLayout }[] = [];
+  readonly renderRequests: { html: string; layout: PageLayout; footer?: PageFooter }[] = [];
   readonly printedHtml: string[] = [];
   printResult: OutputResult = 'completed';
   /** Defaults to one page, plus one for each forced page break. */
@@ -25,8 +31,8 @@ export class FakePrinter implements Printer {
     this.resumeCallbacks.splice(0).forEach((resume) => resume());
   }
 
-  async renderPdf(html: string, layout: PageLayout): Promise<RenderedPdf> {
-    this.renderRequests.push({ html, layout });
+  async renderPdf(html: string, layout: PageLayout, footer?: PageFooter): Promise<RenderedPdf> {
+    this.renderRequests.push({ html, layout, footer });
     if (this.shouldSuspend(html)) {
       await new Promise<void>((resolve) => this.resumeCallbacks.push(resolve));
     }

@@ -1,6 +1,7 @@
 import type { PlatformServices } from '../../../src/platform';
 import type { OutputResult } from '../../../src/platform/output';
 import type { FakePlatform } from '../../../test/fakes/createFakePlatform';
+import { addPageFooter } from '../../addPageFooter';
 import { readResponseBytes, requestServer } from '../serverRequest';
 
 /** Printing and sharing a file both download it. Shared text and links appear in a dialog. */
@@ -27,8 +28,9 @@ export function createBrowserOutput({
 
   return {
     printer: {
-      async renderPdf(html, layout) {
-        const response = await requestServer('/pdf/render', JSON.stringify({ html, layout }));
+      async renderPdf(html, layout, footer) {
+        const body = JSON.stringify({ html: addPageFooter(html, footer), layout });
+        const response = await requestServer('/pdf/render', body);
         const uri = files.createTemporaryFile(await readResponseBytes(response), 'pdf');
         return { uri, pageCount: Number(response.headers.get('Page-Count')) };
       },
