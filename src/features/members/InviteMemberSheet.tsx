@@ -4,7 +4,6 @@ import { observer } from 'mobx-react-lite';
 import { useController } from 'react-hook-form';
 
 import { useBinderStore } from '../../components/BinderContext';
-import { useAppNavigation } from '../../components/routes';
 import { useSession } from '../../components/ServicesContext';
 import { createNameRule } from '../../domain/formRules';
 import { ROLE_LABELS } from '../../domain/labels';
@@ -41,7 +40,6 @@ const ROLE_HINTS: Record<MemberRole, string> = {
 };
 
 export const InviteMemberSheet = observer(function InviteMemberSheet() {
-  const navigation = useAppNavigation();
   const binderStore = useBinderStore();
   const { members: memberService } = useSession().sync;
   const showFailure = useFailureAlert();
@@ -68,8 +66,6 @@ export const InviteMemberSheet = observer(function InviteMemberSheet() {
     schema,
     defaultValues: { displayName: '', role: 'editor', isCaredFor: false },
     save: inviteMember,
-    // The user may have closed the sheet during the request.
-    onSaved: () => navigation.isFocused() && navigation.goBack(),
   });
   const { control } = form;
   const { field: role } = useController({ control, name: 'role' });

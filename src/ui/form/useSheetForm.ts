@@ -76,7 +76,8 @@ export function useSheetForm<Schema extends Type<object>>({
 
   const close = () => {
     phase.current = 'finished';
-    navigation.goBack();
+    // The user can close the sheet during a save, and `goBack` would then pop the screen below.
+    if (navigation.isFocused()) navigation.goBack();
   };
 
   const saveValues = async (values: Schema['infer']) => {
