@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { AnnouncementProps } from '../platform/views';
 import { usePlatform } from './PlatformContext';
 
-/** Draws nothing. VoiceOver speaks `message` on mount and whenever it changes. */
+/** Renders nothing. VoiceOver speaks `message` on mount and whenever it changes. */
 export function Announcement({ message }: AnnouncementProps): ReactElement {
   const { views } = usePlatform();
   return <views.Announcement message={message} />;

@@ -76,6 +76,8 @@ interface TextButtonProps extends CommonButtonProps {
   isInBar?: boolean;
   /** Uses the regular weight, as Cancel does beside Save. */
   isSubdued?: boolean;
+  /** Centers the lines of a label that wraps. */
+  isCentered?: boolean;
 }
 
 export function TextButton({
@@ -85,6 +87,7 @@ export function TextButton({
   color = 'accent',
   isInBar,
   isSubdued,
+  isCentered,
   isDisabled,
   onPress,
 }: TextButtonProps): ReactElement {
@@ -99,6 +102,7 @@ export function TextButton({
       <Text
         variant={isSubdued ? 'body' : 'bodyStrong'}
         color={color}
+        isCentered={isCentered}
         maxScale={isInBar ? BAR_MAX_SCALE : undefined}
       >
         {label}

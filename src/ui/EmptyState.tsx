@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
@@ -12,9 +12,18 @@ interface EmptyStateProps extends Pick<ComponentProps<typeof Illustration>, 'ico
   message: string;
   /** Omitted for a viewer. */
   action?: ComponentProps<typeof Button>;
+  /** Shown between the title and the message. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ title, message, action, icon, tone }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  title,
+  message,
+  action,
+  icon,
+  tone,
+  children,
+}: EmptyStateProps): ReactElement {
   const { isLargeText } = useTheme();
   return (
     <View style={[styles.container, !isLargeText && styles.inset]}>
@@ -22,6 +31,7 @@ export function EmptyState({ title, message, action, icon, tone }: EmptyStatePro
       <Text variant="heading" role="heading" isCentered>
         {title}
       </Text>
+      {children}
       <Text color="textSecondary" isCentered>
         {message}
       </Text>

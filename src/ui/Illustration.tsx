@@ -7,7 +7,7 @@ import { useTheme } from './theme';
 import { COLORS, TONES, type Tone } from './tokens';
 
 // The drawn objects keep their own colors in dark mode; only the backdrop follows the theme.
-const INK = { ...COLORS.light, line: '#D3D6D4', tabs: ['#E9B44C', '#8B7BD0', '#5B9BD5'] };
+const PALETTE = { ...COLORS.light, line: '#D3D6D4', tabs: ['#E9B44C', '#8B7BD0', '#5B9BD5'] };
 const HEART_PATH =
   'M0 19C-9 13-19 4-19-7c0-6 5-10 10-10 4 0 7 2 9 5 2-3 5-5 9-5 5 0 10 4 10 10C19 4 9 13 0 19Z';
 
@@ -26,7 +26,7 @@ export function Illustration({
 }: IllustrationProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
-  const unit = size / 180;
+  const scale = size / 180;
   return (
     <View aria-hidden style={{ width: size, height: size, alignSelf: 'center' }}>
       <Svg width={size} height={size} viewBox="0 0 180 180">
@@ -38,10 +38,10 @@ export function Illustration({
             width={88}
             height={120}
             rx={10}
-            fill={INK.surface}
-            stroke={INK.separator}
+            fill={PALETTE.surface}
+            stroke={PALETTE.separator}
           />
-          <Path d="M76 44V34a10 10 0 0 1 10-10h68a10 10 0 0 1 10 10v10Z" fill={INK.emergency} />
+          <Path d="M76 44V34a10 10 0 0 1 10-10h68a10 10 0 0 1 10 10v10Z" fill={PALETTE.emergency} />
           {[58, 75, 92, 109].map((y, index) => (
             <Rect
               key={y}
@@ -50,12 +50,12 @@ export function Illustration({
               width={index % 2 ? 42 : 52}
               height={5}
               rx={2.5}
-              fill={INK.line}
+              fill={PALETTE.line}
             />
           ))}
         </G>
         <G transform="rotate(-6 68 94)">
-          {INK.tabs.map((fill, index) => (
+          {PALETTE.tabs.map((fill, index) => (
             <Rect
               key={fill}
               x={108}
@@ -66,25 +66,25 @@ export function Illustration({
               fill={fill}
             />
           ))}
-          <Rect x={17} y={32} width={100} height={125} rx={14} fill={INK[foreground]} />
+          <Rect x={17} y={32} width={100} height={125} rx={14} fill={PALETTE[foreground]} />
           <Path
             d="M35 32v125h-4a14 14 0 0 1-14-14V46a14 14 0 0 1 14-14Z"
-            fill={INK.text}
+            fill={PALETTE.text}
             opacity={0.28}
           />
-          {!Glyph && <Path d={HEART_PATH} transform="translate(76 93)" fill={INK.background} />}
+          {!Glyph && <Path d={HEART_PATH} transform="translate(76 93)" fill={PALETTE.background} />}
         </G>
       </Svg>
       {Glyph && (
         <View
           style={{
             position: 'absolute',
-            left: 54 * unit,
-            top: 71 * unit,
+            left: 54 * scale,
+            top: 71 * scale,
             transform: [{ rotate: '-6deg' }],
           }}
         >
-          <Glyph color={INK.background} size={44 * unit} />
+          <Glyph color={PALETTE.background} size={44 * scale} />
         </View>
       )}
     </View>

@@ -35,7 +35,7 @@ export const PreviousScreenNameContext = createContext<string | null>(null);
 
 interface BackButtonProps {
   accessibilityLabel?: string;
-  /** Replaces the previous screen's name. Null leaves the chevron alone. */
+  /** Replaces the previous screen's name. Null shows only the chevron. */
   children?: ReactNode;
   /** Defaults to going back one screen. */
   onPress?: () => void;

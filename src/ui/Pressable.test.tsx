@@ -1,20 +1,24 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl, renderApp } from '../../test/support/renderApp';
-import { createSignedInDevice } from '../../test/support/testDevice';
+import { FakeToasts } from '../../test/fakes/FakeToasts';
+import { PlatformContext } from './PlatformContext';
+import { Pressable } from './Pressable';
 
 afterEach(() => jest.restoreAllMocks());
 
 test('reports a full disk instead of throwing from a press handler', async () => {
-  const device = await createSignedInDevice();
-  await renderApp(device);
-  await pressButton('Settings');
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  jest.spyOn(device.services.preferences, 'set').mockImplementation(() => {
+  const toasts = new FakeToasts();
+  const throwDiskFullError = () => {
     throw new Error('database or disk is full');
-  });
+  };
+  await render(
+    <PlatformContext value={{ toasts }}>
+      <Pressable label="Save" onPress={throwDiskFullError} />
+    </PlatformContext>,
+  );
 
-  await pressControl('radio', 'Dark');
+  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
-  expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+  expect(toasts.visibleToast.get().message).toMatch(/storage is full/);
 });

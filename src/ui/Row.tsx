@@ -12,8 +12,7 @@ interface RowProps {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
-  subtitleColor?: ColorName;
-  /** Defaults to the title and subtitle. Set it when `children` add information. */
+  /** Labels a row with `onPress`. Set it when `children` add to the title and subtitle. */
   accessibilityLabel?: string;
   /** Decorative; hidden at the accessibility text sizes. */
   leading?: ReactNode;
@@ -28,7 +27,6 @@ export function Row({
   title,
   titleColor,
   subtitle,
-  subtitleColor = 'textSecondary',
   accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
   leading,
   trailing,
@@ -44,7 +42,7 @@ export function Row({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="secondary" color={subtitleColor}>
+          <Text variant="secondary" color="textSecondary">
             {subtitle}
           </Text>
         )}

@@ -7,7 +7,7 @@ import { SectionHeader } from './Section';
 import { Text } from './Text';
 import { SPACING } from './tokens';
 
-export interface ListSection<Item> {
+interface ListSection<Item> {
   /** Unique within the list. */
   title: string;
   items: readonly Item[];
@@ -15,7 +15,7 @@ export interface ListSection<Item> {
   emptyMessage?: string;
 }
 
-export interface ItemPosition {
+interface ItemPosition {
   isFirst: boolean;
   isLast: boolean;
 }

@@ -10,7 +10,7 @@ export interface FieldProps {
   error?: string;
 }
 
-/** Shows `error` in place of `hint`, and announces it after the field's `label`. */
+/** Shows `error` instead of `hint`, and announces it after the field's `label`. */
 export function FieldMessage({ label, hint, error }: Partial<FieldProps>): ReactElement | null {
   if (error) {
     return (

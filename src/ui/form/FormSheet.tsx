@@ -7,14 +7,12 @@ import type { SheetControls } from './useSheetForm';
 interface FormSheetProps {
   title: string;
   form: SheetControls;
-  saveLabel?: string;
   footer?: ReactNode;
 }
 
 export function FormSheet({
   title,
   form,
-  saveLabel = 'Save',
   footer,
   children,
 }: PropsWithChildren<FormSheetProps>): ReactElement {
@@ -23,7 +21,7 @@ export function FormSheet({
       title={title}
       footer={footer}
       barRight={
-        <TextButton label={saveLabel} isInBar isDisabled={form.isSaving} onPress={form.submit} />
+        <TextButton label="Save" isInBar isDisabled={form.isSaving} onPress={form.submit} />
       }
     >
       {children}

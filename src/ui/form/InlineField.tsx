@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../Text';
+import { useTheme } from '../theme';
 import { MIN_TARGET_SIZE, SPACING } from '../tokens';
 import { FieldMessage, type FieldProps } from './Field';
 
@@ -11,8 +12,9 @@ export function InlineField({
   children,
   ...message
 }: PropsWithChildren<FieldProps>): ReactElement {
+  const { isLargeText } = useTheme();
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, isLargeText && styles.largeField]}>
       <View style={styles.line}>
         <Text>{label}</Text>
         <View style={styles.controls}>{children}</View>
@@ -24,6 +26,8 @@ export function InlineField({
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
+  // Keeps a wrapped control closer to its own label than to the next field's.
+  largeField: { paddingVertical: SPACING.sm },
   line: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
