@@ -57,11 +57,13 @@ export const HomeScreen = observer(function HomeScreen() {
       <VerticalStack gap="sm">
         <TextButton
           label="Join with an invitation link"
+          isCentered
           onPress={() => navigation.navigate('JoinBinder')}
         />
         {binderStores.length === 0 && (
           <TextButton
             label="Restore from a backup"
+            isCentered
             onPress={() => navigation.navigate('RestoreBackup')}
           />
         )}

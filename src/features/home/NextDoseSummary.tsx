@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
 import { useServices } from '../../components/ServicesContext';
@@ -16,9 +16,10 @@ import { getRemoteZoneLabel } from '../../services/timeDisplay';
 import type { BinderStore } from '../../store/BinderStore';
 import { listNextDoses } from '../../store/doseOverview';
 import { Icon } from '../../ui/Icon';
+import { HorizontalStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { RADII, SPACING } from '../../ui/tokens';
+import { CardPanel } from './CardPanel';
 
 function describeNextDose(binderStore: BinderStore, device: DeviceMonitor, display: TimeDisplay) {
   const [dose, ...otherDoses] = listNextDoses(binderStore, device.nowMs);
@@ -44,7 +45,7 @@ export const NextDoseSummary = observer(function NextDoseSummary() {
   const binderStore = useBinderStore();
   const display = useTimeDisplay();
   const { device } = useServices();
-  const { colors, isLargeText } = useTheme();
+  const { isLargeText } = useTheme();
   const { caption, title } = useComputed(
     useCallback(
       () => describeNextDose(binderStore, device, display),
@@ -54,25 +55,16 @@ export const NextDoseSummary = observer(function NextDoseSummary() {
   if (binderStore.isArchived) return null;
 
   return (
-    <View accessible style={[styles.summary, { backgroundColor: colors.background }]}>
-      {!isLargeText && <Icon icon={Clock} color="accent" size={24} />}
-      <View style={styles.text}>
-        <Text variant="secondary" color="textSecondary">
-          {caption}
-        </Text>
-        <Text variant="bodyStrong">{title}</Text>
-      </View>
-    </View>
+    <CardPanel>
+      <HorizontalStack accessible gap="md">
+        {!isLargeText && <Icon icon={Clock} color="accent" size={24} />}
+        <View style={{ flex: 1 }}>
+          <Text variant="secondary" color="textSecondary">
+            {caption}
+          </Text>
+          <Text variant="bodyStrong">{title}</Text>
+        </View>
+      </HorizontalStack>
+    </CardPanel>
   );
-});
-
-const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    padding: SPACING.md,
-    borderRadius: RADII.tile,
-  },
-  text: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Link from 'lucide-react-native/icons/link';
 import { observer } from 'mobx-react-lite';
@@ -8,6 +9,7 @@ import { useAppNavigation } from '../../components/routes';
 import { useSession } from '../../components/ServicesContext';
 import type { Role } from '../../domain/records/binder';
 import type { JoinResult } from '../../sync/JoinService';
+import { Announcement } from '../../ui/Announcement';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Sheet } from '../../ui/Sheet';
@@ -43,26 +45,29 @@ export const JoinProgress = observer(function JoinProgress({ result }: { result:
     const { firstDownload, problem } = sync.getStatus(binderStore);
     if (firstDownload || !binderStore.isReady) {
       return (
-        <>
+        <EmptyState
+          icon={CloudDownload}
+          tone="blue"
+          title="Getting the binder"
+          message="A long history can take a few minutes. You can close this, and it continues while the app is open."
+        >
           <Card>
             <DownloadProgress recordCount={firstDownload?.recordCount ?? 0} problem={problem} />
           </Card>
-          <EmptyState
-            icon={CloudDownload}
-            tone="blue"
-            title="Getting the binder"
-            message="A long history can take a few minutes. You can close this, and it continues while the app is open."
-          />
-        </>
+        </EmptyState>
       );
     }
     const titlePrefix = result.kind === 'joined' ? 'You’ve joined' : 'You already have';
+    const title = `${titlePrefix} the binder for ${binderStore.binder.name}`;
     return (
       <EmptyState
-        title={`${titlePrefix} the binder for ${binderStore.binder.name}`}
+        icon={Check}
+        title={title}
         message={ROLE_MESSAGES[binderStore.access.role]}
         action={{ label: 'Go to the binder', onPress: openBinder }}
-      />
+      >
+        <Announcement message={title} />
+      </EmptyState>
     );
   };
 

@@ -5,6 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../components/ServicesContext';
+import { useRequest } from '../../components/useRequest';
 import type { AccountStatus } from '../../platform/cloud';
 import { Announcement } from '../../ui/Announcement';
 import { BenefitList, type Benefit } from '../../ui/BenefitList';
@@ -65,16 +66,10 @@ const BLOCKING_MESSAGES: Record<BlockingStatus, { title: string; message: string
 export function OnboardingScreen(): ReactElement {
   const { account } = useServices();
   const { isLargeText } = useTheme();
-  const [isChecking, setIsChecking] = useState(false);
   const [status, setStatus] = useState<AccountStatus | null>(null);
-
-  const signIn = () => {
-    setIsChecking(true);
-    void account
-      .signIn()
-      .then(setStatus, () => setStatus('couldNotDetermine'))
-      .finally(() => setIsChecking(false));
-  };
+  const { isRunning: isChecking, run: signIn } = useRequest(() =>
+    account.signIn().then(setStatus, () => setStatus('couldNotDetermine')),
+  );
 
   if (status !== null && status !== 'available') {
     return (

@@ -6,6 +6,7 @@ import { PRIVACY_POLICY_URL, TERMS_URL } from '../../domain/legalLinks';
 import { Pressable } from '../../ui/Pressable';
 import { HorizontalStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/tokens';
 
 export function LegalLinks(): ReactElement {
   const navigation = useAppNavigation();
@@ -21,7 +22,13 @@ export function LegalLinks(): ReactElement {
   return (
     <HorizontalStack gap="lg" overflow="wrap" style={{ justifyContent: 'center' }}>
       {links.map(({ label, onPress }) => (
-        <Pressable key={label} label={label} role="link" onPress={onPress}>
+        <Pressable
+          key={label}
+          label={label}
+          role="link"
+          onPress={onPress}
+          style={{ paddingVertical: SPACING.sm }}
+        >
           <Text variant="caption" color="textSecondary" style={{ textDecorationLine: 'underline' }}>
             {label}
           </Text>

@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../components/routes';
 import type { TierLimit } from '../../domain/tier';
 import type { PlanPeriod, SubscriptionPlan } from '../../platform/purchases';
 import { BenefitList } from '../../ui/BenefitList';
 import { Button, IconButton, TextButton } from '../../ui/Button';
+import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
 import { VerticalStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -23,18 +24,6 @@ function getPurchaseLabel({ trialDayCount }: SubscriptionPlan): string {
   return trialDayCount === null ? 'Subscribe' : `Start ${trialDayCount}-day free trial`;
 }
 
-function LoadingPlans(): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <VerticalStack style={styles.loading}>
-      <ActivityIndicator aria-hidden color={colors.textSecondary} />
-      <Text variant="secondary" color="textSecondary" isCentered>
-        Getting prices from the App Store…
-      </Text>
-    </VerticalStack>
-  );
-}
-
 export function PlanOffer({ limit }: { limit: TierLimit | undefined }): ReactElement {
   const navigation = useAppNavigation();
   const { isLargeText } = useTheme();
@@ -45,6 +34,7 @@ export function PlanOffer({ limit }: { limit: TierLimit | undefined }): ReactEle
   const isUnreachable = plans?.length === 0;
   const { title, reason } = PAYWALL_HEADINGS[limit ?? 'general'];
 
+  const benefitList = <BenefitList benefits={FAMILY_PLAN_BENEFITS} />;
   const purchaseControls = (
     <VerticalStack gap="sm">
       {isUnreachable && <AppStoreResultNotice result="unreachable" />}
@@ -99,12 +89,8 @@ export function PlanOffer({ limit }: { limit: TierLimit | undefined }): ReactEle
           {reason}
         </Text>
       </VerticalStack>
-      {lastResult ? (
-        <AppStoreResultNotice result={lastResult} />
-      ) : (
-        <BenefitList benefits={FAMILY_PLAN_BENEFITS} />
-      )}
-      {plans === null && <LoadingPlans />}
+      {lastResult ? <AppStoreResultNotice result={lastResult} /> : benefitList}
+      {plans === null && <LoadingState message="Getting prices from the App Store…" />}
       <VerticalStack role="radiogroup" aria-label="Family plan" gap="sm" style={styles.plans}>
         {plans?.map((plan) => (
           <PlanOption
@@ -116,6 +102,8 @@ export function PlanOffer({ limit }: { limit: TierLimit | undefined }): ReactEle
         ))}
       </VerticalStack>
       {isLargeText && purchaseControls}
+      {/* After a result, the benefits move down so that the plans stay on screen. */}
+      {lastResult && benefitList}
     </Screen>
   );
 }
@@ -123,5 +111,4 @@ export function PlanOffer({ limit }: { limit: TierLimit | undefined }): ReactEle
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: SPACING.xl },
   plans: { paddingTop: SPACING.xs },
-  loading: { paddingTop: SPACING.xxl },
 });

@@ -66,6 +66,7 @@ export const SubscriptionScreen = observer(function SubscriptionScreen() {
         )}
         <TextButton
           label={pendingAction ? 'Restoring…' : 'Restore purchases'}
+          isCentered
           isDisabled={pendingAction !== null}
           onPress={restorePurchases}
         />
