@@ -2,10 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 
-import { addSampleCare } from '../dev/sample/sampleCare';
-import { addSampleDocuments } from '../dev/sample/sampleDocuments';
-import { addSampleMedications } from '../dev/sample/sampleMedications';
-import { addSamplePeople } from '../dev/sample/samplePeople';
+import { createSampleBinder } from '../dev/sample/createSampleBinder';
 import { SampleTimeline } from '../dev/sample/SampleTimeline';
 import { launchChromium } from '../dev/server/chromium';
 import { createChromiumRenderer } from '../dev/server/createChromiumRenderer';
@@ -16,16 +13,14 @@ import { renderPacketPdf } from '../src/print/packetPdf';
 import { LETTER_LAYOUT } from '../src/print/pageLayout';
 import { listStampLines } from '../src/print/printoutHeader';
 import type { BinderStore } from '../src/store/BinderStore';
-import { createBinder } from '../src/store/createBinder';
 import { Store } from '../src/store/Store';
-import { requireSaved } from '../src/store/writeResult';
 import { FakeFiles } from '../test/fakes/FakeFiles';
 import { MemoryDatabases } from '../test/fakes/NodeDatabases';
 
 const TIME_ZONE = 'America/New_York';
 const DOCUMENT_DIRECTORY = join(__dirname, '../dev/sample/documents');
 
-async function createSampleBinder(files: FakeFiles): Promise<BinderStore> {
+async function createBinderInMemory(files: FakeFiles): Promise<BinderStore> {
   const timeline = new SampleTimeline(systemClock, TIME_ZONE);
   const databases = new MemoryDatabases();
   const store = new Store({
@@ -34,19 +29,12 @@ async function createSampleBinder(files: FakeFiles): Promise<BinderStore> {
     deviceId: randomUUID(),
     getOwnTier: () => 'family',
   });
-  const names = { name: 'Mom', fullName: 'Margaret Ellis', ownerDisplayName: 'Anna' };
-  const binderStore = requireSaved(createBinder(store, { ...names, timeZone: TIME_ZONE }));
-  const people = addSamplePeople(binderStore, timeline);
-  addSampleMedications(binderStore, timeline, people);
-  addSampleCare(binderStore, timeline, people);
-  await addSampleDocuments(binderStore, (name) => readFile(join(DOCUMENT_DIRECTORY, name)));
-  timeline.finish();
-  return binderStore;
+  return createSampleBinder(store, timeline, (name) => readFile(join(DOCUMENT_DIRECTORY, name)));
 }
 
 async function writeSamplePacket(outputPath: string): Promise<void> {
   const files = new FakeFiles();
-  const binderStore = await createSampleBinder(files);
+  const binderStore = await createBinderInMemory(files);
   const nowMs = systemClock.getNow();
   const today = getLocalDate(nowMs, TIME_ZONE);
   const display = { timeZone: TIME_ZONE, today, uses24HourClock: false };

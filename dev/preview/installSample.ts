@@ -21,7 +21,7 @@ export async function installOwnerSample(
   await shareSampleBinder(platform, transport, binderStore, memberRole);
 }
 
-/** Takes David's device past onboarding and downloads what is shared with him. */
+/** Signs in on David's device and downloads what is shared with him. */
 export async function installMemberSample(platform: PlatformServices): Promise<void> {
   const { account } = new AppServices(platform);
   await account.signIn();

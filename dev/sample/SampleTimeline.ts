@@ -21,7 +21,7 @@ export class SampleTimeline {
 
   constructor(
     realClock: Clock,
-    private readonly timeZone: string,
+    readonly timeZone: string,
   ) {
     this.nowMs = realClock.getNow();
     this.overriddenNowMs = this.getInstant(SETUP_DAY_OFFSET, '07:00');
@@ -63,7 +63,7 @@ export class SampleTimeline {
     this.overriddenNowMs = setupNowMs;
   }
 
-  finish(): void {
+  restoreRealTime(): void {
     this.overriddenNowMs = null;
   }
 }

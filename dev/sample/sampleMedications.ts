@@ -17,7 +17,7 @@ function createDoseTimes(times: string[], quantityThousandths = 1000): DoseTime[
 }
 
 function listSampleMedications(timeline: SampleTimeline): SampleMedication[] {
-  const getBase = (
+  const createStepFields = (
     strength: string,
     unit: DoseUnit = 'tablet',
     dayOffset = -HISTORY_DAY_COUNT,
@@ -32,19 +32,19 @@ function listSampleMedications(timeline: SampleTimeline): SampleMedication[] {
     {
       name: 'Apixaban',
       purpose: 'Atrial fibrillation',
-      schedule: [{ ...getBase('5 mg'), kind: 'daily', doseTimes: twiceDaily }],
+      schedule: [{ ...createStepFields('5 mg'), kind: 'daily', doseTimes: twiceDaily }],
     },
     {
       name: 'Metformin',
       purpose: 'Diabetes',
       instructions: 'With food',
-      schedule: [{ ...getBase('500 mg'), kind: 'daily', doseTimes: twiceDaily }],
+      schedule: [{ ...createStepFields('500 mg'), kind: 'daily', doseTimes: twiceDaily }],
     },
     {
       name: 'Furosemide',
       purpose: 'Swelling',
       schedule: [
-        { ...getBase('20 mg'), kind: 'daily', doseTimes: createDoseTimes(['12:00'], 500) },
+        { ...createStepFields('20 mg'), kind: 'daily', doseTimes: createDoseTimes(['12:00'], 500) },
       ],
     },
     {
@@ -52,7 +52,7 @@ function listSampleMedications(timeline: SampleTimeline): SampleMedication[] {
       purpose: 'Osteoporosis',
       schedule: [
         {
-          ...getBase('70 mg'),
+          ...createStepFields('70 mg'),
           kind: 'weekdays',
           weekdays: [0],
           doseTimes: createDoseTimes(['07:00']),
@@ -65,7 +65,11 @@ function listSampleMedications(timeline: SampleTimeline): SampleMedication[] {
       form: 'drops',
       route: 'left eye',
       schedule: [
-        { ...getBase('0.5%', 'drop'), kind: 'daily', doseTimes: createDoseTimes(['08:00']) },
+        {
+          ...createStepFields('0.5%', 'drop'),
+          kind: 'daily',
+          doseTimes: createDoseTimes(['08:00']),
+        },
       ],
     },
     {
@@ -73,7 +77,7 @@ function listSampleMedications(timeline: SampleTimeline): SampleMedication[] {
       purpose: 'Hip pain',
       schedule: [
         {
-          ...getBase('500 mg'),
+          ...createStepFields('500 mg'),
           kind: 'asNeeded',
           quantity: { kind: 'fixed', quantityThousandths: 1000 },
         },
@@ -83,8 +87,12 @@ function listSampleMedications(timeline: SampleTimeline): SampleMedication[] {
       name: 'Warfarin',
       purpose: 'Atrial fibrillation',
       schedule: [
-        { ...getBase('2 mg', 'tablet', -90), kind: 'daily', doseTimes: createDoseTimes(['18:00']) },
-        { ...getBase('2 mg', 'tablet', -70), kind: 'stopped' },
+        {
+          ...createStepFields('2 mg', 'tablet', -90),
+          kind: 'daily',
+          doseTimes: createDoseTimes(['18:00']),
+        },
+        { ...createStepFields('2 mg', 'tablet', -70), kind: 'stopped' },
       ],
     },
   ];

@@ -23,14 +23,14 @@ export function addSamplePeople(binderStore: BinderStore, timeline: SampleTimeli
     name: string,
     kind: Contact['kind'],
     relationship: string,
-    line: string,
+    lineNumber: string,
     isEmergencyContact = false,
   ) =>
     addRecord('contact', {
       name,
       kind,
       relationship,
-      phone: `(555) 010-${line}`,
+      phone: `(555) 010-${lineNumber}`,
       notes: '',
       isEmergencyContact,
     });
