@@ -1,5 +1,5 @@
 import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 
 import type { Browser, Page } from 'playwright-core';
 
@@ -59,8 +59,10 @@ async function captureTour(tour: Tour, options: CaptureOptions): Promise<void> {
   console.log(`${tour.name}: ${stateCount} of ${Object.keys(tour.states).length} states captured`);
 }
 
-async function main([outputDirectory, nameFilter = '']: string[]): Promise<void> {
-  if (!outputDirectory) throw new Error(USAGE);
+async function main([directoryArgument, nameFilter = '']: string[]): Promise<void> {
+  if (!directoryArgument) throw new Error(USAGE);
+  // npm runs scripts in the package directory and passes the caller's directory as INIT_CWD.
+  const outputDirectory = resolve(String(process.env.INIT_CWD ?? ''), directoryArgument);
   await mkdir(outputDirectory, { recursive: true });
   const runningUrl = process.env.PREVIEW_URL as string | undefined;
   const preview = runningUrl ? { url: runningUrl, stop: null } : await startPreview();

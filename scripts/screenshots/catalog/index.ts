@@ -1,9 +1,11 @@
 import type { Tour } from '../tour';
+import { binderStateTour } from './binderStates';
 import { doseTour } from './doses';
-import { handoverTour } from './handover';
+import { joiningTour } from './joining';
 import { longTextTour } from './longText';
 import { newBinderTour } from './newBinder';
 import { recordTour } from './records';
+import { scheduleChangeTour } from './scheduleChanges';
 import { settingsTour } from './settings';
 import { viewerTour } from './viewer';
 
@@ -12,8 +14,10 @@ export const TOURS: Tour[] = [
   doseTour,
   recordTour,
   settingsTour,
-  handoverTour,
+  binderStateTour,
   newBinderTour,
   viewerTour,
   longTextTour,
+  joiningTour,
+  scheduleChangeTour,
 ];

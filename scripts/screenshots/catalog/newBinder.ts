@@ -1,4 +1,4 @@
-import { changeSettings, relaunchWithoutDatabases } from '../deviceSteps';
+import { changeSettings, relaunchWithoutDatabases, setPurchaseResult } from '../deviceSteps';
 import {
   cancel,
   enterText,
@@ -10,6 +10,9 @@ import {
   waitForText,
 } from '../steps';
 import type { Tour } from '../tour';
+
+const startTrial = press('Start 7-day free trial');
+const restorePurchases = press('Restore purchases');
 
 /** A fresh install on the free plan, with every permission denied. */
 export const newBinderTour: Tour = {
@@ -46,12 +49,34 @@ export const newBinderTour: Tour = {
     'notifications-denied': [cancel, goBack, press('Binder settings')],
     paywall: [goBack, leaveBinder, press('Add binder'), waitForText('Annual')],
     privacy: [press('Privacy')],
-    'free-subscription': [press('Done'), press('Close'), press('Settings'), press(/^Subscription/)],
-    'paywall-offline': [
-      changeSettings({ network: 'offline' }),
-      press('See the Family plan'),
-      waitForText('Can’t reach the App Store'),
+    'purchase-failed': [
+      press('Done'),
+      setPurchaseResult('failed'),
+      startTrial,
+      waitForText('didn’t go through'),
     ],
+    'purchase-canceled': [setPurchaseResult('canceled'), startTrial, waitForText('canceled')],
+    'purchase-awaiting-approval': [
+      setPurchaseResult('awaitingApproval'),
+      startTrial,
+      waitForText('Waiting for approval'),
+    ],
+    'purchase-nothing-to-restore': [restorePurchases, waitForText('Nothing to restore')],
+    'free-subscription': [press('Close'), press('Settings'), press(/^Subscription/)],
+    'purchase-restore-failed': [
+      changeSettings({ network: 'offline' }),
+      restorePurchases,
+      waitForText('Restore didn’t finish'),
+    ],
+    'paywall-offline': [press('See the Family plan'), waitForText('Can’t reach the App Store')],
+    'purchase-completed': [
+      changeSettings({ network: 'online' }),
+      setPurchaseResult('purchased'),
+      press('Try again'),
+      startTrial,
+      waitForText('The Family plan is active'),
+    ],
+    'purchase-restored': [restorePurchases, waitForText('Restored')],
     'launch-failure': [relaunchWithoutDatabases, waitForText('Your binders didn’t open')],
   },
 };

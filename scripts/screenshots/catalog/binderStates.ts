@@ -2,13 +2,14 @@ import { removeSwitchView } from '../deviceSteps';
 import { enterText, goBack, leaveBinder, openBinder, openTab, press, waitForText } from '../steps';
 import type { Tour } from '../tour';
 
-export const handoverTour: Tour = {
-  name: 'handover',
+/** A binder with sync problems, then with an away period, then archived. */
+export const binderStateTour: Tour = {
+  name: 'binder-states',
   parameters: { data: 'sync-problems' },
   states: {
     'today-conflict': [openBinder, waitForText('Showing now')],
     'sync-problems': [press(/^Review changes/)],
-    'settle-alert': [goBack, press(/^Keep.*: DNR/)],
+    'resolve-conflict-alert': [goBack, press(/^Keep.*: DNR/)],
     activity: [press('Keep this one'), openTab('More'), press('Since you last looked')],
     'activity-week': [press('Last week')],
     'new-stay': [goBack, press('In hospital or away')],
