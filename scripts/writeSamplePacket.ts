@@ -5,6 +5,7 @@ import { join, resolve } from 'node:path';
 import { createSampleBinder } from '../dev/sample/createSampleBinder';
 import { SampleTimeline } from '../dev/sample/SampleTimeline';
 import { launchChromium } from '../dev/server/chromium';
+import { ChromiumPrinter } from '../dev/server/ChromiumPrinter';
 import { createChromiumRenderer } from '../dev/server/createChromiumRenderer';
 import { getLocalDate } from '../src/domain/time';
 import { systemClock } from '../src/platform/clock';
@@ -41,7 +42,7 @@ async function writeSamplePacket(outputPath: string): Promise<void> {
   const browser = await launchChromium();
   try {
     const pdf = await renderPacketPdf(readPacketContent(binderStore, display, nowMs), {
-      renderer: createChromiumRenderer(browser, files, LETTER_LAYOUT),
+      renderer: createChromiumRenderer(new ChromiumPrinter(browser), files, LETTER_LAYOUT),
       stampLines: listStampLines(binderStore, display),
     });
     await writeFile(outputPath, files.getBytes(pdf.uri));

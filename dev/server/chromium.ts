@@ -1,8 +1,6 @@
 import { chromium, type Browser } from 'playwright-core';
 import which from 'which';
 
-import type { PageLayout } from '../../src/platform/output';
-
 const CHROMIUM_COMMANDS = [
   'chromium',
   'chromium-browser',
@@ -10,7 +8,6 @@ const CHROMIUM_COMMANDS = [
   '/Applications/Chromium.app/Contents/MacOS/Chromium',
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
-const POINTS_PER_INCH = 72;
 
 export async function launchChromium(): Promise<Browser> {
   const commands: string[] = process.env.CHROMIUM_PATH
@@ -25,24 +22,4 @@ export async function launchChromium(): Promise<Browser> {
     );
   }
   return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
-}
-
-export async function renderPdf(
-  browser: Browser,
-  html: string,
-  layout: PageLayout,
-): Promise<Uint8Array> {
-  const formatInches = (points: number) => `${points / POINTS_PER_INCH}in`;
-  const margin = formatInches(layout.marginPt);
-  const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
-  try {
-    await page.setContent(html);
-    return await page.pdf({
-      width: formatInches(layout.widthPt),
-      height: formatInches(layout.heightPt),
-      margin: { top: margin, right: margin, bottom: margin, left: margin },
-    });
-  } finally {
-    await page.close();
-  }
 }

@@ -3,11 +3,10 @@ import { dirname, join } from 'node:path';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
-import type { Browser } from 'playwright-core';
 
 import type { PageLayout } from '../../src/platform/output';
 import { createCloudRoutes } from '../cloud/cloudRoutes';
-import { renderPdf } from './chromium';
+import type { ChromiumPrinter } from './ChromiumPrinter';
 import { countPdfPages, inspectPdf, rasterizePdf, type RasterizeOptions } from './pdf';
 
 const SQL_JS_DIRECTORY = dirname(require.resolve('sql.js'));
@@ -19,7 +18,7 @@ function serveDirectory(root: string) {
 }
 
 /** What the browser preview cannot do by itself. Only pages at `allowedOrigins` may call it. */
-export function createServerApp(browser: Browser, allowedOrigins: string[]): Hono {
+export function createServerApp(printer: ChromiumPrinter, allowedOrigins: string[]): Hono {
   return new Hono()
     .use(cors({ origin: allowedOrigins, exposeHeaders: ['Page-Count'] }))
     .use(async (context, next) =>
@@ -32,7 +31,7 @@ export function createServerApp(browser: Browser, allowedOrigins: string[]): Hon
     .get('/sample/*', serveDirectory(SAMPLE_DIRECTORY))
     .post('/pdf/render', async ({ req }) => {
       const { html, layout } = await req.json<{ html: string; layout: PageLayout }>();
-      const bytes = await renderPdf(browser, html, layout);
+      const bytes = await printer.renderPdf(html, layout);
       return new Response(bytes as BodyInit, {
         headers: { 'Page-Count': String(await countPdfPages(bytes)) },
       });

@@ -6,6 +6,7 @@ import { serve } from '@hono/node-server';
 import getPort from 'get-port';
 
 import { launchChromium } from './chromium';
+import { ChromiumPrinter } from './ChromiumPrinter';
 import { createServerApp } from './createServerApp';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
@@ -15,6 +16,13 @@ const POLL_INTERVAL_MS = 250;
 export interface Preview {
   url: string;
   stop: () => Promise<void>;
+}
+
+interface PreviewOptions {
+  /** A free port is used when this one is busy. */
+  preferredPort?: number;
+  /** A production bundle renders faster, and has no fast refresh or React warnings. */
+  mode: 'development' | 'production';
 }
 
 /** Requests the page's bundle, so that the first visit does not wait for Metro. */
@@ -31,16 +39,20 @@ async function waitUntilBundled(url: string, metro: ChildProcess): Promise<void>
   throw new Error(`Metro exited with code ${metro.exitCode} before serving url ${url}`);
 }
 
-/** Starts Metro and the preview's server on loopback. Takes a free port if `preferredPort` is busy. */
-export async function startPreview(preferredPort?: number): Promise<Preview> {
+/** Starts Metro and the preview's server on loopback. */
+export async function startPreview({ preferredPort, mode }: PreviewOptions): Promise<Preview> {
   const browser = await launchChromium();
   const metroPort = await getPort({ port: preferredPort });
   const serverPort = await getPort({ port: metroPort + 1 });
   const url = `http://localhost:${metroPort}`;
-  const app = createServerApp(browser, [url, `http://${LOOPBACK_ADDRESS}:${metroPort}`]);
+  const app = createServerApp(new ChromiumPrinter(browser), [
+    url,
+    `http://${LOOPBACK_ADDRESS}:${metroPort}`,
+  ]);
   const server = serve({ fetch: app.fetch, hostname: LOOPBACK_ADDRESS, port: serverPort });
 
   const expoArguments = ['start', PREVIEW_DIRECTORY, '--localhost', '--port', String(metroPort)];
+  if (mode === 'production') expoArguments.push('--no-dev');
   const metro = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: {

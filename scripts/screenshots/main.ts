@@ -65,7 +65,9 @@ async function main([directoryArgument, nameFilter = '']: string[]): Promise<voi
   const outputDirectory = resolve(String(process.env.INIT_CWD ?? ''), directoryArgument);
   await mkdir(outputDirectory, { recursive: true });
   const runningUrl = process.env.PREVIEW_URL as string | undefined;
-  const preview = runningUrl ? { url: runningUrl, stop: null } : await startPreview();
+  const preview = runningUrl
+    ? { url: runningUrl, stop: null }
+    : await startPreview({ mode: 'production' });
   const browser = await launchChromium();
   try {
     const options = { browser, previewUrl: preview.url, outputDirectory, nameFilter };

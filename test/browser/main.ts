@@ -5,7 +5,7 @@ import { startPreview } from '../../dev/server/startPreview';
 
 /** Runs every browser test against one preview. PREVIEW_URL names one that is already running. */
 async function runBrowserTests() {
-  const preview = process.env.PREVIEW_URL ? null : await startPreview();
+  const preview = process.env.PREVIEW_URL ? null : await startPreview({ mode: 'production' });
   const testRunner = spawn(
     process.execPath,
     ['--import', 'tsx', '--test', '--test-concurrency=1', `${__dirname}/*.test.ts`],

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { after, before, test } from 'node:test';
 
 import { launchChromium } from '../../dev/server/chromium';
+import { ChromiumPrinter } from '../../dev/server/ChromiumPrinter';
 import { openDevicePage } from '../../dev/server/openDevicePage';
 import { extractPageTexts } from '../../dev/server/pdf';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../src/domain/limits';
@@ -17,12 +18,16 @@ import { addRecord, createStep } from '../support/recordFixtures';
 import { assertContainsAll, PAPER_SIZES, renderPageTexts } from './printoutRendering';
 
 let browser;
-before(async () => (browser = await launchChromium()));
+let chromiumPrinter;
+before(async () => {
+  browser = await launchChromium();
+  chromiumPrinter = new ChromiumPrinter(browser);
+});
 after(() => browser.close());
 
 function renderPacket({ binderStore, device }, ...pageOptions) {
   return renderPageTexts(
-    browser,
+    chromiumPrinter,
     binderStore,
     createPacketPrintout(binderStore, device),
     ...pageOptions,

@@ -15,8 +15,8 @@ export const PAPER_SIZES = [
 const CHROMIUM_PIXELS_PER_POINT = 4 / 3;
 
 /** Imitates a renderer with another `pixelsPerPoint` by resizing the area between the margins. */
-function createScaledRenderer(browser, files, layout, pixelsPerPoint) {
-  const { platform } = createChromiumRenderer(browser, files, layout);
+function createScaledRenderer(chromiumPrinter, files, layout, pixelsPerPoint) {
+  const { platform } = createChromiumRenderer(chromiumPrinter, files, layout);
   const { widthPt, heightPt, marginPt } = layout;
   const scaleLength = (lengthPt) =>
     ((lengthPt - 2 * marginPt) * pixelsPerPoint) / CHROMIUM_PIXELS_PER_POINT + 2 * marginPt;
@@ -30,7 +30,7 @@ function createScaledRenderer(browser, files, layout, pixelsPerPoint) {
 
 /** Renders `printout` with Chromium and returns the text of each page. */
 export async function renderPageTexts(
-  browser,
+  chromiumPrinter,
   binderStore,
   printout,
   layout = LETTER_LAYOUT,
@@ -39,7 +39,7 @@ export async function renderPageTexts(
   const { files } = binderStore.store;
   const content = printout.readContent();
   const { uri } = await printout.renderPdf(content, {
-    renderer: createScaledRenderer(browser, files, layout, pixelsPerPoint),
+    renderer: createScaledRenderer(chromiumPrinter, files, layout, pixelsPerPoint),
     stampLines: listStampLines(binderStore, content.header.display),
     reportProgress: () => undefined,
   });

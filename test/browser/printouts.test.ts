@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 
 import { launchChromium } from '../../dev/server/chromium';
+import { ChromiumPrinter } from '../../dev/server/ChromiumPrinter';
 import { createLogExportPrintout } from '../../src/print/logExport';
 import {
   createDoseChartPrintout,
@@ -13,14 +14,21 @@ import { addRecord } from '../support/recordFixtures';
 import { assertContainsAll, PAPER_SIZES, renderPageTexts } from './printoutRendering';
 
 let browser;
-before(async () => (browser = await launchChromium()));
+let chromiumPrinter;
+before(async () => {
+  browser = await launchChromium();
+  chromiumPrinter = new ChromiumPrinter(browser);
+});
 after(() => browser.close());
 
 async function renderDoseChart(medicationCount, layout) {
   const { binderStore, device } = createPrintoutFixture();
   const names = addMedications(binderStore, medicationCount);
   const printout = createDoseChartPrintout(binderStore, device, '2027-01-12');
-  return { names, pageTexts: await renderPageTexts(browser, binderStore, printout, layout) };
+  return {
+    names,
+    pageTexts: await renderPageTexts(chromiumPrinter, binderStore, printout, layout),
+  };
 }
 
 for (const [paperName, layout] of PAPER_SIZES) {
@@ -53,7 +61,10 @@ async function renderVisitSheet(medicationCount, noteCount, sentenceCount) {
   ];
   const appointment = addRecord(binderStore, 'appointment');
   const printout = createVisitSheetPrintout(binderStore, device, appointment);
-  return { expectedTexts, pageTexts: await renderPageTexts(browser, binderStore, printout) };
+  return {
+    expectedTexts,
+    pageTexts: await renderPageTexts(chromiumPrinter, binderStore, printout),
+  };
 }
 
 async function renderLogExport() {
@@ -62,7 +73,10 @@ async function renderLogExport() {
   const [display] = getTimeArguments(binderStore);
   const range = { firstDate: '2026-01-01', lastDate: '2027-01-12' };
   const printout = createLogExportPrintout(binderStore, display, range);
-  return { expectedTexts, pageTexts: await renderPageTexts(browser, binderStore, printout) };
+  return {
+    expectedTexts,
+    pageTexts: await renderPageTexts(chromiumPrinter, binderStore, printout),
+  };
 }
 
 test('fits a visit sheet of 7 medications and 3 flagged notes on one page', async () => {
