@@ -96,15 +96,16 @@ export class RecordWriter {
     const changedFields = getChangedFields(record, fields);
     const fieldNames = Object.keys(changedFields);
     if (fieldNames.length === 0) return record;
-    this.checkPermission(type, fieldNames);
+    this.checkPermission(type, fieldNames, id);
     const editedRecord = editRecord(record, changedFields, this.timestamp);
     this.storeRecord(editedRecord as BinderRecord, row);
     return editedRecord;
   }
 
-  private checkPermission(type: RecordType, fieldNames: string[]): void {
+  private checkPermission(type: RecordType, fieldNames: string[], id?: string): void {
+    const isOwnName = id === this.memberId && fieldNames.every((name) => name === 'displayName');
     const isOwnerOnly =
-      type === 'member' ||
+      (type === 'member' && !isOwnName) ||
       (type === 'binder' && fieldNames.some((name) => OWNER_ONLY_BINDER_FIELDS.includes(name)));
     if (isOwnerOnly && !this.binderStore.isOwner) throw new WriteRejection({ kind: 'forbidden' });
 

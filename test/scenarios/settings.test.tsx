@@ -76,6 +76,16 @@ describe('binder settings', () => {
     expect(binderStore.binder.name).toBe('Nana');
   });
 
+  test('lets an editor correct their own name', async () => {
+    await openBinderSettings({ role: 'editor' });
+    await pressButton('Your name, Anna');
+    await enterText('What the family calls you', 'Annie');
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Your name, Annie' })).toBeOnTheScreen();
+  });
+
   test('explains the effect on doses before changing the time zone', async () => {
     const binderStore = await openBinderSettings();
 

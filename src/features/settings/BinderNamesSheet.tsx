@@ -39,7 +39,7 @@ export const BinderNamesSheet = observer(function BinderNamesSheet() {
   });
 
   return (
-    <FormSheet title={binderStore.isOwner ? 'Names' : 'Name'} form={form}>
+    <FormSheet title="Names" form={form}>
       <Card>
         <FormTextField
           control={form.control}
@@ -48,16 +48,14 @@ export const BinderNamesSheet = observer(function BinderNamesSheet() {
           hint="The binder’s name, for everyone in the circle."
           autoCapitalize="words"
         />
-        {binderStore.isOwner && (
-          <FormTextField
-            control={form.control}
-            name="displayName"
-            label="What the family calls you"
-            hint="Shows beside the doses and notes you record."
-            autoCapitalize="words"
-            textContentType="givenName"
-          />
-        )}
+        <FormTextField
+          control={form.control}
+          name="displayName"
+          label="What the family calls you"
+          hint="Shows beside the doses and notes you record."
+          autoCapitalize="words"
+          textContentType="givenName"
+        />
       </Card>
     </FormSheet>
   );

@@ -44,7 +44,7 @@ export const BinderSettingsScreen = observer(function BinderSettingsScreen() {
         <Row
           title="Your name"
           subtitle={binderStore.getMemberName(access.memberId)}
-          onPress={isOwner ? editNames : undefined}
+          onPress={editNames}
         />
         <Row
           title="Time zone"
