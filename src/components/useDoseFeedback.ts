@@ -3,7 +3,7 @@ import type { DoseEvent } from '../domain/records';
 import { formatCount } from '../domain/text';
 import type { BinderStore } from '../store/BinderStore';
 import { undoDoses, type RecordDoseResult } from '../store/doseWrites';
-import { getSupply } from '../store/medicationSupply';
+import { getQuantityOnHand } from '../store/inventory';
 import type { WriteResult } from '../store/writeResult';
 import { usePlatform } from '../ui/PlatformContext';
 import { useBinderStore, useTimeDisplay } from './BinderContext';
@@ -17,7 +17,7 @@ function getMedicationName(binderStore: BinderStore, { medicationId }: DoseEvent
 function isQuantityExhausted(binderStore: BinderStore, event: DoseEvent): boolean {
   const medication = binderStore.findRecord('medication', event.medicationId);
   if (!medication || event.status !== 'given') return false;
-  return getSupply(binderStore, medication)?.quantityThousandths === 0;
+  return getQuantityOnHand(binderStore, medication)?.quantityThousandths === 0;
 }
 
 export function toRecordDoseResults(

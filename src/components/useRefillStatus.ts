@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import type { Medication } from '../domain/records';
 import type { RefillStatus } from '../domain/refillForecast';
-import { getSupplyStatus } from '../store/medicationSupply';
+import { getRefillStatus } from '../store/inventory';
 import { useBinderStore } from './BinderContext';
 import { useServices } from './ServicesContext';
 import { useComputed } from './useComputed';
@@ -13,7 +13,7 @@ export function useRefillStatus(medication: Medication): RefillStatus | null {
   const { device } = useServices();
   return useComputed(
     useCallback(
-      () => getSupplyStatus(binderStore, medication, device.nowMs),
+      () => getRefillStatus(binderStore, medication, device.nowMs),
       [binderStore, medication, device],
     ),
   );

@@ -1,3 +1,4 @@
+import { hasOtherStrength } from '../domain/medicationStrength';
 import type { InventoryAdjustment, Medication } from '../domain/records';
 import {
   calculateRefillStatus,
@@ -16,16 +17,38 @@ export interface NewInventoryAdjustment extends Quantity {
   medicationId: string;
 }
 
-/** Never negative. Null until the medication has been counted in the unit that it has at `nowMs`. */
+type ScheduledMedication = Pick<Medication, 'id' | 'schedule'>;
+
+/** Returns the strength of the latest count when the strength has changed since, otherwise null. */
+export function findOutdatedCountStrength(
+  binderStore: BinderStore,
+  { id, schedule }: ScheduledMedication,
+  nowMs: number,
+): string | null {
+  const countId = findBaseline(binderStore, id)?.currentCountIds.at(-1);
+  const count = binderStore.findRecord('inventoryAdjustment', countId);
+  if (!count) return null;
+  const now = getLocalDateTime(nowMs, binderStore.timeZone);
+  // Another device's clock can put `occurredAt` after `nowMs`.
+  const countedAt = getLocalDateTime(Math.min(count.occurredAt, nowMs), binderStore.timeZone);
+  const strength = count.strength ?? getDisplayedStep(schedule, countedAt).strength;
+  // A count in a new unit is made before the step that introduces that unit.
+  const unitSteps = schedule.filter(({ unit }) => unit === count.unit);
+  const isOutdated = unitSteps.length > 0 && hasOtherStrength(unitSteps, strength, countedAt, now);
+  return isOutdated ? strength : null;
+}
+
+/** Never negative. Null until the unit and strength in force at `nowMs` have been counted. */
 export function getQuantityOnHand(
   binderStore: BinderStore,
-  medication: Pick<Medication, 'id' | 'schedule'>,
+  medication: ScheduledMedication,
   nowMs: number = binderStore.store.clock.getNow(),
 ): Quantity | null {
   const baseline = findBaseline(binderStore, medication.id);
   const now = getLocalDateTime(nowMs, binderStore.timeZone);
   const { unit } = getDisplayedStep(medication.schedule, now);
   if (baseline?.unit !== unit) return null;
+  if (findOutdatedCountStrength(binderStore, medication, nowMs) !== null) return null;
   const givenThousandths = getGivenQuantity(binderStore, medication.id, baseline);
   return {
     quantityThousandths: Math.max(0, baseline.quantityThousandths - givenThousandths),

@@ -11,7 +11,7 @@ import type { InventoryAdjustment, Medication } from '../../domain/records';
 import { formatRefillStatus, OUTDATED_COUNT_LABEL } from '../../domain/refillForecast';
 import { capitalizeFirst } from '../../domain/text';
 import { formatWeekdayDate } from '../../domain/timeFormat';
-import { findOutdatedCountStrength } from '../../store/medicationSupply';
+import { findOutdatedCountStrength } from '../../store/inventory';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card, RowGroup } from '../../ui/Card';

@@ -9,8 +9,7 @@ import { formatQuantity, getPluralUnit, parseQuantity } from '../../domain/quant
 import type { InventoryAdjustment, Medication } from '../../domain/records';
 import type { ScheduleStep } from '../../domain/records/medication';
 import { capitalizeFirst } from '../../domain/text';
-import { recordInventoryCount, recordRefill } from '../../store/inventory';
-import { getSupply } from '../../store/medicationSupply';
+import { getQuantityOnHand, recordInventoryCount, recordRefill } from '../../store/inventory';
 import { Card, RowGroup } from '../../ui/Card';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { FormTextField } from '../../ui/form/TextField';
@@ -86,7 +85,7 @@ const InventoryForm = observer(function InventoryForm({
     defaultValues: { quantity: '' },
     save: ({ quantity }) => saveQuantity(quantity),
   });
-  const onHand = getSupply(binderStore, medication);
+  const onHand = getQuantityOnHand(binderStore, medication);
   const onHandText = onHand
     ? capitalizeFirst(`${formatQuantity(onHand.quantityThousandths, onHand.unit)} on hand`)
     : 'Not counted yet';

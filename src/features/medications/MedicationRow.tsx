@@ -17,7 +17,7 @@ import { joinDetails } from '../../domain/text';
 import { getLocalDateTime } from '../../domain/time';
 import { formatRelativeInstant } from '../../domain/timeFormat';
 import { findLastGivenDose } from '../../store/doses';
-import { findOutdatedCountStrength } from '../../store/medicationSupply';
+import { findOutdatedCountStrength } from '../../store/inventory';
 import { describeMedication } from '../../store/medicationText';
 import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Row';

@@ -9,7 +9,7 @@ import type { Medication } from '../../domain/records';
 import type { DosingValues } from '../../domain/scheduleDosingValues';
 import type { ScheduleDraft } from '../../domain/scheduleDraft';
 import { getLocalDateTime } from '../../domain/time';
-import { getSupply } from '../../store/medicationSupply';
+import { getQuantityOnHand } from '../../store/inventory';
 import { Card } from '../../ui/Card';
 import { Disclosure } from '../../ui/Disclosure';
 import { FormTextField } from '../../ui/form/TextField';
@@ -33,7 +33,7 @@ export const RefillFields = observer(function RefillFields({
   const binderStore = useBinderStore();
   const { nowMs } = useServices().device;
   const { errors } = form.formState;
-  const supply = medication && getSupply(binderStore, medication, nowMs);
+  const supply = medication && getQuantityOnHand(binderStore, medication, nowMs);
   const { label, hint, hasStrengthChange } = describeCountField(
     { supply, storedSchedule: medication?.schedule ?? null, dosing, draft },
     getLocalDateTime(nowMs, binderStore.timeZone),

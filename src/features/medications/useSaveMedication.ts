@@ -17,7 +17,7 @@ import { getDisplayedStep } from '../../domain/schedule';
 import { createScheduleDraft, type ScheduleBaseline } from '../../domain/scheduleDraft';
 import { isStoppedWithoutRestart, type ScheduleValues } from '../../domain/scheduleValues';
 import { getLocalDateTime } from '../../domain/time';
-import { getSupply } from '../../store/medicationSupply';
+import { getQuantityOnHand } from '../../store/inventory';
 import { createMedication, updateMedication } from '../../store/medicationWrites';
 import { usePlatform } from '../../ui/PlatformContext';
 import { useSaveQuestions } from './useSaveQuestions';
@@ -80,7 +80,7 @@ export function useSaveMedication(
   /** A count carries over to a new strength only as a new count. Returns null to keep editing. */
   const askAboutSupply = async (medication: Medication, request: SaveRequest) => {
     const draft = createDraft(request.values.schedule);
-    const supply = getSupply(binderStore, medication);
+    const supply = getQuantityOnHand(binderStore, medication);
     if (draft.kind !== 'changed' || !supply || request.quantityOnHand !== null) return request;
     const previousStrength = getDisplayedStep(medication.schedule, getNow()).strength;
     const { strength, unit } = getDisplayedStep(draft.schedule, getNow());

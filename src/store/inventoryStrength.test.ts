@@ -1,13 +1,13 @@
 import { countMedication, createMedicationFixture, setNow } from '../../test/support/doseFixtures';
 import { createStep } from '../../test/support/recordFixtures';
-import { getSupplyStatus } from './medicationSupply';
+import { getRefillStatus } from './inventory';
 
 /** 60 tablets of 5 mg were counted on January 1. */
 function createStrengthFixture(...laterSteps) {
   const schedule = [createStep(), ...laterSteps.map((step) => createStep(step))];
   const fixture = createMedicationFixture({ schedule, quantity: 60 });
   const { binderStore, medication, clock } = fixture;
-  return { ...fixture, getStatus: () => getSupplyStatus(binderStore, medication, clock.getNow()) };
+  return { ...fixture, getStatus: () => getRefillStatus(binderStore, medication, clock.getNow()) };
 }
 
 test('a count expires when a planned strength starts', () => {
