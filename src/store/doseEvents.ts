@@ -1,4 +1,4 @@
-import { getEventDoseKey, listOutcomes, sortBySyncOrder } from '../domain/doseOutcome';
+import { findOutcome, getEventDoseKey, listOutcomes, sortBySyncOrder } from '../domain/doseOutcome';
 import type { DoseKey } from '../domain/doseStatus';
 import type { DoseEvent } from '../domain/records';
 import type { LocalDate } from '../domain/time';
@@ -35,6 +35,19 @@ export function listDoseEvents(binderStore: BinderStore, dose: DoseKey): DoseEve
   );
 }
 
+/** The live corrections of as-needed doses, in sync order. Those of one dose can differ in date. */
+export function listDoseCorrections(
+  binderStore: BinderStore,
+  medicationId: string,
+): readonly DoseEvent[] {
+  const { table } = binderStore;
+  return table.database.getCached(
+    table.getTopicName('doseEvent', medicationId),
+    'corrections',
+    () => queryDoseEvents(binderStore, { parentId: medicationId, isDoseCorrection: true }),
+  );
+}
+
 /** The outcome of each recorded dose of `date`, by `getEventDoseKey`. */
 function getDayOutcomes(binderStore: BinderStore, date: LocalDate): ReadonlyMap<string, DoseEvent> {
   const { table } = binderStore;
@@ -46,5 +59,16 @@ function getDayOutcomes(binderStore: BinderStore, date: LocalDate): ReadonlyMap<
 
 /** The outcome of the dose that the live `event` belongs to. */
 export function getEventOutcome(binderStore: BinderStore, event: DoseEvent): DoseEvent {
-  return getDayOutcomes(binderStore, event.doseDate).get(getEventDoseKey(event)) ?? event;
+  const { originalEventId, medicationId, doseDate } = event;
+  if (originalEventId === undefined) {
+    return getDayOutcomes(binderStore, doseDate).get(getEventDoseKey(event)) ?? event;
+  }
+  const corrections = listDoseCorrections(binderStore, medicationId).filter(
+    (correction) => correction.originalEventId === originalEventId,
+  );
+  return findOutcome(corrections) ?? event;
+}
+
+export function isOutcome(binderStore: BinderStore, event: DoseEvent): boolean {
+  return getEventOutcome(binderStore, event).id === event.id;
 }

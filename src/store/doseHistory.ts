@@ -4,7 +4,7 @@ import type { DoseEvent, InventoryAdjustment, Medication } from '../domain/recor
 import type { ScheduleStep } from '../domain/records/medication';
 import { getLocalDate, listDatesEndingOn, resolveInstant, type LocalDate } from '../domain/time';
 import type { BinderStore } from './BinderStore';
-import { getEventOutcome } from './doseEvents';
+import { isOutcome } from './doseEvents';
 import { listAsNeededDoses, listMedicationDoses } from './doses';
 import { PAGE_SIZE, queryRecordPages } from './recordPages';
 
@@ -49,7 +49,7 @@ export function listMedicationHistory(
       id: event.id,
       occurredAt: event.givenAt,
       event,
-      isDuplicate: event.deletedAt === null && getEventOutcome(binderStore, event).id !== event.id,
+      isDuplicate: event.deletedAt === null && !isOutcome(binderStore, event),
     }),
   );
   const adjustmentEntries = queryRecordPages(binderStore, 'inventoryAdjustment', {

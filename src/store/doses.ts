@@ -1,4 +1,3 @@
-import { listOutcomes } from '../domain/doseOutcome';
 import {
   applyCurrentTime,
   buildDayDoses,
@@ -9,7 +8,7 @@ import {
 import type { DoseEvent, Medication } from '../domain/records';
 import { DAY_MS, type LocalDate } from '../domain/time';
 import type { BinderStore } from './BinderStore';
-import { listDayEvents } from './doseEvents';
+import { isOutcome, listDayEvents } from './doseEvents';
 import { listMedicationsSince } from './medications';
 import { getRecordCursor } from './recordPages';
 import type { RecordQuery } from './recordQuery';
@@ -114,8 +113,9 @@ export function listAsNeededDoses(
   binderStore: BinderStore,
   date: LocalDate,
 ): { medication: Medication; event: DoseEvent }[] {
-  return listOutcomes(listDayEvents(binderStore, date))
+  return listDayEvents(binderStore, date)
     .filter(({ doseTime, status }) => doseTime === null && status === 'given')
+    .filter((event) => isOutcome(binderStore, event))
     .sort((first, second) => first.givenAt - second.givenAt)
     .flatMap((event) => {
       const medication = binderStore.findRecord('medication', event.medicationId);

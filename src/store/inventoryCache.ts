@@ -1,7 +1,7 @@
 import { calculateBaseline, sumGivenQuantity, type InventoryBaseline } from '../domain/inventory';
 import { getLocalDate } from '../domain/time';
 import type { BinderStore } from './BinderStore';
-import { queryDoseEvents } from './doseEvents';
+import { listDoseCorrections, queryDoseEvents } from './doseEvents';
 import { captureWriteResult } from './writeResult';
 
 interface StaleMonth {
@@ -59,6 +59,7 @@ export function findBaseline(
   );
 }
 
+/** Leaves out corrections, because two corrections of one dose can fall in different months. */
 function sumMonth(
   binderStore: BinderStore,
   medicationId: string,
@@ -71,7 +72,7 @@ function sumMonth(
     beforeTime: lastGivenAt + 1,
   });
   return sumGivenQuantity(
-    events.filter(({ doseDate }) => doseDate.startsWith(month)),
+    events.filter((event) => event.doseDate.startsWith(month) && !event.originalEventId),
     baseline,
   );
 }
@@ -139,7 +140,14 @@ function loadGivenQuantity(
   const currentMonth = getCurrentMonth(binderStore);
   const otherTotals = monthTotals.filter(({ month }) => month !== currentMonth);
   storeMonthTotals(binderStore, medicationId, baseline, otherTotals);
-  return monthTotals.reduce((sum, { total }) => sum + total, cached?.total ?? 0);
+  const correctionTotal = sumGivenQuantity(
+    listDoseCorrections(binderStore, medicationId),
+    baseline,
+  );
+  return monthTotals.reduce(
+    (sum, { total }) => sum + total,
+    (cached?.total ?? 0) + correctionTotal,
+  );
 }
 
 /** Returns the thousandths given since `baseline`'s count. Reads only the months that changed. */

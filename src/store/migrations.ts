@@ -6,10 +6,19 @@ import {
   TASK_COUNT_TABLE,
 } from './initialSchema';
 
+/** Indexes corrections of as-needed doses, which monthly totals leave out from version 2 on. */
+const DOSE_CORRECTION_INDEX = `
+  CREATE INDEX dose_corrections ON records (binder_key, parent_id)
+    WHERE instr(json, '"originalEventId"');
+  UPDATE dose_totals SET baseline_key = NULL WHERE (binder_key, medication_id, month) IN (
+    SELECT binder_key, parent_id, substr(group_key, 1, 7) FROM records INDEXED BY dose_corrections
+    WHERE instr(json, '"originalEventId"'));`;
+
 /** The script at index N upgrades `user_version` N to N + 1. Released scripts never change. */
 export const DEVICE_MIGRATIONS = [LOCAL_VALUES_TABLE];
 export const ACCOUNT_MIGRATIONS = [
   LOCAL_VALUES_TABLE + RECORD_TABLES + INVENTORY_CACHE_TABLES + TASK_COUNT_TABLE,
+  DOSE_CORRECTION_INDEX,
 ];
 
 export function migrateDatabase(database: Database, migrations: readonly string[]): void {

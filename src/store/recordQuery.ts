@@ -12,6 +12,8 @@ export interface RecordQuery {
   beforeTime?: number;
   /** Only records that were written or received on this device after this instant. */
   changedAfter?: number;
+  /** Only dose events that have an `originalEventId`. Requires `parentId`. */
+  isDoseCorrection?: true;
   /** Defaults to `exclude`. */
   deleted?: 'exclude' | 'include' | 'only';
   /** By sort time, then by ID. Defaults to `ascending`. */
@@ -29,6 +31,7 @@ export interface SqlFragment {
 // Without statistics, the planner prefers the index that avoids a sort and scans a whole history.
 function chooseIndex(query: RecordQuery): string {
   if (query.deleted === 'only') return 'deleted_records';
+  if (query.isDoseCorrection) return 'dose_corrections';
   if (query.changedAfter !== undefined) return 'records_by_change';
   if (query.groupKey !== undefined || query.groupKeyRange) return 'records_by_group';
   return query.parentId === undefined ? 'records_by_time' : 'records_by_parent';
@@ -57,6 +60,7 @@ export function buildRecordQuery(binderKey: number, type: string, query: RecordQ
   if (fromTime !== undefined) addCondition('sort_time >= ?', fromTime);
   if (beforeTime !== undefined) addCondition('sort_time < ?', beforeTime);
   if (query.changedAfter !== undefined) addCondition('changed_at > ?', query.changedAfter);
+  if (query.isDoseCorrection) addCondition(`instr(json, '"originalEventId"')`);
   if (cursor) addCondition(`(sort_time, id) ${comparison} (?, ?)`, cursor.sortTime, cursor.id);
 
   return {
