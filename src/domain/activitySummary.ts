@@ -9,6 +9,7 @@ const MAX_NAMED_CATEGORY_COUNT = 3;
 export const ACTIVITY_CATEGORIES = {
   flaggedNote: { title: 'Flagged notes', noun: 'flagged note' },
   medication: { title: 'Medication changes', noun: 'medication change' },
+  duplicateDose: { title: 'Checked off twice', noun: 'double check-off' },
   skippedDose: { title: 'Skipped doses', noun: 'skipped dose' },
   missedDose: { title: 'Missed doses', noun: 'missed dose' },
   stay: { title: 'In hospital or away', noun: 'stay update' },
@@ -41,15 +42,19 @@ export interface Activity {
   changes: RecordChange[];
   /** The outcomes of given and skipped doses, newest first. */
   doseEvents: DoseEvent[];
+  /** Check-offs of a scheduled dose that another member had checked off, newest first. */
+  duplicateEvents: DoseEvent[];
   /** Oldest first. */
   missedDoses: DayDose[];
 }
 
 /** `1 flagged note, 2 missed doses and 1 note`. Null when there are only given doses. */
-export function summarizeActivity({ changes, doseEvents, missedDoses }: Activity): string | null {
+export function summarizeActivity(activity: Activity): string | null {
+  const { changes, doseEvents, duplicateEvents, missedDoses } = activity;
   const itemCategories: ActivityCategory[] = [
     ...changes.map(({ kind }) => CHANGE_CATEGORIES[kind]),
     ...doseEvents.filter(({ status }) => status === 'skipped').map(() => 'skippedDose' as const),
+    ...duplicateEvents.map(() => 'duplicateDose' as const),
     ...missedDoses.map(() => 'missedDose' as const),
   ];
   const phrases = ORDERED_ACTIVITY_CATEGORIES.flatMap((category) => {

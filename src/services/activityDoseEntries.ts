@@ -6,24 +6,39 @@ import { compareNames, formatCount, formatList, joinDetails } from '../domain/te
 import { getLocalDate, resolveInstant } from '../domain/time';
 import { formatInstant, type TimeDisplay } from '../domain/timeFormat';
 import type { BinderStore } from '../store/BinderStore';
+import { getEventOutcome } from '../store/doseEvents';
 import type { ActivityEntry, EntryContext } from './activityEntries';
 
-function describeSkippedDose(event: DoseEvent, context: EntryContext): ActivityEntry {
+function describeDoseEvent(
+  event: DoseEvent,
+  action: string,
+  context: EntryContext,
+): Omit<ActivityEntry, 'category'> {
   const { binderStore, display } = context;
   const { id, medicationId, doseDate, doseTime } = event;
   const name = binderStore.findRecord('medication', medicationId)?.name ?? '';
   const doseAt = doseTime ? resolveInstant(doseDate, doseTime, display.timeZone) : event.givenAt;
   return {
     id,
-    category: 'skippedDose',
     title: formatMedicationName(name, event.strength),
-    attribution: joinDetails([
-      `Skipped by ${binderStore.getMemberName(event.givenBy)}`,
-      `${formatInstant(doseAt, display)} dose`,
-    ]),
+    attribution: joinDetails([action, `${formatInstant(doseAt, display)} dose`]),
     text: event.note,
     target: { kind: 'medication', medicationId },
   };
+}
+
+function describeSkippedDose(event: DoseEvent, context: EntryContext): ActivityEntry {
+  const action = `Skipped by ${context.binderStore.getMemberName(event.givenBy)}`;
+  return { ...describeDoseEvent(event, action, context), category: 'skippedDose' };
+}
+
+function describeDuplicateDose(event: DoseEvent, context: EntryContext): ActivityEntry {
+  const { binderStore } = context;
+  const names = [getEventOutcome(binderStore, event), event].map(({ givenBy }) =>
+    binderStore.getMemberName(givenBy),
+  );
+  const action = `Checked off by ${formatList(names)}`;
+  return { ...describeDoseEvent(event, action, context), category: 'duplicateDose' };
 }
 
 /** One entry for each dose time, newest first. */
@@ -63,11 +78,12 @@ function describeGivenDoses(
 }
 
 export function listDoseEntries(
-  { doseEvents, missedDoses }: Activity,
+  { doseEvents, duplicateEvents, missedDoses }: Activity,
   context: EntryContext,
 ): ActivityEntry[] {
   const skippedEvents = doseEvents.filter(({ status }) => status === 'skipped');
   return [
+    ...duplicateEvents.map((event) => describeDuplicateDose(event, context)),
     ...skippedEvents.map((event) => describeSkippedDose(event, context)),
     ...describeMissedDoses(missedDoses, context.display),
     ...describeGivenDoses(doseEvents, context.binderStore),

@@ -203,3 +203,25 @@ describe('after a year', () => {
     );
   });
 });
+
+test('lists another member’s check-off of a dose that was already checked off', async () => {
+  const fixture = await createViewedBinderFixture(addApixaban);
+  const { ownerDevice, memberDevice, medication } = fixture;
+  addRecord(memberDevice.binderStore, 'doseEvent', {
+    medicationId: medication.id,
+    givenBy: memberDevice.memberId,
+  });
+  await syncBothDevices(fixture);
+  ownerDevice.platform.clock.advanceBy(1000);
+  memberDevice.platform.clock.advanceBy(1000);
+
+  addRecord(ownerDevice.binderStore, 'doseEvent', { medicationId: medication.id });
+
+  expect(await listSyncedEntries(fixture)).toMatchObject([
+    {
+      category: 'duplicateDose',
+      title: 'Apixaban 5 mg',
+      attribution: 'Checked off by David and Anna · Jan 12, 8:00 AM dose',
+    },
+  ]);
+});

@@ -5,7 +5,7 @@ import type { DoseEvent } from '../domain/records';
 import { DAY_MS, getLocalDate, listDates, type LocalDate } from '../domain/time';
 import { listAwayStays } from './awayStays';
 import type { BinderStore } from './BinderStore';
-import { getEventOutcome, listDayEvents } from './doseEvents';
+import { isOutcome, listDayEvents } from './doseEvents';
 import { listDayDoses } from './doses';
 import type { LocalKey } from './LocalValues';
 import { DONE_TASK_GROUP, OPEN_TASK_GROUP } from './recordIndex';
@@ -66,7 +66,7 @@ function listChanges(binderStore: BinderStore, fromTime: number): RecordChange[]
     .filter(({ changedAt }) => changedAt >= fromTime);
 }
 
-function listDoseOutcomes(
+function listRecordedEvents(
   binderStore: BinderStore,
   fromTime: number,
   changedAfter?: number,
@@ -77,8 +77,20 @@ function listDoseOutcomes(
     .flatMap(
       ({ id, date }) => listDayEvents(binderStore, date).find((event) => event.id === id) ?? [],
     )
-    .filter((event) => binderStore.findRecord('medication', event.medicationId) !== null)
-    .filter((event) => getEventOutcome(binderStore, event).id === event.id);
+    .filter((event) => binderStore.findRecord('medication', event.medicationId) !== null);
+}
+
+function classifyDoseEvents(
+  binderStore: BinderStore,
+  events: readonly DoseEvent[],
+): Pick<Activity, 'doseEvents' | 'duplicateEvents'> {
+  return {
+    doseEvents: events.filter((event) => isOutcome(binderStore, event)),
+    duplicateEvents: events.filter(
+      (event) =>
+        event.status === 'given' && event.doseTime !== null && !isOutcome(binderStore, event),
+    ),
+  };
 }
 
 /** Lists the unrecorded doses that became missed after `fromTime` and by `toTime`. */
@@ -98,7 +110,7 @@ function getMissedDoseCheckTime(binderStore: BinderStore, nowMs: number): number
 export function readActivity(binderStore: BinderStore, fromTime: number, nowMs: number): Activity {
   return {
     changes: listChanges(binderStore, fromTime),
-    doseEvents: listDoseOutcomes(binderStore, fromTime),
+    ...classifyDoseEvents(binderStore, listRecordedEvents(binderStore, fromTime)),
     missedDoses: listMissedDoses(binderStore, fromTime, nowMs),
   };
 }
@@ -114,13 +126,14 @@ export function readUnviewedActivity(
   const viewedChangeIds = new Set(cursor.viewedChangeIds);
   // With an older cursor, `fromTime` is the narrower bound and selects the better index.
   const changedAfter = cursor.lastViewedAt > fromTime ? cursor.lastViewedAt : undefined;
+  const events = listRecordedEvents(binderStore, fromTime, changedAfter).filter(
+    ({ createdBy }) => createdBy !== memberId,
+  );
   return {
     changes: listChanges(binderStore, fromTime).filter(
       (change) => change.memberId !== memberId && !viewedChangeIds.has(change.id),
     ),
-    doseEvents: listDoseOutcomes(binderStore, fromTime, changedAfter).filter(
-      ({ createdBy }) => createdBy !== memberId,
-    ),
+    ...classifyDoseEvents(binderStore, events),
     missedDoses: listMissedDoses(
       binderStore,
       Math.max(fromTime, cursor.missedDosesCheckedAt),

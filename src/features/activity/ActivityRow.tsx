@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
@@ -25,6 +26,7 @@ import { SPACING, type Tone } from '../../ui/tokens';
 const CATEGORY_STYLES: Record<ActivityCategory, { icon: LucideIcon; tone: Tone }> = {
   flaggedNote: { icon: Flag, tone: 'danger' },
   medication: { icon: Pill, tone: 'blue' },
+  duplicateDose: { icon: CheckCheck, tone: 'warning' },
   skippedDose: { icon: CircleSlash, tone: 'warning' },
   missedDose: { icon: Clock, tone: 'warning' },
   stay: { icon: Hospital, tone: 'blue' },
