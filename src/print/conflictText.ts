@@ -38,6 +38,11 @@ export function readCodeStatusText(binderStore: BinderStore): CodeStatusText {
   };
 }
 
+function formatInstructions(value: unknown): string {
+  if (typeof value !== 'string') return UNREADABLE_VALUE_TEXT;
+  return value === '' ? 'none' : `“${value}”`;
+}
+
 /** Includes stopped medications, because a stop wins over a concurrent edit. */
 export function listMedicationConflictTexts(
   binderStore: BinderStore,
@@ -48,9 +53,12 @@ export function listMedicationConflictTexts(
   const now = getLocalDateTime(nowMs, display.timeZone);
   const formatValue = (value: unknown) =>
     scheduleSchema.allows(value) ? formatSchedule(value, now, display) : UNREADABLE_VALUE_TEXT;
-  return binderStore.listRecords('medication').flatMap(({ id, name, schedule }) =>
+  return binderStore.listRecords('medication').flatMap(({ id, name, schedule, instructions }) =>
     listUrgentConflicts(binderStore, id).map(({ fieldName, losing }) => {
       const memberName = binderStore.getMemberName(losing.memberId);
+      if (fieldName === 'instructions') {
+        return `${name} has two sets of instructions, not settled. The binder shows: ${formatInstructions(instructions)}. ${memberName} entered: ${formatInstructions(losing.value)}.`;
+      }
       const losingText =
         fieldName === 'schedule' ? `entered: ${formatValue(losing.value)}` : 'deleted it';
       return `${name} has two versions, not settled. The binder shows: ${formatValue(schedule)}. ${memberName} ${losingText}.`;

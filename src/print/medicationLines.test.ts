@@ -123,6 +123,16 @@ describe('conflict', () => {
     expect(getText()).toContain('David entered: a version that could not be read');
   });
 
+  test('prints both sets of instructions', () => {
+    const { binderStore, medication, getText } = createMedicationFixture([{}], {
+      instructions: 'Take 1',
+    });
+
+    addFieldConflict(binderStore, medication, 'instructions', 'Take 2');
+
+    expect(getText()).toContain('The binder shows: “Take 1”. David entered: “Take 2”.');
+  });
+
   test('states a deletion that lost to an edit', () => {
     const { binderStore, medication, getText } = createMedicationFixture([{}]);
 

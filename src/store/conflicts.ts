@@ -26,7 +26,7 @@ export interface OpenConflict {
 }
 
 const URGENT_FIELDS: Partial<Record<RecordType, string[]>> = {
-  medication: ['schedule', 'deletedAt'],
+  medication: ['schedule', 'instructions', 'deletedAt'],
   profile: ['codeStatus'],
 };
 
