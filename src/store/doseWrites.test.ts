@@ -11,7 +11,7 @@ import {
 import { createStep } from '../../test/support/recordFixtures';
 import { parseInstant, setRole } from '../../test/support/storeFixtures';
 import { listMedicationHistory } from './doseHistory';
-import { correctDose, recordAsNeededDose, recordDose, recordDoses, undoDose } from './doseWrites';
+import { correctDose, recordAsNeededDose, recordDoses, undoDose } from './doseWrites';
 
 function listHistoryEvents({ binderStore, medication, clock }, limit = 40) {
   return listMedicationHistory(binderStore, medication, clock.getNow(), limit).filter(
@@ -23,7 +23,7 @@ describe('a repeated check-off', () => {
   function createRepeatedDoseFixture() {
     const fixture = createMedicationFixture({ quantity: 10 });
     const dose = getDose(fixture);
-    [1, 2, 3].forEach(() => recordDose(fixture.binderStore, dose));
+    [1, 2, 3].forEach(() => recordDoses(fixture.binderStore, [dose]));
     return fixture;
   }
 
@@ -42,9 +42,9 @@ test('a check-off after that of another member is kept as a duplicate', () => {
   undoDose(fixture.binderStore, undoneEvent.id);
   const davidEvent = receiveCheckOffByDavid(fixture.binderStore, undoneEvent);
 
-  const result = recordDose(fixture.binderStore, getDose(fixture));
+  const result = recordDoses(fixture.binderStore, [getDose(fixture)]);
 
-  expect(result.value).toEqual({ kind: 'alreadyGiven', doseEvent: davidEvent });
+  expect(result.value).toEqual([{ kind: 'alreadyGiven', doseEvent: davidEvent }]);
   expect(
     listHistoryEvents(fixture)
       .map(({ isDuplicate }) => isDuplicate)
@@ -65,13 +65,13 @@ test('a viewer cannot record a dose', () => {
   const fixture = createMedicationFixture();
   setRole(fixture.binderStore, 'viewer');
 
-  expect(recordDose(fixture.binderStore, getDose(fixture))).toEqual({ kind: 'forbidden' });
+  expect(recordDoses(fixture.binderStore, [getDose(fixture)])).toEqual({ kind: 'forbidden' });
 });
 
 test('a variable dose without an amount is rejected', () => {
   const fixture = createMedicationFixture({ schedule: VARIABLE_SCHEDULE });
 
-  expect(recordDose(fixture.binderStore, getDose(fixture))).toEqual({
+  expect(recordDoses(fixture.binderStore, [getDose(fixture)])).toEqual({
     kind: 'invalid',
     fieldNames: ['quantityThousandths'],
   });

@@ -70,18 +70,10 @@ function writeDose(
 }
 
 /**
- * Repeating a call writes nothing. A check-off that follows another member's is stored as a
- * duplicate, because both may have given the dose. A check-off after a skip corrects the skip.
+ * Records every dose or none. Repeating a call writes nothing. A check-off that follows another
+ * member's is stored as a duplicate, because both may have given the dose. A check-off after a
+ * skip corrects the skip.
  */
-export function recordDose(
-  binderStore: BinderStore,
-  dose: ScheduledDose,
-  details: DoseDetails = {},
-): WriteResult<RecordDoseResult> {
-  return binderStore.write((writer) => writeDose(writer, binderStore, dose, details));
-}
-
-/** Records every dose or none. */
 export function recordDoses(
   binderStore: BinderStore,
   doses: readonly ScheduledDose[],

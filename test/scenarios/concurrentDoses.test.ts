@@ -4,7 +4,7 @@ import { listOpenConflicts } from '../../src/store/conflicts';
 import { listDuplicateDoses } from '../../src/store/doseDuplicates';
 import { listDoseEvents } from '../../src/store/doseEvents';
 import { findDayDose } from '../../src/store/doses';
-import { recordDose, undoDose } from '../../src/store/doseWrites';
+import { recordDoses, undoDose } from '../../src/store/doseWrites';
 import { getQuantityOnHand, recordRefill } from '../../src/store/inventory';
 import { listRejectedChanges } from '../../src/store/rejectedChanges';
 import { TODAY } from '../support/doseFixtures';
@@ -30,7 +30,7 @@ async function createMedicationFixture() {
 }
 
 function recordGivenDose({ binderStore }, dose) {
-  return recordDose(binderStore, dose).value.doseEvent;
+  return recordDoses(binderStore, [dose]).value[0].doseEvent;
 }
 
 function findDose({ binderStore, platform }, dose) {

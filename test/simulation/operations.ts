@@ -1,7 +1,7 @@
 import { PROFILE_RECORD_ID } from '../../src/domain/records/binder';
 import { listScheduledDoses } from '../../src/domain/schedule';
 import { listOpenConflicts, resolveFieldConflict } from '../../src/store/conflicts';
-import { recordDose } from '../../src/store/doseWrites';
+import { recordDoses } from '../../src/store/doseWrites';
 import { getQuantityOnHand, recordInventoryCount, recordRefill } from '../../src/store/inventory';
 import { createDoseTime, createStep, writeRecord } from '../support/recordFixtures';
 
@@ -100,7 +100,7 @@ const OPERATIONS = {
     const knownIds = binderStore.queryRecords('doseEvent', {}).map(({ id }) => id);
     const quantityThousandths = random.pickItem([500, 1000, 2000]);
     const status = random.isChosen(15) ? 'skipped' : 'given';
-    const result = recordDose(binderStore, dose, { status, quantityThousandths });
+    const result = recordDoses(binderStore, [dose], { status, quantityThousandths });
     // Reading the quantity fills its cache, which later pulls must invalidate.
     getQuantityOnHand(binderStore, medication);
     const event = binderStore

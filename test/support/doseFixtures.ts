@@ -1,6 +1,6 @@
 import { classifyJson } from '../../src/domain/records/classifyRecord';
 import { findDayDose } from '../../src/store/doses';
-import { recordDose } from '../../src/store/doseWrites';
+import { recordDoses } from '../../src/store/doseWrites';
 import { getQuantityOnHand, recordInventoryCount } from '../../src/store/inventory';
 import { requireSaved } from '../../src/store/writeResult';
 import { addRecord, createDoseTime, createStep } from './recordFixtures';
@@ -65,8 +65,8 @@ export function getDose({ binderStore, medication }, dateTime = `${TODAY} 08:00`
 
 /** Records the dose that is due at `dateTime` and returns its outcome. */
 export function recordDoseAt(fixture, dateTime = `${TODAY} 08:00`, details = {}) {
-  return requireSaved(recordDose(fixture.binderStore, getDose(fixture, dateTime), details))
-    .doseEvent;
+  const doses = [getDose(fixture, dateTime)];
+  return requireSaved(recordDoses(fixture.binderStore, doses, details))[0].doseEvent;
 }
 
 /** In whole units, or null when the quantity is not tracked. */
