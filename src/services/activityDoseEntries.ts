@@ -37,7 +37,7 @@ function describeDuplicateDose(event: DoseEvent, context: EntryContext): Activit
   const names = [getEventOutcome(binderStore, event), event].map(({ givenBy }) =>
     binderStore.getMemberName(givenBy),
   );
-  const action = `Checked off by ${formatList(names)}`;
+  const action = `Checked off by ${formatList([...new Set(names)])}`;
   return { ...describeDoseEvent(event, action, context), category: 'duplicateDose' };
 }
 
