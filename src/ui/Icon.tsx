@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from './theme';
@@ -17,7 +17,7 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control or text carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'text',
   size = 22,
@@ -31,7 +31,7 @@ export function Icon({
       <Glyph color={colors[color]} size={size * scale} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});
 
 interface IconTileProps {
   icon: LucideIcon;

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
@@ -19,7 +19,7 @@ interface IllustrationProps {
   tone?: Exclude<Tone, 'danger'>;
 }
 
-export function Illustration({
+export const Illustration = memo(function Illustration({
   size = 160,
   icon: Glyph,
   tone = 'accent',
@@ -89,4 +89,4 @@ export function Illustration({
       )}
     </View>
   );
-}
+});
