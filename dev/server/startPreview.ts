@@ -49,7 +49,13 @@ export async function startPreview({ preferredPort, mode }: PreviewOptions): Pro
     url,
     `http://${LOOPBACK_ADDRESS}:${metroPort}`,
   ]);
-  const server = serve({ fetch: app.fetch, hostname: LOOPBACK_ADDRESS, port: serverPort });
+  const server = serve({
+    fetch: app.fetch,
+    hostname: LOOPBACK_ADDRESS,
+    port: serverPort,
+    // The browser tests share this process, and their mock server needs Node's own Response.
+    overrideGlobalObjects: false,
+  });
 
   const expoArguments = ['start', PREVIEW_DIRECTORY, '--localhost', '--port', String(metroPort)];
   if (mode === 'production') expoArguments.push('--no-dev');

@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 
-import { launchChromium } from '../../dev/server/chromium';
-import { ChromiumPrinter } from '../../dev/server/ChromiumPrinter';
 import { openDevicePage } from '../../dev/server/openDevicePage';
 import { extractPageTexts } from '../../dev/server/pdf';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../src/domain/limits';
@@ -15,15 +13,8 @@ import {
 } from '../support/printoutFixtures';
 import { addFlaggedNotes, addMedications, fillProfile } from '../support/printoutSamples';
 import { addRecord, createStep } from '../support/recordFixtures';
+import { browser, chromiumPrinter, previewUrl } from './environment';
 import { assertContainsAll, PAPER_SIZES, renderPageTexts } from './printoutRendering';
-
-let browser;
-let chromiumPrinter;
-before(async () => {
-  browser = await launchChromium();
-  chromiumPrinter = new ChromiumPrinter(browser);
-});
-after(() => browser.close());
 
 function renderPacket({ binderStore, device }, ...pageOptions) {
   return renderPageTexts(
@@ -143,7 +134,7 @@ test('prints markup typed into any field as text', async () => {
 });
 
 test('goes from a fresh install to the shared PDF', async () => {
-  const page = await openDevicePage(browser, process.env.PREVIEW_URL, {
+  const page = await openDevicePage(browser, previewUrl, {
     parameters: { data: 'fresh' },
   });
   const clickButton = (name) => page.getByRole('button', { name }).last().click();

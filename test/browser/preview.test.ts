@@ -1,21 +1,17 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 
-import { launchChromium } from '../../dev/server/chromium';
 import { openDevicePage } from '../../dev/server/openDevicePage';
-
-let browser;
-before(async () => (browser = await launchChromium()));
-after(() => browser.close());
+import { browser, previewUrl } from './environment';
 
 test('opens on the sample family', async () => {
-  const page = await openDevicePage(browser, process.env.PREVIEW_URL);
+  const page = await openDevicePage(browser, previewUrl);
 
   assert.ok(await page.getByRole('button', { name: /^Open binder for Mom/ }).isVisible());
 });
 
 test('keeps a new binder over a reload', async () => {
-  const page = await openDevicePage(browser, process.env.PREVIEW_URL, {
+  const page = await openDevicePage(browser, previewUrl, {
     parameters: { data: 'fresh' },
   });
   await page.getByRole('button', { name: 'Continue with iCloud' }).click();

@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, test } from 'node:test';
+import { before, describe, test } from 'node:test';
 
-import { launchChromium } from '../../dev/server/chromium';
-import { ChromiumPrinter } from '../../dev/server/ChromiumPrinter';
 import { createLogExportPrintout } from '../../src/print/logExport';
 import {
   createDoseChartPrintout,
@@ -11,15 +9,8 @@ import {
 import { createPrintoutFixture, getTimeArguments } from '../support/printoutFixtures';
 import { addFlaggedNotes, addMedications } from '../support/printoutSamples';
 import { addRecord } from '../support/recordFixtures';
+import { chromiumPrinter } from './environment';
 import { assertContainsAll, PAPER_SIZES, renderPageTexts } from './printoutRendering';
-
-let browser;
-let chromiumPrinter;
-before(async () => {
-  browser = await launchChromium();
-  chromiumPrinter = new ChromiumPrinter(browser);
-});
-after(() => browser.close());
 
 async function renderDoseChart(medicationCount, layout) {
   const { binderStore, device } = createPrintoutFixture();

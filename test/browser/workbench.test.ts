@@ -1,13 +1,9 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 
-import { launchChromium } from '../../dev/server/chromium';
+import { browser, previewUrl } from './environment';
 
 const NOTE_TEXT = 'Walked to the mailbox and back.';
-
-let browser;
-before(async () => (browser = await launchChromium()));
-after(() => browser.close());
 
 async function openLogTab(page, deviceName) {
   const frame = page.frameLocator(`iframe[title="${deviceName}’s iPhone"]`);
@@ -20,7 +16,7 @@ test('shows Anna’s offline note on David’s device once she reconnects', asyn
   const viewport = { width: 1400, height: 950 };
   const page = await browser.newPage({ viewport, reducedMotion: 'reduce' });
   await page.routeWebSocket(/./, () => undefined);
-  await page.goto(process.env.PREVIEW_URL);
+  await page.goto(previewUrl);
   const annaFrame = await openLogTab(page, 'Anna');
   await page.getByRole('button', { name: 'Show David’s iPhone' }).click();
   const davidFrame = await openLogTab(page, 'David');
