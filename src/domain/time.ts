@@ -94,10 +94,9 @@ export function getStartOfDay(date: LocalDate, timeZone: string): number {
 }
 
 export function compareLocalDateTimes(first: LocalDateTime, second: LocalDateTime): number {
-  const firstKey = first.date + first.time;
-  const secondKey = second.date + second.time;
-  if (firstKey === secondKey) return 0;
-  return firstKey < secondKey ? -1 : 1;
+  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
+  if (first.time !== second.time) return first.time < second.time ? -1 : 1;
+  return 0;
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {

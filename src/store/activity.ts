@@ -71,24 +71,29 @@ function listRecordedEvents(
   fromTime: number,
   changedAfter?: number,
 ): DoseEvent[] {
-  const query = { fromTime, changedAfter, order: 'descending' } as const;
-  return binderStore.table
-    .selectRows<{ id: string; date: LocalDate }>('id, group_key AS date', 'doseEvent', query)
-    .flatMap(
-      ({ id, date }) => listDayEvents(binderStore, date).find((event) => event.id === id) ?? [],
-    )
-    .filter((event) => binderStore.findRecord('medication', event.medicationId) !== null);
+  const rows = binderStore.table.selectRows<{ id: string; date: LocalDate }>(
+    'id, group_key AS date',
+    'doseEvent',
+    { fromTime, changedAfter },
+  );
+  const eventIds = new Set(rows.map(({ id }) => id));
+  const medicationIds = new Set(binderStore.listRecords('medication').map(({ id }) => id));
+  // The days' events are cached, so a check-off parses only its own day again.
+  return [...new Set(rows.map(({ date }) => date))]
+    .flatMap((date) => listDayEvents(binderStore, date))
+    .filter(({ id, medicationId }) => eventIds.has(id) && medicationIds.has(medicationId))
+    .sort((first, second) => second.givenAt - first.givenAt);
 }
 
 function classifyDoseEvents(
   binderStore: BinderStore,
   events: readonly DoseEvent[],
 ): Pick<Activity, 'doseEvents' | 'duplicateEvents'> {
+  const outcomes = new Set(events.filter((event) => isOutcome(binderStore, event)));
   return {
-    doseEvents: events.filter((event) => isOutcome(binderStore, event)),
+    doseEvents: [...outcomes],
     duplicateEvents: events.filter(
-      (event) =>
-        event.status === 'given' && event.doseTime !== null && !isOutcome(binderStore, event),
+      (event) => !outcomes.has(event) && event.status === 'given' && event.doseTime !== null,
     ),
   };
 }

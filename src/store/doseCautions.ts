@@ -5,7 +5,7 @@ import { findStepAt } from '../domain/schedule';
 import { compareNames } from '../domain/text';
 import { getLocalDate } from '../domain/time';
 import type { BinderStore } from './BinderStore';
-import { findLastGivenDose, listDayDoses } from './doses';
+import { findLastGivenDose, listDosesAtTime } from './doses';
 
 /** For a dose that is not daily: the last given dose, when it is less than one interval earlier. */
 export function findRecentGivenDose(binderStore: BinderStore, dose: DayDose): DoseEvent | null {
@@ -18,9 +18,8 @@ export function findRecentGivenDose(binderStore: BinderStore, dose: DayDose): Do
 
 /** True when another medication has the same name, strength and time, as when two members add it. */
 export function hasDuplicateMedication(binderStore: BinderStore, dose: DayDose): boolean {
-  return listDayDoses(binderStore, dose.date, dose.scheduledAt).some(
+  return listDosesAtTime(binderStore, dose).some(
     (other) =>
-      other.time === dose.time &&
       other.medicationId !== dose.medicationId &&
       compareNames(other.medication.name, dose.medication.name) === 0 &&
       compareNames(other.strength.replace(/\s/g, ''), dose.strength.replace(/\s/g, '')) === 0,

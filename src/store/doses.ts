@@ -6,7 +6,7 @@ import {
   type DoseKey,
 } from '../domain/doseStatus';
 import type { DoseEvent, Medication } from '../domain/records';
-import { DAY_MS, type LocalDate } from '../domain/time';
+import { DAY_MS, type LocalDate, type LocalDateTime } from '../domain/time';
 import type { BinderStore } from './BinderStore';
 import { isOutcome, listDayEvents } from './doseEvents';
 import { listMedicationsSince } from './medications';
@@ -65,6 +65,13 @@ function listCachedDayDoses(binderStore: BinderStore, date: LocalDate): readonly
 /** Lists the scheduled doses of `date`, recorded or not, by time and then by medication name. */
 export function listDayDoses(binderStore: BinderStore, date: LocalDate, nowMs: number): DayDose[] {
   return listCachedDayDoses(binderStore, date).map((dose) => applyCurrentTime(dose, nowMs));
+}
+
+export function listDosesAtTime(
+  binderStore: BinderStore,
+  { date, time }: LocalDateTime,
+): Pick<DayDose, 'medicationId' | 'medication' | 'strength'>[] {
+  return listCachedDayDoses(binderStore, date).filter((dose) => dose.time === time);
 }
 
 export function findDayDose(binderStore: BinderStore, key: DoseKey, nowMs: number): DayDose | null {
