@@ -2,6 +2,7 @@ import type { RecordFields, RecordType } from '../../src/domain/records';
 import { PROFILE_RECORD_ID } from '../../src/domain/records/binder';
 import { MINUTE_MS } from '../../src/domain/time';
 import type { BinderStore } from '../../src/store/BinderStore';
+import { listDocumentPages } from '../../src/store/documents';
 import { addRejectedChange } from '../../src/store/rejectedChanges';
 import { requireSaved } from '../../src/store/writeResult';
 
@@ -45,7 +46,7 @@ function addLongText(binderStore: BinderStore): void {
   }
 }
 
-/** Adds an urgent conflict, a minor conflict, a duplicate check-off and a rejected change. */
+/** Adds an urgent conflict, a minor conflict, a duplicate check-off and two rejected changes. */
 function addSyncProblems(binderStore: BinderStore): void {
   const [task] = binderStore.listRecords('task');
   const member = binderStore.listRecords('member').find(({ role }) => role !== 'owner');
@@ -93,6 +94,20 @@ function addSyncProblems(binderStore: BinderStore): void {
     action: 'update',
     record: { ...task, title: 'Return the shower chair' },
     fieldNames: ['title'],
+  });
+  addRejectedDocument(binderStore);
+}
+
+/** Lists the first document as refused, with its pages, and keeps it in the binder too. */
+function addRejectedDocument(binderStore: BinderStore): void {
+  const [record] = binderStore.listRecords('document');
+  if (!record) throw new Error('The sample must hold a document');
+  addRejectedChange(binderStore, {
+    reason: 'forbidden',
+    action: 'create',
+    record,
+    fieldNames: [],
+    assetIds: listDocumentPages(binderStore, record.id).map(({ id }) => id),
   });
 }
 

@@ -5,6 +5,7 @@ import { runCommand } from './project';
 const EXPECTED_NATIVE_NAMES = [
   'BinderCloudModule',
   'RemoteChangeSubscriber',
+  'PdfFooterModule',
   'PdfRasterizerModule',
   'QuickActionsModule',
   'QuickActionSubscriber',

@@ -16,6 +16,12 @@ const MODULES = [
     excludedNames: ['onEvent'],
   },
   {
+    swiftPath: 'modules/pdf-footer/ios/PdfFooterModule.swift',
+    interfacePath: 'src/platform/ios/printer.ts',
+    interfaceName: 'NativePdfFooter',
+    excludedNames: [],
+  },
+  {
     swiftPath: 'modules/pdf-rasterizer/ios/PdfRasterizerModule.swift',
     interfacePath: 'src/platform/media.ts',
     interfaceName: 'Images',

@@ -6,10 +6,10 @@ import type { Browser, Page } from 'playwright-core';
 import { launchChromium } from '../../dev/server/chromium';
 import { startPreview } from '../../dev/server/startPreview';
 import { captureViewport, runAtFullHeight } from './captureState';
-import { TOURS } from './catalog';
+import { SEQUENCES } from './catalog';
 import { changeSettings } from './deviceSteps';
 import { listLayoutProblems } from './layoutProblems';
-import { DEFAULT_DISPLAY, LARGEST_TEXT_DISPLAY, runTour, type Tour } from './tour';
+import { DEFAULT_DISPLAY, LARGEST_TEXT_DISPLAY, runSequence, type Sequence } from './sequence';
 
 const USAGE = 'Usage: npm run screenshots -- OUTPUT_DIRECTORY [NAME_FILTER]';
 
@@ -21,14 +21,14 @@ interface CaptureOptions {
 }
 
 /** Writes `TOUR.STATE.VARIANT.png` for each state whose `TOUR.STATE` contains `nameFilter`. */
-async function captureTour(tour: Tour, options: CaptureOptions): Promise<void> {
+async function captureSequence(sequence: Sequence, options: CaptureOptions): Promise<void> {
   const isSelected = (stateName: string) =>
-    `${tour.name}.${stateName}`.includes(options.nameFilter);
-  const stateCount = Object.keys(tour.states).filter(isSelected).length;
+    `${sequence.name}.${stateName}`.includes(options.nameFilter);
+  const stateCount = Object.keys(sequence.states).filter(isSelected).length;
   if (stateCount === 0) return;
 
   const captureVariant = async (page: Page, stateName: string, variant: string) => {
-    const fileName = `${tour.name}.${stateName}.${variant}.png`;
+    const fileName = `${sequence.name}.${stateName}.${variant}.png`;
     await captureViewport(page, join(options.outputDirectory, fileName));
     for (const problem of await listLayoutProblems(page)) console.warn(`${fileName}: ${problem}`);
   };
@@ -47,7 +47,7 @@ async function captureTour(tour: Tour, options: CaptureOptions): Promise<void> {
   ];
   await Promise.all(
     passes.map(({ display, capture }) =>
-      runTour(tour, {
+      runSequence(sequence, {
         ...options,
         display,
         async visitState(page, stateName) {
@@ -56,7 +56,9 @@ async function captureTour(tour: Tour, options: CaptureOptions): Promise<void> {
       }),
     ),
   );
-  console.log(`${tour.name}: ${stateCount} of ${Object.keys(tour.states).length} states captured`);
+  console.log(
+    `${sequence.name}: ${stateCount} of ${Object.keys(sequence.states).length} states captured`,
+  );
 }
 
 async function main([directoryArgument, nameFilter = '']: string[]): Promise<void> {
@@ -71,7 +73,7 @@ async function main([directoryArgument, nameFilter = '']: string[]): Promise<voi
   const browser = await launchChromium();
   try {
     const options = { browser, previewUrl: preview.url, outputDirectory, nameFilter };
-    for (const tour of TOURS) await captureTour(tour, options);
+    for (const sequence of SEQUENCES) await captureSequence(sequence, options);
   } finally {
     await browser.close();
     await preview.stop?.();

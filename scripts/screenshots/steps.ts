@@ -19,7 +19,7 @@ function locateControl(page: Page, name: Name): Locator {
 }
 
 /** Dispatches the click directly, which saves scrolling and waiting for stable frames. */
-export function press(name: Name): Step {
+export function pressControl(name: Name): Step {
   return (page) => locateControl(page, name).dispatchEvent('click');
 }
 
@@ -54,17 +54,17 @@ export async function chooseFile(
   await chooser.setFiles(file);
 }
 
-export const goBack = press(/^Back( to .+)?$/);
-export const cancel = press('Cancel');
+export const goBack = pressControl(/^Back( to .+)?$/);
+export const pressCancel = pressControl('Cancel');
 export const discardChanges: Step = async (page) => {
-  await cancel(page);
-  await press('Discard changes')(page);
+  await pressCancel(page);
+  await pressControl('Discard changes')(page);
 };
-export const openBinder = press(/^Open binder/);
-export const leaveBinder = press(/Back to all binders$/);
+export const openBinder = pressControl(/^Open binder/);
+export const returnToHome = pressControl(/Back to all binders$/);
 export const waitForPdf: Step = (page) =>
   page.locator('[aria-label$=" preview"]:visible img').first().waitFor();
 
 export function openTab(label: 'Today' | 'Meds' | 'Log' | 'More'): Step {
-  return press(`${label} tab`);
+  return pressControl(`${label} tab`);
 }

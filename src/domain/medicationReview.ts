@@ -5,7 +5,7 @@ import { isStoppedAt } from './schedule';
 import { compareNames } from './text';
 import type { LocalDateTime } from './time';
 
-export type ReviewDecision = 'kept' | 'changed' | 'stopped' | 'added';
+type ReviewDecision = 'kept' | 'changed' | 'stopped' | 'added';
 
 /** By medication ID. A medication's field timestamps identify its version. */
 type MedicationVersions = Partial<Record<string, Medication['fieldTimestamps']>>;

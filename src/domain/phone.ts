@@ -1,6 +1,6 @@
 import { preventLineBreaks } from './text';
 
-export interface PhoneNumber {
+interface PhoneNumber {
   /** As typed, with its extension. */
   label: string;
   url: string;

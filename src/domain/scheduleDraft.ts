@@ -21,7 +21,7 @@ export interface ScheduleBaseline {
   openedAt: LocalDateTime;
 }
 
-export interface ChangedScheduleDraft {
+interface ChangedScheduleDraft {
   kind: 'changed';
   schedule: Schedule;
   /** Null unless the dosing in force was edited. */

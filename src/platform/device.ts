@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './subscription';
 
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 export type AppearancePreference = ColorScheme | 'system';
 
 export interface DeviceState {

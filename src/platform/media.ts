@@ -17,7 +17,7 @@ export interface PickedContact {
 }
 
 /** `page` crops freely at page resolution; `portrait` crops to a square. */
-export type CropMode = 'page' | 'portrait';
+type CropMode = 'page' | 'portrait';
 
 export interface Pickers {
   takePhoto(cropMode: CropMode): Promise<PickResult<PickedFile>>;

@@ -26,7 +26,7 @@ export type ChartCell =
   /** Room to write times, below those already recorded. */
   | { kind: 'asNeeded'; givenTexts: string[] };
 
-export interface ChartMedication {
+interface ChartMedication {
   name: string;
   details: string;
 }

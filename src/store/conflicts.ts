@@ -7,7 +7,7 @@ import {
 import type { BinderStore } from './BinderStore';
 import { WriteRejection, type WriteResult } from './writeResult';
 
-export interface ConflictVersion {
+interface ConflictVersion {
   /** For the field `deletedAt`, an instant means deleted and null means kept. */
   value: unknown;
   memberId: string;

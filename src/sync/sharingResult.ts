@@ -2,7 +2,7 @@ import { WriteRejection, type WriteFailure } from '../store/writeResult';
 import { isZoneMissingError, RequestFailure } from './cloudErrors';
 import { getAccountProblem, type AccountProblem } from './SyncRunner';
 
-export type SharingProblem = AccountProblem | 'quotaExceeded' | 'zoneMissing' | 'circleFull';
+export type SharingProblem = AccountProblem | 'quotaExceeded' | 'zoneMissing' | 'tooManyMembers';
 
 /** iCloud did not confirm the operation. It is safe to try again. */
 export interface SharingFailure {
@@ -16,7 +16,7 @@ export function getSharingProblem(failure: unknown): SharingProblem {
   if (failure instanceof RequestFailure) {
     const { error } = failure;
     if (error.code === 'quotaExceeded') return 'quotaExceeded';
-    if (error.code === 'tooManyParticipants') return 'circleFull';
+    if (error.code === 'tooManyParticipants') return 'tooManyMembers';
     if (isZoneMissingError(error)) return 'zoneMissing';
   }
   return getAccountProblem(failure);

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { TOURS } from '../../scripts/screenshots/catalog';
+import { SEQUENCES } from '../../scripts/screenshots/catalog';
 import { listLayoutProblems } from '../../scripts/screenshots/layoutProblems';
-import { LARGEST_TEXT_DISPLAY, runTour } from '../../scripts/screenshots/tour';
+import { LARGEST_TEXT_DISPLAY, runSequence } from '../../scripts/screenshots/sequence';
 import { browser, previewUrl } from './environment';
 
 const SETTLE_ATTEMPT_COUNT = 10;
@@ -23,11 +23,11 @@ async function listLastingProblems(page) {
 }
 
 describe('at the largest text size on a 375 pt screen', { concurrency: 3 }, () => {
-  for (const tour of TOURS) {
-    test(`the ${tour.name} tour has no small target and no overflowing text`, async () => {
+  for (const sequence of SEQUENCES) {
+    test(`the ${sequence.name} sequence has no small target and no overflowing text`, async () => {
       const problems = [];
 
-      await runTour(tour, {
+      await runSequence(sequence, {
         browser,
         previewUrl,
         display: DISPLAY,

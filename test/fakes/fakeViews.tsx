@@ -11,7 +11,7 @@ import type {
   SwitchIndicatorProps,
 } from '../../src/platform/views';
 
-export const FAKE_INSETS = { top: 50, right: 0, bottom: 28, left: 0 };
+const FAKE_INSETS = { top: 50, right: 0, bottom: 28, left: 0 };
 
 function Announcement({ message }: AnnouncementProps): null {
   useEffect(() => {

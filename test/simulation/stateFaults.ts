@@ -20,14 +20,14 @@ function createEnvelope(simulation, type) {
   return { id, type, createdAt: 1, createdBy: 'other', deletedAt: null, fieldTimestamps: {} };
 }
 
-function restrictMember(simulation, device, changeCircle) {
+function restrictMember(simulation, device, changeMembership) {
   const { session, binderStore } = simulation.ownerDevice;
   const member = binderStore
     ?.listRecords('member')
     .find(({ displayName }) => displayName === device.name);
   if (!member) return;
   device.wasRestricted = true;
-  void changeCircle(session.sync.members, binderStore, member.id);
+  void changeMembership(session.sync.members, binderStore, member.id);
 }
 
 /** Faults that change the state of a device or the server. `percent` is the chance per operation. */

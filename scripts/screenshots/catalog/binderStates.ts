@@ -1,39 +1,58 @@
 import { removeSwitchView } from '../deviceSteps';
-import { enterText, goBack, leaveBinder, openBinder, openTab, press, waitForText } from '../steps';
-import type { Tour } from '../tour';
+import {
+  enterText,
+  goBack,
+  returnToHome,
+  openBinder,
+  openTab,
+  pressControl,
+  waitForPdf,
+  waitForText,
+} from '../steps';
+import type { Sequence } from '../sequence';
 
 /** A binder with sync problems, then with an away period, then archived. */
-export const binderStateTour: Tour = {
+export const binderStateSequence: Sequence = {
   name: 'binder-states',
   parameters: { data: 'sync-problems' },
   states: {
     'today-conflict': [openBinder, waitForText('Showing now')],
-    'sync-problems': [press(/^Review changes/)],
-    'resolve-conflict-alert': [goBack, press(/^Keep.*: DNR/)],
-    activity: [press('Keep this one'), openTab('More'), press('Since you last looked')],
-    'activity-week': [press('Last week')],
-    'new-stay': [goBack, press('In hospital or away')],
+    'sync-problems': [pressControl(/^Review changes/)],
+    'rejected-document': [pressControl(/^Share as PDF/), waitForPdf],
+    'resolve-conflict-alert': [goBack, goBack, pressControl(/^Keep.*: DNR/)],
+    activity: [
+      pressControl('Keep this one'),
+      openTab('More'),
+      pressControl('Since you last looked'),
+    ],
+    'activity-week': [pressControl('Last week')],
+    'new-stay': [goBack, pressControl('In hospital or away')],
     'today-away': [
       enterText(/^Note/, 'Riverside General, room 412'),
-      press('Save'),
+      pressControl('Save'),
       openTab('Today'),
       waitForText('no dose is marked missed'),
     ],
-    'edit-stay': [press('Edit stay')],
-    'return-home': [press('Back home')],
-    'returned-home': [press('Save'), waitForText('Mom is back home')],
+    'edit-stay': [pressControl('Edit stay')],
+    'return-home': [pressControl('Back home')],
+    'returned-home': [pressControl('Save'), waitForText('Mom is back home')],
     'archive-alert': [
-      press('Later'),
+      pressControl('Later'),
       openTab('More'),
-      press('Binder settings'),
-      press(/^Archive binder/),
+      pressControl('Binder settings'),
+      pressControl(/^Archive binder/),
     ],
-    'today-archived': [press('Archive'), goBack, openTab('Today'), waitForText('Archived on')],
-    'home-archived': [leaveBinder],
+    'today-archived': [
+      pressControl('Archive'),
+      goBack,
+      openTab('Today'),
+      waitForText('Archived on'),
+    ],
+    'home-archived': [returnToHome],
     'screen-failure': [
       removeSwitchView,
-      press('Settings'),
-      press(/^Notifications/),
+      pressControl('Settings'),
+      pressControl(/^Notifications/),
       waitForText('This screen didn’t open'),
     ],
   },

@@ -1,23 +1,23 @@
-import type { Tour } from '../tour';
-import { binderStateTour } from './binderStates';
-import { doseTour } from './doses';
-import { joiningTour } from './joining';
-import { longTextTour } from './longText';
-import { newBinderTour } from './newBinder';
-import { recordTour } from './records';
-import { scheduleChangeTour } from './scheduleChanges';
-import { settingsTour } from './settings';
-import { viewerTour } from './viewer';
+import type { Sequence } from '../sequence';
+import { binderStateSequence } from './binderStates';
+import { doseSequence } from './doses';
+import { joiningSequence } from './joining';
+import { longTextSequence } from './longText';
+import { newBinderSequence } from './newBinder';
+import { recordSequence } from './records';
+import { scheduleChangeSequence } from './scheduleChanges';
+import { settingsSequence } from './settings';
+import { viewerSequence } from './viewer';
 
 /** Every screen, sheet and state of the app. */
-export const TOURS: Tour[] = [
-  doseTour,
-  recordTour,
-  settingsTour,
-  binderStateTour,
-  newBinderTour,
-  viewerTour,
-  longTextTour,
-  joiningTour,
-  scheduleChangeTour,
+export const SEQUENCES: Sequence[] = [
+  doseSequence,
+  recordSequence,
+  settingsSequence,
+  binderStateSequence,
+  newBinderSequence,
+  viewerSequence,
+  longTextSequence,
+  joiningSequence,
+  scheduleChangeSequence,
 ];

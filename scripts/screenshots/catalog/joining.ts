@@ -3,24 +3,24 @@ import {
   enterText,
   openBinder,
   openTab,
-  press,
+  pressControl,
   waitForControl,
   waitForText,
   type Step,
 } from '../steps';
-import type { Tour } from '../tour';
+import type { Sequence } from '../sequence';
 
 /** Reads the link from the open share dialog, and submits it from another iCloud account. */
 const joinFromOtherAccount: Step = async (page) => {
   const invitationMessage = await page.getByText('icloud.com/share').innerText();
   const steps = [
-    press('Cancel'),
+    pressControl('Cancel'),
     changeSettings({ account: 'otherAccount' }),
     waitForText('No binders yet'),
     suspendDownload,
-    press('Join with an invitation link'),
+    pressControl('Join with an invitation link'),
     enterText('Invitation link', invitationMessage),
-    press('Join'),
+    pressControl('Join'),
     waitForText(/^\d+ items/),
   ];
   for (const step of steps) await step(page);
@@ -30,35 +30,39 @@ function inviteMember(name: string): Step[] {
   return [
     openBinder,
     openTab('More'),
-    press(/^Circle/),
-    press('Invite someone'),
+    pressControl(/^Circle/),
+    pressControl('Invite someone'),
     enterText('Their name', name),
-    press('Send invitation'),
+    pressControl('Send invitation'),
     waitForControl('Copy'),
   ];
 }
 
 /** Joins twice: the first download is shown in the join sheet, and the second on Home. */
-export const joiningTour: Tour = {
+export const joiningSequence: Sequence = {
   name: 'joining',
   parameters: {},
   states: {
-    'invited-member': [...inviteMember('Ruth'), press('Cancel'), waitForControl(/^Ruth/)],
-    'first-download': [press(/^Ruth/), press('Send invitation again'), joinFromOtherAccount],
+    'invited-member': [...inviteMember('Ruth'), pressControl('Cancel'), waitForControl(/^Ruth/)],
+    'first-download': [
+      pressControl(/^Ruth/),
+      pressControl('Send invitation again'),
+      joinFromOtherAccount,
+    ],
     joined: [resumeDownload, waitForText('You’ve joined')],
     'account-switched': [
-      press('Go to the binder'),
+      pressControl('Go to the binder'),
       openTab('More'),
-      press('Binder settings'),
-      press(/^Leave binder/),
-      press('Leave this binder'),
+      pressControl('Binder settings'),
+      pressControl(/^Leave binder/),
+      pressControl('Leave this binder'),
       waitForText('No binders yet'),
     ],
     'home-first-download': [
       changeSettings({ account: 'available' }),
       ...inviteMember('Sam'),
       joinFromOtherAccount,
-      press('Close'),
+      pressControl('Close'),
     ],
     'home-download-paused': [
       changeSettings({ network: 'offline' }),

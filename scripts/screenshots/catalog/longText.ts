@@ -1,25 +1,25 @@
-import { cancel, goBack, openBinder, openTab, press } from '../steps';
-import type { Tour } from '../tour';
+import { pressCancel, goBack, openBinder, openTab, pressControl } from '../steps';
+import type { Sequence } from '../sequence';
 
-export const longTextTour: Tour = {
+export const longTextSequence: Sequence = {
   name: 'long-text',
   parameters: { data: 'long-text' },
   states: {
     home: [],
     today: [openBinder],
-    packet: [press('Emergency packet'), press('Large text')],
+    packet: [pressControl('Emergency packet'), pressControl('Large text')],
     medications: [goBack, openTab('Meds')],
-    medication: [press(/^Hydrochlorothiazide/)],
-    'edit-medication': [press(/^Edit Hydrochlorothiazide/)],
-    log: [cancel, goBack, openTab('Log')],
-    appointments: [openTab('More'), press(/^Appointments/)],
-    appointment: [press(/Transesophageal/)],
-    tasks: [goBack, goBack, press(/^Tasks/)],
-    documents: [goBack, press(/^Documents/)],
-    document: [press(/^Open Durable power/)],
-    contacts: [goBack, goBack, press(/^Contacts/)],
-    profile: [goBack, press(/^Profile/)],
-    members: [goBack, press(/^Circle/)],
-    'binder-settings': [goBack, press('Binder settings')],
+    medication: [pressControl(/^Hydrochlorothiazide/)],
+    'edit-medication': [pressControl(/^Edit Hydrochlorothiazide/)],
+    log: [pressCancel, goBack, openTab('Log')],
+    appointments: [openTab('More'), pressControl(/^Appointments/)],
+    appointment: [pressControl(/Transesophageal/)],
+    tasks: [goBack, goBack, pressControl(/^Tasks/)],
+    documents: [goBack, pressControl(/^Documents/)],
+    document: [pressControl(/^Open Durable power/)],
+    contacts: [goBack, goBack, pressControl(/^Contacts/)],
+    profile: [goBack, pressControl(/^Profile/)],
+    members: [goBack, pressControl(/^Circle/)],
+    'binder-settings': [goBack, pressControl('Binder settings')],
   },
 };

@@ -1,56 +1,59 @@
 import { changeSettings, relaunchWithoutDatabases, setPurchaseResult } from '../deviceSteps';
 import {
-  cancel,
+  pressCancel,
   enterText,
   goBack,
-  leaveBinder,
+  returnToHome,
   openBinder,
   openTab,
-  press,
+  pressControl,
   waitForText,
 } from '../steps';
-import type { Tour } from '../tour';
+import type { Sequence } from '../sequence';
 
-const startTrial = press('Start 7-day free trial');
-const restorePurchases = press('Restore purchases');
+const startTrial = pressControl('Start 7-day free trial');
+const restorePurchases = pressControl('Restore purchases');
 
 /** A fresh install on the free plan, with every permission denied. */
-export const newBinderTour: Tour = {
+export const newBinderSequence: Sequence = {
   name: 'empty',
   parameters: { data: 'fresh', tier: 'free', permissions: 'denied', account: 'noAccount' },
   states: {
     onboarding: [],
-    'onboarding-no-account': [press('Continue with iCloud'), waitForText('Sign in to iCloud')],
+    'onboarding-no-account': [
+      pressControl('Continue with iCloud'),
+      waitForText('Sign in to iCloud'),
+    ],
     home: [
       changeSettings({ account: 'available' }),
-      press('Try again'),
+      pressControl('Try again'),
       waitForText('No binders yet'),
     ],
-    'new-binder': [press('Add binder')],
-    'new-binder-errors': [press('Save'), waitForText('Enter your name')],
+    'new-binder': [pressControl('Add binder')],
+    'new-binder-errors': [pressControl('Save'), waitForText('Enter your name')],
     today: [
       enterText('What you call them', 'Dad'),
       enterText('What the family calls you', 'Sam'),
-      press('Save'),
+      pressControl('Save'),
       openBinder,
     ],
-    packet: [press('Emergency packet'), press('Large text')],
+    packet: [pressControl('Emergency packet'), pressControl('Large text')],
     medications: [goBack, openTab('Meds')],
     log: [openTab('Log')],
     more: [openTab('More')],
-    appointments: [press(/^Appointments/)],
-    tasks: [goBack, press(/^Tasks/)],
-    contacts: [goBack, press(/^Contacts/)],
-    profile: [goBack, press(/^Profile/)],
-    members: [goBack, press(/^Circle/)],
-    'recently-deleted': [goBack, press('Recently deleted')],
-    documents: [goBack, press(/^Documents/)],
-    'camera-denied': [press('Add document'), press(/^Scan with the camera/)],
-    'notifications-denied': [cancel, goBack, press('Binder settings')],
-    paywall: [goBack, leaveBinder, press('Add binder'), waitForText('Annual')],
-    privacy: [press('Privacy')],
+    appointments: [pressControl(/^Appointments/)],
+    tasks: [goBack, pressControl(/^Tasks/)],
+    contacts: [goBack, pressControl(/^Contacts/)],
+    profile: [goBack, pressControl(/^Profile/)],
+    members: [goBack, pressControl(/^Circle/)],
+    'recently-deleted': [goBack, pressControl('Recently deleted')],
+    documents: [goBack, pressControl(/^Documents/)],
+    'camera-denied': [pressControl('Add document'), pressControl(/^Scan with the camera/)],
+    'notifications-denied': [pressCancel, goBack, pressControl('Binder settings')],
+    paywall: [goBack, returnToHome, pressControl('Add binder'), waitForText('Annual')],
+    privacy: [pressControl('Privacy')],
     'purchase-failed': [
-      press('Done'),
+      pressControl('Done'),
       setPurchaseResult('failed'),
       startTrial,
       waitForText('didn’t go through'),
@@ -62,17 +65,24 @@ export const newBinderTour: Tour = {
       waitForText('Waiting for approval'),
     ],
     'purchase-nothing-to-restore': [restorePurchases, waitForText('Nothing to restore')],
-    'free-subscription': [press('Close'), press('Settings'), press(/^Subscription/)],
+    'free-subscription': [
+      pressControl('Close'),
+      pressControl('Settings'),
+      pressControl(/^Subscription/),
+    ],
     'purchase-restore-failed': [
       changeSettings({ network: 'offline' }),
       restorePurchases,
       waitForText('Restore didn’t finish'),
     ],
-    'paywall-offline': [press('See the Family plan'), waitForText('Can’t reach the App Store')],
+    'paywall-offline': [
+      pressControl('See the Family plan'),
+      waitForText('Can’t reach the App Store'),
+    ],
     'purchase-completed': [
       changeSettings({ network: 'online' }),
       setPurchaseResult('purchased'),
-      press('Try again'),
+      pressControl('Try again'),
       startTrial,
       waitForText('The Family plan is active'),
     ],

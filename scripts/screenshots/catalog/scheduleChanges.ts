@@ -1,31 +1,39 @@
-import { cancel, enterText, goBack, openBinder, openTab, press, waitForText } from '../steps';
-import type { Tour } from '../tour';
+import {
+  pressCancel,
+  enterText,
+  goBack,
+  openBinder,
+  openTab,
+  pressControl,
+  waitForText,
+} from '../steps';
+import type { Sequence } from '../sequence';
 
-export const scheduleChangeTour: Tour = {
+export const scheduleChangeSequence: Sequence = {
   name: 'schedule-changes',
   parameters: {},
   states: {
     'today-replaced-dose': [
       openBinder,
       openTab('Meds'),
-      press(/^Timolol/),
-      press('Edit Timolol'),
+      pressControl(/^Timolol/),
+      pressControl('Edit Timolol'),
       enterText('Amount', '2'),
-      press('Save'),
+      pressControl('Save'),
       goBack,
       openTab('Today'),
       waitForText('Before the change'),
     ],
-    'record-replaced-dose': [press(/^Timolol 0.5%/), waitForText('Amount given')],
+    'record-replaced-dose': [pressControl(/^Timolol 0.5%/), waitForText('Amount given')],
     'per-time-amounts': [
-      cancel,
+      pressCancel,
       openTab('Meds'),
-      press(/^Metformin/),
-      press('Edit Metformin'),
-      press(/^The amount/),
-      press('Depends on the time'),
-      press(/^At 6\sPM/),
-      press('Varies each time'),
+      pressControl(/^Metformin/),
+      pressControl('Edit Metformin'),
+      pressControl(/^The amount/),
+      pressControl('Depends on the time'),
+      pressControl(/^At 6\sPM/),
+      pressControl('Varies each time'),
       waitForText('See instructions'),
     ],
   },

@@ -1,21 +1,21 @@
-import { goBack, openBinder, openTab, press } from '../steps';
-import type { Tour } from '../tour';
+import { goBack, openBinder, openTab, pressControl } from '../steps';
+import type { Sequence } from '../sequence';
 
-export const viewerTour: Tour = {
+export const viewerSequence: Sequence = {
   name: 'viewer',
   parameters: { role: 'viewer', clock: '24-hour' },
   states: {
     home: [],
     today: [openBinder],
     medications: [openTab('Meds')],
-    medication: [press(/^Apixaban/)],
+    medication: [pressControl(/^Apixaban/)],
     log: [goBack, openTab('Log')],
     more: [openTab('More')],
-    appointment: [press(/^Appointments/), press(/Follow-up/)],
-    tasks: [goBack, goBack, press(/^Tasks/)],
-    documents: [goBack, press(/^Documents/)],
-    profile: [goBack, press(/^Profile/)],
-    'binder-settings': [goBack, press('Binder settings')],
-    'leave-binder': [press(/^Leave binder/)],
+    appointment: [pressControl(/^Appointments/), pressControl(/Follow-up/)],
+    tasks: [goBack, goBack, pressControl(/^Tasks/)],
+    documents: [goBack, pressControl(/^Documents/)],
+    profile: [goBack, pressControl(/^Profile/)],
+    'binder-settings': [goBack, pressControl('Binder settings')],
+    'leave-binder': [pressControl(/^Leave binder/)],
   },
 };

@@ -24,7 +24,8 @@ function formatRemovalMessage({ unsentChangeCount }: RemovalNotice): string {
 function formatSwitchMessage({ binderCount, unsentChangeCount }: AccountSwitchNotice): string {
   const unsentText =
     unsentChangeCount > 0 ? `, with ${formatCount(unsentChangeCount, 'change')} not sent yet` : '';
-  return `Sign back in to the earlier account in the Settings app to see its ${formatCount(binderCount, 'binder')}${unsentText}. Nothing was erased.`;
+  const binderText = binderCount === 1 ? 'binder' : formatCount(binderCount, 'binder');
+  return `Sign back in to the earlier account in the Settings app to see its ${binderText}${unsentText}. Nothing was erased.`;
 }
 
 export const HomeSyncNotices = observer(function HomeSyncNotices() {

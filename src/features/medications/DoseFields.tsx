@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { MAX_DOSE_TIMES_PER_DAY } from '../../domain/limits';
 import type { FieldErrors } from '../../domain/scheduleDosingParser';
@@ -8,6 +9,7 @@ import { selectFieldErrors } from '../../domain/scheduleDraft';
 import { TextButton } from '../../ui/Button';
 import { Field } from '../../ui/form/Field';
 import { HorizontalStack, VerticalStack } from '../../ui/Stack';
+import { useTheme } from '../../ui/theme';
 import { DoseTimeRow } from './DoseTimeRow';
 
 export interface DosingFieldsProps {
@@ -24,6 +26,7 @@ export function DoseFields({
   onChange,
   labelSuffix = '',
 }: DosingFieldsProps): ReactElement {
+  const { colors, isLargeText } = useTheme();
   const doses = listUsedDoses(dosing);
   const isAsNeeded = dosing.frequency === 'asNeeded';
   const isFull = doses.length >= MAX_DOSE_TIMES_PER_DAY;
@@ -34,19 +37,23 @@ export function DoseFields({
       label={isAsNeeded ? 'Each dose' : 'Time and amount'}
       hint={isFull ? `A day can have up to ${MAX_DOSE_TIMES_PER_DAY} times.` : undefined}
     >
-      <VerticalStack gap="sm">
+      <VerticalStack gap={isLargeText ? 'lg' : 'sm'}>
         {doses.map((dose, index) => (
-          <DoseTimeRow
-            key={index}
-            dosing={dosing}
-            dose={dose}
-            labelSuffix={`${doses.length > 1 ? ` ${index + 1}` : ''}${labelSuffix}`}
-            errors={selectFieldErrors(errors, `doses.${index}`)}
-            onChange={(changed) =>
-              onChange({ ...dosing, doses: dosing.doses.with(index, changed) })
-            }
-            onRemove={doses.length > 1 ? () => removeDose(index) : undefined}
-          />
+          <Fragment key={index}>
+            {isLargeText && index > 0 && (
+              <View style={{ height: 1, backgroundColor: colors.separator }} />
+            )}
+            <DoseTimeRow
+              dosing={dosing}
+              dose={dose}
+              labelSuffix={`${doses.length > 1 ? ` ${index + 1}` : ''}${labelSuffix}`}
+              errors={selectFieldErrors(errors, `doses.${index}`)}
+              onChange={(changed) =>
+                onChange({ ...dosing, doses: dosing.doses.with(index, changed) })
+              }
+              onRemove={doses.length > 1 ? () => removeDose(index) : undefined}
+            />
+          </Fragment>
         ))}
       </VerticalStack>
       {!isAsNeeded && !isFull && (

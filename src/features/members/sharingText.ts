@@ -15,7 +15,7 @@ const PROBLEM_TEXTS: Record<SharingProblem, NoticeText> = {
     title: 'This binder is no longer in iCloud',
     message: 'Open iCloud sync, under More, to see what you can do.',
   },
-  circleFull: {
+  tooManyMembers: {
     title: 'This circle is as large as iCloud allows',
     message: 'Someone has to be removed before another person can join.',
   },

@@ -4,8 +4,8 @@ import { openDevicePage } from '../../dev/server/openDevicePage';
 import { hideToast } from './deviceSteps';
 import type { Step } from './steps';
 
-/** A sequence of states on one device. Each state's steps start from the previous state. */
-export interface Tour {
+/** The states that one device passes through. Each state's steps start from the previous state. */
+export interface Sequence {
   name: string;
   /** URL parameters of the device's page. */
   parameters: Record<string, string>;
@@ -23,28 +23,33 @@ export const LARGEST_TEXT_DISPLAY: Display = {
   viewport: { width: 375, height: 812 },
 };
 
-interface TourOptions {
+interface SequenceOptions {
   browser: Browser;
   previewUrl: string;
   display: Display;
   visitState: (page: Page, stateName: string) => Promise<void>;
 }
 
-export async function runTour(
-  tour: Tour,
-  { browser, previewUrl, display: { fontScale, viewport }, visitState }: TourOptions,
+export async function runSequence(
+  sequence: Sequence,
+  { browser, previewUrl, display: { fontScale, viewport }, visitState }: SequenceOptions,
 ): Promise<void> {
-  const parameters = { ...tour.parameters, fontScale };
+  const parameters = { ...sequence.parameters, fontScale };
   const page = await openDevicePage(browser, previewUrl, { parameters, viewport });
+  const pageErrors: Error[] = [];
+  page.on('pageerror', (error) => pageErrors.push(error));
   try {
-    for (const [stateName, steps] of Object.entries(tour.states)) {
+    for (const [stateName, steps] of Object.entries(sequence.states)) {
       try {
         for (const step of steps) await step(page);
       } catch (cause) {
-        throw new Error(`Tour ${tour.name} did not reach state ${stateName}`, { cause });
+        throw new Error(`Sequence ${sequence.name} did not reach state ${stateName}`, { cause });
       }
       await visitState(page, stateName);
       await hideToast(page);
+      const [cause] = pageErrors;
+      if (cause)
+        throw new Error(`Sequence ${sequence.name} threw in state ${stateName}`, { cause });
     }
   } finally {
     await page.close();
