@@ -35,7 +35,7 @@ interface DoseRowText {
 function formatReplacement(step: ScheduleStep, display: TimeDisplay): string {
   const change = `${getReplacementLabel(step)} at ${formatTime(step.startTime, display)}`;
   if (!isDosingStep(step)) return `${change}.`;
-  return `${change}. Now: ${joinDetails([step.strength, describeStep(step, display).summary])}`;
+  return `${change}. New schedule: ${joinDetails([step.strength, describeStep(step, display).summary])}`;
 }
 
 export function describeDoseRow(
