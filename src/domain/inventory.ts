@@ -1,4 +1,5 @@
 import { listOutcomes } from './doseOutcome';
+import { isStrengthChange } from './medicationStrength';
 import type { DoseEvent, InventoryAdjustment } from './records';
 import type { DoseUnit } from './records/medication';
 
@@ -24,9 +25,10 @@ export function calculateBaseline(
   const latestCount = currentCounts.at(-1);
   if (!latestCount) return null;
 
-  const { unit, occurredAt: countedAt } = latestCount;
+  const { unit, strength = '', occurredAt: countedAt } = latestCount;
   const quantityThousandths = adjustments
     .filter((refill) => refill.kind === 'refill' && refill.unit === unit)
+    .filter((refill) => !isStrengthChange(refill.strength ?? '', strength))
     .filter((refill) => refill.occurredAt >= countedAt)
     .reduce((sum, refill) => sum + refill.quantityThousandths, latestCount.quantityThousandths);
   return {

@@ -1,4 +1,4 @@
-import { hasOtherStrength } from '../domain/medicationStrength';
+import { isStrengthChange, listStrengths } from '../domain/medicationStrength';
 import type { InventoryAdjustment, Medication } from '../domain/records';
 import {
   calculateRefillStatus,
@@ -7,7 +7,7 @@ import {
   type RefillStatus,
 } from '../domain/refillForecast';
 import { getDisplayedStep, type ScheduledDose } from '../domain/schedule';
-import { getLocalDateTime } from '../domain/time';
+import { DAY_MS, getLocalDateTime } from '../domain/time';
 import type { BinderStore } from './BinderStore';
 import { findBaseline, getGivenQuantity } from './inventoryCache';
 import type { RecordWriter } from './RecordWriter';
@@ -15,7 +15,11 @@ import type { WriteResult } from './writeResult';
 
 export interface NewInventoryAdjustment extends Quantity {
   medicationId: string;
+  strength?: string;
 }
+
+/** Steps start at local times, so a change of time zone can move a count before its own step. */
+const TIME_ZONE_TOLERANCE_MS = DAY_MS;
 
 type ScheduledMedication = Pick<Medication, 'id' | 'schedule'>;
 
@@ -28,14 +32,17 @@ export function findOutdatedCountStrength(
   const countId = findBaseline(binderStore, id)?.currentCountIds.at(-1);
   const count = binderStore.findRecord('inventoryAdjustment', countId);
   if (!count) return null;
-  const now = getLocalDateTime(nowMs, binderStore.timeZone);
-  // Another device's clock can put `occurredAt` after `nowMs`.
-  const countedAt = getLocalDateTime(Math.min(count.occurredAt, nowMs), binderStore.timeZone);
-  const strength = count.strength ?? getDisplayedStep(schedule, countedAt).strength;
   // A count in a new unit is made before the step that introduces that unit.
   const unitSteps = schedule.filter(({ unit }) => unit === count.unit);
-  const isOutdated = unitSteps.length > 0 && hasOtherStrength(unitSteps, strength, countedAt, now);
-  return isOutdated ? strength : null;
+  if (unitSteps.length === 0) return null;
+
+  const fromMs = count.occurredAt + (count.strength ? TIME_ZONE_TOLERANCE_MS : 0);
+  const from = getLocalDateTime(Math.min(fromMs, nowMs), binderStore.timeZone);
+  const strengths = listStrengths(unitSteps, from, getLocalDateTime(nowMs, binderStore.timeZone));
+  // A count without a strength refers to the first one that the schedule names.
+  const countedStrength = [count.strength, ...strengths].find(Boolean) ?? '';
+  const isOutdated = strengths.some((strength) => isStrengthChange(strength, countedStrength));
+  return isOutdated ? countedStrength : null;
 }
 
 /** Never negative. Null until the unit and strength in force at `nowMs` have been counted. */
