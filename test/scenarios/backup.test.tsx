@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { PRESENTATION_TIMEOUT_MS } from '../../src/services/PrintoutController';
 import { SYNC_PROGRESS_KEY } from '../../src/store/syncProgress';
 import { createBackupBytes, createSourceFixture, restoreBytes } from '../support/backupFixtures';
 import { listCacheFiles } from '../support/printoutFixtures';
@@ -75,6 +76,39 @@ describe('saving', () => {
       expect(listCacheFiles(platform)).toEqual([]);
     },
   );
+
+  describe('with a share sheet that is open past the presentation timeout', () => {
+    async function openShareSheet() {
+      const device = await createDeviceWithBinder();
+      const { platform } = device;
+      const { promise, resolve } = Promise.withResolvers();
+      platform.shareSheet.shareFile = () => promise;
+      await renderMoreEntry(device, 'Back up');
+      await pressButton('Save a backup');
+      await act(async () => platform.clock.advanceBy(PRESENTATION_TIMEOUT_MS));
+      return { platform, closeShareSheet: resolve };
+    }
+
+    test('offers another backup', async () => {
+      await openShareSheet();
+
+      expect(screen.getByRole('button', { name: 'Save a backup' })).toBeEnabled();
+    });
+
+    test('keeps the file', async () => {
+      const { platform } = await openShareSheet();
+
+      expect(listCacheFiles(platform)).toHaveLength(1);
+    });
+
+    test('records the backup when the sheet completes', async () => {
+      const { closeShareSheet } = await openShareSheet();
+
+      await act(async () => closeShareSheet('completed'));
+
+      expect(screen.getByText(/^Last saved today/)).toBeOnTheScreen();
+    });
+  });
 
   test('asks before sharing a backup that lacks pages', async () => {
     const device = await createDeviceWithBinder();

@@ -13,6 +13,8 @@ export interface BackupTask {
     operation: (options: TaskOptions) => Promise<BackupResult<Value>>,
   ) => Promise<Value | null>;
   cancel: () => void;
+  /** For work that continues after its operation has ended. */
+  reportError: (error: unknown) => void;
 }
 
 /** Runs one operation at a time, and cancels it when the screen closes. */
@@ -30,6 +32,11 @@ export function useBackupTask(cancellationMessage: string): BackupTask {
     toasts.show({ message: `${FAILURE_TEXTS[newFailure].title}.`, isError: true });
   };
 
+  const reportError = (error: unknown) => {
+    console.error(error);
+    reportFailure('unexpected');
+  };
+
   const run: BackupTask['run'] = async (operation) => {
     if (controller.current) return null;
     controller.current = new AbortController();
@@ -44,8 +51,7 @@ export function useBackupTask(cancellationMessage: string): BackupTask {
       if (result.failure === 'canceled') toasts.show({ message: cancellationMessage });
       else reportFailure(result.failure);
     } catch (error) {
-      console.error(error);
-      reportFailure('unexpected');
+      reportError(error);
     } finally {
       controller.current = null;
       setPercent(null);
@@ -53,5 +59,5 @@ export function useBackupTask(cancellationMessage: string): BackupTask {
     return null;
   };
 
-  return { percent, failure, run, cancel: () => controller.current?.abort() };
+  return { percent, failure, run, reportError, cancel: () => controller.current?.abort() };
 }

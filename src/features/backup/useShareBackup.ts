@@ -1,9 +1,11 @@
 import { useBinderStore, useTimeDisplay } from '../../components/BinderContext';
 import { requestConfirmation } from '../../components/requestConfirmation';
 import { formatImageCount } from '../../components/syncText';
+import { waitUntilSettled } from '../../platform/clock';
 import { LAST_BACKUP_KEY } from '../../services/backup/backupContents';
 import { deleteBackupFile, type BackupFile } from '../../services/backup/backupFiles';
 import { createBackup } from '../../services/backup/createBackup';
+import { PRESENTATION_TIMEOUT_MS } from '../../services/PrintoutController';
 import { usePlatform } from '../../ui/PlatformContext';
 import type { BackupTask } from './useBackupTask';
 
@@ -11,7 +13,7 @@ import type { BackupTask } from './useBackupTask';
 export function useShareBackup(task: BackupTask): () => void {
   const binderStore = useBinderStore();
   const display = useTimeDisplay();
-  const { dialogs, haptics, shareSheet, toasts } = usePlatform();
+  const { clock, dialogs, haptics, shareSheet, toasts } = usePlatform();
 
   const confirmIncomplete = (missingImageCount: number) =>
     requestConfirmation(dialogs, {
@@ -22,23 +24,25 @@ export function useShareBackup(task: BackupTask): () => void {
     });
 
   const shareFile = async ({ uri, manifest }: BackupFile) => {
-    const { missingImageCount, createdAt } = manifest;
-    if (missingImageCount > 0 && !(await confirmIncomplete(missingImageCount))) return;
     if ((await shareSheet.shareFile(uri)) === 'canceled') return;
-    binderStore.localValues.set(LAST_BACKUP_KEY, createdAt);
+    binderStore.localValues.set(LAST_BACKUP_KEY, manifest.createdAt);
     haptics.play('success');
     toasts.show({ message: 'Backup saved.' });
+  };
+
+  const offerFile = async (file: BackupFile) => {
+    const { missingImageCount } = file.manifest;
+    const deleteFile = () => deleteBackupFile(binderStore.store, file);
+    if (missingImageCount > 0 && !(await confirmIncomplete(missingImageCount))) return deleteFile();
+    // A share sheet can close without settling. The next launch then deletes the file.
+    const sharing = shareFile(file).finally(deleteFile).catch(task.reportError);
+    return waitUntilSettled(clock, sharing, PRESENTATION_TIMEOUT_MS);
   };
 
   return () =>
     void task.run(async (options) => {
       const result = await createBackup(binderStore, display, options);
-      if (result.kind === 'failed') return result;
-      try {
-        await shareFile(result.value);
-      } finally {
-        await deleteBackupFile(binderStore.store, result.value);
-      }
+      if (result.kind === 'completed') await offerFile(result.value);
       return result;
     });
 }
