@@ -5,7 +5,7 @@ import {
   formatEventTime,
   getReplacementLabel,
 } from '../domain/doseText';
-import { getInstructionsAt } from '../domain/medicationInstructions';
+import { getInstructionsAt, getInstructionsTime } from '../domain/medicationInstructions';
 import type { DoseEvent } from '../domain/records';
 import type { ScheduleStep } from '../domain/records/medication';
 import { isDosingStep } from '../domain/schedule';
@@ -49,7 +49,7 @@ export function describeDoseRow(
 
   if (!outcome) {
     const { replacingStep, medication } = dose;
-    const directions = formatDoseDirections(dose, medication, dose);
+    const directions = formatDoseDirections(dose, medication, getInstructionsTime(dose));
     const formatUnlisted = (event: DoseEvent) =>
       event.doseTime === null
         ? `An as-needed dose was given ${formatGiven(event)}.`

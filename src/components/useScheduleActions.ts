@@ -1,5 +1,10 @@
 import { compareStructural } from 'mobx';
 
+import {
+  embedInstructions,
+  normalizeInstructions,
+  type InstructionFields,
+} from '../domain/medicationInstructions';
 import type { Medication } from '../domain/records';
 import type { Schedule } from '../domain/records/medication';
 import {
@@ -28,7 +33,12 @@ interface ScheduleActions {
 
 type EditSchedule = (schedule: Schedule, now: LocalDateTime) => Schedule | null;
 
-export function useScheduleActions({ id, name, schedule }: Medication): ScheduleActions {
+export function useScheduleActions({
+  id,
+  name,
+  schedule,
+  instructions,
+}: Medication): ScheduleActions {
   const binderStore = useBinderStore();
   const display = useTimeDisplay();
   const navigation = useAppNavigation();
@@ -61,24 +71,30 @@ export function useScheduleActions({ id, name, schedule }: Medication): Schedule
     );
   };
 
-  const replaceSchedule = (expected: Schedule, replacement: Schedule) => {
-    const latestSchedule = binderStore.findRecord('medication', id)?.schedule ?? expected;
-    if (!compareStructural(latestSchedule, expected)) {
+  const replaceSchedule = (expected: InstructionFields, replacement: InstructionFields) => {
+    const latest = binderStore.findRecord('medication', id) ?? expected;
+    const isUnchanged =
+      compareStructural(latest.schedule, expected.schedule) &&
+      latest.instructions === expected.instructions;
+    if (!isUnchanged) {
       const message = `Not saved. Someone just changed the schedule for ${name}. Check it, then try again.`;
       toasts.show({ message, isError: true });
       return false;
     }
-    return reportWrite(updateMedication(binderStore, id, { schedule: replacement }));
+    return reportWrite(updateMedication(binderStore, id, replacement));
   };
 
   // Undo is the only way back to a taper's later steps, which a stop or a pause discards.
   const saveEdit = (editSchedule: EditSchedule, message: string) => {
-    const editedSchedule = editSchedule(schedule, getNow()) ?? schedule;
-    if (!replaceSchedule(schedule, editedSchedule)) return;
+    const previous = { instructions, schedule };
+    const editedSchedule =
+      editSchedule(embedInstructions(previous, instructions), getNow()) ?? schedule;
+    const edited = normalizeInstructions({ instructions, schedule: editedSchedule });
+    if (!replaceSchedule(previous, edited)) return;
     haptics.play('success');
     toasts.show({
       message,
-      action: { label: 'Undo', onPress: () => replaceSchedule(editedSchedule, schedule) },
+      action: { label: 'Undo', onPress: () => replaceSchedule(edited, previous) },
     });
   };
 

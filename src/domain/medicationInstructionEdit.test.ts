@@ -30,7 +30,11 @@ function saveEdit(stored, instructions, editSchedule = (schedule) => schedule) {
   const draft = createScheduleDraft(values.schedule, { ...stored, openedAt: NOW }, NOW);
   const isCorrection = !isDosingEdited(values.schedule, stored.schedule, NOW);
   const { schedule = stored.schedule, editStart = null } = draft;
-  return applyInstructionEdit({ values, schedule, editStart, stored, isCorrection }, NOW);
+  const opened = { openedAt: NOW, openedInstructions: getInstructionsAt(stored, NOW) };
+  return applyInstructionEdit(
+    { values, schedule, editStart, stored, isCorrection, ...opened },
+    NOW,
+  );
 }
 
 /** For yesterday, this evening and tomorrow. */

@@ -1,11 +1,15 @@
 import { type } from 'arktype';
 
 import { createNoteRule } from './formRules';
-import { getInstructionsAt, type InstructionFields } from './medicationInstructions';
+import {
+  getInstructionsAt,
+  normalizeInstructions,
+  type InstructionFields,
+} from './medicationInstructions';
 import type { Schedule, ScheduleStep } from './records/medication';
 import {
-  compareStepStart,
   findDosingStep,
+  findStepAt,
   getStepStart,
   isDosingStep,
   type DosingStep,
@@ -131,38 +135,47 @@ interface InstructionEdit {
   /** The schedule to store. */
   schedule: Schedule;
   editStart: EditStart | null;
-  /** Null for a new medication. */
+  /** The medication as it is stored at the save. Null for a new medication. */
   stored: InstructionFields | null;
+  openedAt: LocalDateTime;
+  /** The instructions that the form showed at `openedAt`. */
+  openedInstructions: string;
   /** Instructions that are edited without the dosing are a correction of the earlier steps too. */
   isCorrection: boolean;
 }
 
-function getEditedInstructions(edit: InstructionEdit, step: ScheduleStep, now: LocalDateTime) {
-  const { values, editStart, stored, isCorrection } = edit;
+function findTypedInstructions(
+  { values, editStart }: InstructionEdit,
+  dateTime: LocalDateTime,
+  now: LocalDateTime,
+): string | undefined {
   const firstStart = editStart ? resolveEditStart(editStart, now) : values.schedule.dosing.start;
-  const period = listPeriods(values, firstStart).findLast(
-    ({ start }) => compareStepStart(step, start) >= 0,
-  );
-  if (!stored) return period?.instructions ?? values.instructions;
-  if (period && compareStepStart(step, now) >= 0) return period.instructions;
-  const storedInstructions = getInstructionsAt(stored, getStepStart(step));
-  const isCorrected = isCorrection && storedInstructions === getInstructionsAt(stored, now);
+  return listPeriods(values, firstStart).findLast(
+    ({ start }) => compareLocalDateTimes(start, dateTime) <= 0,
+  )?.instructions;
+}
+
+function getEditedInstructions(edit: InstructionEdit, step: ScheduleStep, now: LocalDateTime) {
+  const { values, schedule, stored, openedAt, openedInstructions, isCorrection } = edit;
+  const start = getStepStart(step);
+  if (!stored) return findTypedInstructions(edit, start, now) ?? values.instructions;
+  if (step === findStepAt(schedule, now)) {
+    return findTypedInstructions(edit, now, now) ?? openedInstructions;
+  }
+  if (compareLocalDateTimes(start, now) > 0) {
+    return findTypedInstructions(edit, start, now) ?? openedInstructions;
+  }
+  const storedInstructions = getInstructionsAt(stored, start);
+  const isCorrected =
+    isCorrection &&
+    values.instructions !== openedInstructions &&
+    storedInstructions === getInstructionsAt(stored, openedAt);
   return isCorrected ? values.instructions : storedInstructions;
 }
 
-/** The medication gets the last dosing's instructions, and each step that differs holds its own. */
 export function applyInstructionEdit(edit: InstructionEdit, now: LocalDateTime): InstructionFields {
-  const lastStep = edit.schedule.findLast(isDosingStep);
-  const instructions = lastStep
-    ? getEditedInstructions(edit, lastStep, now)
-    : edit.values.instructions;
-  const schedule = edit.schedule.map((step) => {
-    if (!isDosingStep(step)) return step;
-    const editedStep = { ...step };
-    const stepInstructions = getEditedInstructions(edit, step, now);
-    if (stepInstructions === instructions) delete editedStep.instructions;
-    else editedStep.instructions = stepInstructions;
-    return editedStep;
-  });
-  return { instructions, schedule };
+  const schedule = edit.schedule.map((step) =>
+    isDosingStep(step) ? { ...step, instructions: getEditedInstructions(edit, step, now) } : step,
+  );
+  return normalizeInstructions({ instructions: edit.values.instructions, schedule });
 }

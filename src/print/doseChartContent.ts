@@ -1,7 +1,7 @@
 import { getRangeStartingOn, type DateRange } from '../domain/dateRange';
 import type { DayDose } from '../domain/doseStatus';
 import { formatDoseQuantity, getReplacementLabel } from '../domain/doseText';
-import { getInstructionsAt } from '../domain/medicationInstructions';
+import { getInstructionsAt, getInstructionsTime } from '../domain/medicationInstructions';
 import { formatMedicationName } from '../domain/medicationName';
 import type { DoseEvent, Medication } from '../domain/records';
 import { findStepAt, isDosingStep } from '../domain/schedule';
@@ -89,8 +89,10 @@ function createAsNeededCell(
 
 /** A medication gets another row when its strength or instructions change during the week. */
 function createRows(timeDoses: DayDose[], dates: LocalDate[], display: TimeDisplay) {
+  const getInstructions = (dose: DayDose) =>
+    getInstructionsAt(dose.medication, getInstructionsTime(dose));
   const getRowKey = (dose: DayDose) =>
-    `${dose.medicationId} ${dose.strength} ${getInstructionsAt(dose.medication, dose)}`;
+    `${dose.medicationId} ${dose.strength} ${getInstructions(dose)}`;
   return [...new Map(timeDoses.map((dose) => [getRowKey(dose), dose]))]
     .sort(([, first], [, second]) => compareNames(first.medication.name, second.medication.name))
     .map(([rowKey, lastDose]) => {
@@ -98,7 +100,7 @@ function createRows(timeDoses: DayDose[], dates: LocalDate[], display: TimeDispl
       const rowDoses = timeDoses.filter((dose) => getRowKey(dose) === rowKey);
       return {
         name: formatMedicationName(medication.name, strength),
-        details: joinDetails([medication.route, getInstructionsAt(medication, lastDose)]),
+        details: joinDetails([medication.route, getInstructions(lastDose)]),
         cells: dates.map((date) =>
           createCell(
             rowDoses.find((dose) => dose.date === date),

@@ -2,6 +2,7 @@ import { CHANGE_CATEGORIES, type Activity, type ActivityCategory } from '../doma
 import { formatAppointmentName } from '../domain/appointment';
 import { formatAwayStay } from '../domain/awayPeriod';
 import { listLogFlags, type LogFlag } from '../domain/labels';
+import { embedInstructions, getInstructionsAt } from '../domain/medicationInstructions';
 import type { RecordChange } from '../domain/recordChanges';
 import type { Medication, Task } from '../domain/records';
 import { getDisplayedStep, isDosingStep } from '../domain/schedule';
@@ -12,6 +13,7 @@ import { formatInstant, formatShortDate, type TimeDisplay } from '../domain/time
 import { findProvider } from '../store/appointments';
 import { findStayByPeriodId } from '../store/awayStays';
 import type { BinderStore } from '../store/BinderStore';
+import { listInstructionNotes } from '../store/medicationText';
 
 export type ActivityTarget =
   | { kind: 'medication'; medicationId: string }
@@ -67,6 +69,18 @@ function formatScheduleChange(medication: Medication, changedAt: number, context
   return `${text}\nBefore: ${previousText}`;
 }
 
+/** The schedule, then the route with the instructions in force, then the later instructions. */
+function formatDirections(medication: Medication, { display, nowMs }: EntryContext): string {
+  const now = getLocalDateTime(nowMs, display.timeZone);
+  const instructions = getInstructionsAt(medication, now);
+  const lines = [
+    formatSchedule(embedInstructions(medication, instructions), now, display),
+    joinDetails([medication.route, instructions]),
+    ...listInstructionNotes(medication, now, display),
+  ];
+  return lines.filter(Boolean).join('\n');
+}
+
 function formatOpenTask({ assigneeId, dueDate }: Task, { binderStore, display }: EntryContext) {
   return joinDetails([
     assigneeId && `For ${binderStore.getMemberName(assigneeId)}`,
@@ -75,7 +89,7 @@ function formatOpenTask({ assigneeId, dueDate }: Task, { binderStore, display }:
 }
 
 function describeChange(change: RecordChange, context: EntryContext): EntryContent {
-  const { binderStore, display, nowMs } = context;
+  const { binderStore, display } = context;
   const { kind, record, changedAt } = change;
   const action = `${CHANGE_VERBS[kind]} by ${binderStore.getMemberName(change.memberId)}`;
   const attribution = joinDetails([action, formatInstant(changedAt, display)]);
@@ -98,10 +112,7 @@ function describeChange(change: RecordChange, context: EntryContext): EntryConte
         const text = formatScheduleChange(record, changedAt, context);
         return { title, attribution, text, target };
       }
-      const now = getLocalDateTime(nowMs, display.timeZone);
-      const directions = joinDetails([record.route, record.instructions]);
-      const text = `${formatSchedule(record.schedule, now, display)}\n${directions}`.trim();
-      return { title, attribution, text, target };
+      return { title, attribution, text: formatDirections(record, context), target };
     }
     case 'appointment': {
       const provider = findProvider(binderStore, record);

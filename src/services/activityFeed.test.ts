@@ -227,3 +227,19 @@ test('lists another member’s check-off of a dose that was already checked off'
     },
   ]);
 });
+
+test('dates the instructions of a change that starts later', async () => {
+  const fixture = await createViewedBinderFixture(addApixaban);
+  const schedule = [
+    createStep({ instructions: 'Take 1' }),
+    createStep({ startDate: '2027-01-19', doseTimes: [createDoseTime('08:00', 2000)] }),
+  ];
+  const fields = { schedule, instructions: 'Take 2' };
+  updateRecord(fixture.ownerDevice.binderStore, 'medication', fixture.medication.id, fields);
+
+  const entries = await listSyncedEntries(fixture);
+
+  expect(entries.map(({ text }) => text)).toContainEqual(
+    expect.stringMatching(/\nTake 1\nInstructions from Jan 19: Take 2$/),
+  );
+});

@@ -18,6 +18,18 @@ function hasOpenDose(binderStore: BinderStore, { id, schedule }: Medication, dat
   );
 }
 
+/** `Instructions from Jan 19: Take 1`, for each change after `dateTime`. */
+export function listInstructionNotes(
+  medication: Medication,
+  dateTime: LocalDateTime,
+  display: TimeDisplay,
+): string[] {
+  return listInstructionChanges(medication, dateTime).map(
+    ({ step, instructions }) =>
+      `Instructions from ${formatStepStart(step, display)}: ${instructions || 'none'}`,
+  );
+}
+
 /** Describes the schedule at `dateTime` with its instructions and the doses recorded today. */
 export function describeMedication(
   binderStore: BinderStore,
@@ -35,13 +47,9 @@ export function describeMedication(
     display,
     isDueToday ? 'open' : 'recorded',
   );
-  const instructionNotes = listInstructionChanges(medication, dateTime).map(
-    ({ step, instructions }) =>
-      `Instructions from ${formatStepStart(step, display)}: ${instructions || 'none'}`,
-  );
   return {
     ...text,
     instructions: getInstructionsAt(medication, dateTime),
-    notes: [...text.notes, ...instructionNotes],
+    notes: [...text.notes, ...listInstructionNotes(medication, dateTime, display)],
   };
 }

@@ -8,7 +8,7 @@ import {
   isDosingEdited,
   type InstructionValues,
 } from '../../domain/medicationInstructionEdit';
-import { getInstructionsAt } from '../../domain/medicationInstructions';
+import { getInstructionsAt, listInstructionChanges } from '../../domain/medicationInstructions';
 import { getCountedStrength, isStrengthChange } from '../../domain/medicationStrength';
 import type { MedicationDetails, ParsedMedicationValues } from '../../domain/medicationValues';
 import type { Medication } from '../../domain/records';
@@ -16,7 +16,7 @@ import { getChangedFields } from '../../domain/records/editRecord';
 import { getDisplayedStep } from '../../domain/schedule';
 import { createScheduleDraft, type ScheduleBaseline } from '../../domain/scheduleDraft';
 import { isStoppedWithoutRestart, type ScheduleValues } from '../../domain/scheduleValues';
-import { getLocalDateTime } from '../../domain/time';
+import { getLocalDateTime, type LocalDateTime } from '../../domain/time';
 import { getQuantityOnHand } from '../../store/inventory';
 import { createMedication, updateMedication } from '../../store/medicationWrites';
 import { usePlatform } from '../../ui/PlatformContext';
@@ -27,6 +27,14 @@ interface SaveRequest {
   values: InstructionValues;
   /** In thousandths. Null records no count. */
   quantityOnHand: number | null;
+}
+
+/** The instructions in force at `now`, then those that start later. */
+function listInstructionTexts(medication: Medication, now: LocalDateTime): string[] {
+  const laterTexts = listInstructionChanges(medication, now).map(
+    ({ instructions }) => instructions,
+  );
+  return [getInstructionsAt(medication, now), ...laterTexts];
 }
 
 /** `original` is the medication as the form opened it, or null for a new one. */
@@ -44,6 +52,10 @@ export function useSaveMedication(
     createScheduleDraft(values, baseline, getNow(), getStoredSchedule());
   const questions = useSaveQuestions({ getNow, getStoredSchedule, createDraft });
 
+  const { openedAt } = baseline;
+  const openedInstructions = original ? getInstructionsAt(original, openedAt) : '';
+  const opened = { openedAt, openedInstructions };
+
   const createCount = ({ values, quantityOnHand }: SaveRequest) => {
     if (quantityOnHand === null) return null;
     const draft = createDraft(values.schedule);
@@ -57,13 +69,13 @@ export function useSaveMedication(
     const { details, values } = request;
     const draft = createDraft(values.schedule);
     if (draft.kind !== 'changed') return false;
-    const edit = { ...draft, values, stored: null, isCorrection: false };
+    const edit = { ...draft, ...opened, values, stored: null, isCorrection: false };
     const fields = { ...details, ...applyInstructionEdit(edit, getNow()) };
     return reportWrite(createMedication(binderStore, fields, createCount(request)));
   };
 
   const isCorrection = ({ schedule }: InstructionValues) =>
-    !isDosingEdited(schedule, baseline.schedule, baseline.openedAt);
+    !isDosingEdited(schedule, baseline.schedule, openedAt);
 
   /** Returns the values that the answers lead to, or null to keep editing. */
   const askAboutChanges = async (medication: Medication, typedValues: InstructionValues) => {
@@ -71,9 +83,8 @@ export function useSaveMedication(
     const schedule = await questions.chooseUpcomingChanges(typedValues.schedule);
     if (!schedule || !(await questions.confirmDiscardedChanges(schedule))) return null;
     const values = { ...typedValues, schedule };
-    const previousInstructions = getInstructionsAt(medication, baseline.openedAt);
-    return isCorrection(values) && values.instructions !== previousInstructions
-      ? questions.chooseInstructionsStart(values, previousInstructions)
+    return isCorrection(values) && values.instructions !== openedInstructions
+      ? questions.chooseInstructionsStart(values, openedInstructions)
       : values;
   };
 
@@ -92,14 +103,15 @@ export function useSaveMedication(
 
   /** Whose schedule and instructions to store, or null to keep editing. */
   const chooseDosing = async (medication: Medication, values: InstructionValues) => {
-    const areInstructionsEdited = hasEditedInstructions(values, medication, baseline.openedAt);
-    if (createDraft(values.schedule).kind !== 'unchanged') {
+    const areInstructionsEdited = hasEditedInstructions(values, medication, openedAt);
+    const isScheduleEdited = createDraft(values.schedule).kind !== 'unchanged';
+    if (isScheduleEdited && !compareStructural(getStoredSchedule(), baseline.schedule)) {
       return questions.chooseSchedule(baseline.schedule, areInstructionsEdited);
     }
-    if (!areInstructionsEdited) return 'stored';
-    const { instructions } = findStored() ?? medication;
-    if (instructions === medication.instructions) return 'own';
-    return (await questions.confirmReplacedInstructions(instructions)) ? 'own' : null;
+    if (!areInstructionsEdited) return isScheduleEdited ? 'own' : 'stored';
+    const storedTexts = listInstructionTexts(findStored() ?? medication, getNow());
+    if (compareStructural(storedTexts, listInstructionTexts(medication, getNow()))) return 'own';
+    return (await questions.confirmReplacedInstructions(storedTexts.join('\n'))) ? 'own' : null;
   };
 
   // The draft is built after the last question, so that an edit never starts in the past.
@@ -110,7 +122,14 @@ export function useSaveMedication(
     const stored = findStored() ?? medication;
     const { schedule, editStart } =
       draft.kind === 'changed' ? draft : { schedule: stored.schedule, editStart: null };
-    const edit = { values, schedule, editStart, stored, isCorrection: isCorrection(values) };
+    const edit = {
+      ...opened,
+      values,
+      schedule,
+      editStart,
+      stored,
+      isCorrection: isCorrection(values),
+    };
     // Instructions that another member saved with a schedule are replaced together with it.
     const replaced = compareStructural(stored.schedule, baseline.schedule) ? medication : stored;
     const fields = {
