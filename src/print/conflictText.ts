@@ -54,14 +54,15 @@ export function listMedicationConflictTexts(
   const formatValue = (value: unknown) =>
     scheduleSchema.allows(value) ? formatSchedule(value, now, display) : UNREADABLE_VALUE_TEXT;
   return binderStore.listRecords('medication').flatMap(({ id, name, schedule, instructions }) =>
-    listUrgentConflicts(binderStore, id).map(({ fieldName, losing }) => {
+    listUrgentConflicts(binderStore, id).map(({ fieldName, current, losing }) => {
       const memberName = binderStore.getMemberName(losing.memberId);
       if (fieldName === 'instructions') {
         return `${name} has two sets of instructions, not settled. The binder shows: ${formatInstructions(instructions)}. ${memberName} entered: ${formatInstructions(losing.value)}.`;
       }
+      const shownSchedule = fieldName === 'schedule' ? current.value : schedule;
       const losingText =
         fieldName === 'schedule' ? `entered: ${formatValue(losing.value)}` : 'deleted it';
-      return `${name} has two versions, not settled. The binder shows: ${formatValue(schedule)}. ${memberName} ${losingText}.`;
+      return `${name} has two versions, not settled. The binder shows: ${formatValue(shownSchedule)}. ${memberName} ${losingText}.`;
     }),
   );
 }

@@ -141,6 +141,16 @@ describe('conflict', () => {
     expect(getText()).toContain('David deleted it.');
   });
 
+  test('prints each schedule with its own instructions', () => {
+    const { binderStore, medication, getText } = createMedicationFixture([{}], {
+      instructions: 'Take 1',
+    });
+
+    addFieldConflict(binderStore, medication, 'schedule', [createStep({ instructions: 'Take 2' })]);
+
+    expect(getText()).toMatch(/The binder shows: .*Take 1\. David entered: .*Take 2/);
+  });
+
   test('is omitted once it is settled', () => {
     const { binderStore, medication, readList } = createMedicationFixture([{}]);
     const { id } = addFieldConflict(binderStore, medication, 'schedule', [createStep(STOP_STEP)]);

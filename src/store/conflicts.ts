@@ -1,9 +1,11 @@
+import { embedInstructions, normalizeInstructions } from '../domain/medicationInstructions';
 import {
   isRecordType,
   type BinderRecord,
   type FieldConflict,
   type RecordType,
 } from '../domain/records';
+import { scheduleSchema } from '../domain/records/medication';
 import type { BinderStore } from './BinderStore';
 import { WriteRejection, type WriteResult } from './writeResult';
 
@@ -30,6 +32,19 @@ const URGENT_FIELDS: Partial<Record<RecordType, string[]>> = {
   profile: ['codeStatus'],
 };
 
+/** Each version of a schedule holds its instructions, because a choice applies to both. */
+function getVersionValue(target: BinderRecord, value: unknown): unknown {
+  return target.type === 'medication' && scheduleSchema.allows(value)
+    ? embedInstructions({ instructions: target.instructions, schedule: value }, '')
+    : value;
+}
+
+function getChosenFields(target: BinderRecord, fieldName: string, value: unknown): object {
+  return target.type === 'medication' && scheduleSchema.allows(value)
+    ? normalizeInstructions({ instructions: '', schedule: value })
+    : { [fieldName]: value };
+}
+
 function describeConflict(binderStore: BinderStore, conflict: FieldConflict): OpenConflict | null {
   const { id, targetType, targetId, fieldName } = conflict;
   if (!isRecordType(targetType)) return null;
@@ -41,12 +56,12 @@ function describeConflict(binderStore: BinderStore, conflict: FieldConflict): Op
     target,
     fieldName,
     current: {
-      value: (target as Record<string, unknown>)[fieldName],
+      value: getVersionValue(target, (target as Record<string, unknown>)[fieldName]),
       memberId: timestamp?.memberId ?? target.createdBy,
       updatedAt: timestamp?.updatedAt ?? target.createdAt,
     },
     losing: {
-      value: conflict.losingValue,
+      value: getVersionValue(target, conflict.losingValue),
       memberId: conflict.losingMemberId,
       updatedAt: conflict.losingUpdatedAt,
     },
@@ -75,6 +90,7 @@ export function resolveFieldConflict(
     writer.deleteRecord('fieldConflict', conflictId);
     if (choice === 'current') return;
     if (fieldName === 'deletedAt') writer.deleteRecord(target.type, target.id);
-    else writer.updateRecord(target.type, target.id, { [fieldName]: losing.value });
+    else
+      writer.updateRecord(target.type, target.id, getChosenFields(target, fieldName, losing.value));
   });
 }

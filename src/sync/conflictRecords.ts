@@ -6,8 +6,11 @@ import type { FieldEdit } from './mergeRecord';
 const MAX_ID_LENGTH = 255;
 
 /** Every device and every retry derives the same ID from one losing edit. */
-function getConflictId(targetId: string, { fieldName, timestamp }: FieldEdit): string {
-  return ['conflict', timestamp.updatedAt, timestamp.deviceId, fieldName, targetId]
+function getConflictId(targetId: string, edit: FieldEdit): string {
+  const timestampParts = [edit.timestamp, edit.instructionsTimestamp].flatMap((timestamp) =>
+    timestamp ? [timestamp.updatedAt, timestamp.deviceId] : [],
+  );
+  return ['conflict', ...timestampParts, edit.fieldName, targetId]
     .join('-')
     .replace(/[^\w-]/g, '_')
     .slice(0, MAX_ID_LENGTH);

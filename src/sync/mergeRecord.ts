@@ -1,18 +1,21 @@
 import { compareStructural } from 'mobx';
 
 import type { FieldTimestamp, RecordEnvelope } from '../domain/records';
+import { DOSING_FIELD_NAMES, findDosingConflict } from './dosingConflict';
 import {
   advanceTimestamp,
   getFieldValue,
   isLaterTimestamp,
   listLaterFieldNames,
 } from './fieldTimestamps';
-import { findDependentFieldName, isConflictFreeField, isWinningEdit } from './mergeRules';
+import { isConflictFreeField, isWinningEdit } from './mergeRules';
 
 export interface FieldEdit {
   fieldName: string;
   value: unknown;
   timestamp: FieldTimestamp;
+  /** For a schedule that holds its instructions, which can be edited without it. */
+  instructionsTimestamp?: FieldTimestamp | undefined;
 }
 
 export interface MergeResult {
@@ -56,30 +59,6 @@ function findContestedDeletion(type: string, edits: FieldEdit[], liveEdits: Fiel
   return deletion && edit ? { deletion, edit } : null;
 }
 
-/** Returns the edit of a dependent field that loses with its parent field, and what replaces it. */
-function findDependentConflict(
-  winner: RecordEnvelope,
-  loser: RecordEnvelope,
-  winnerEdits: FieldEdit[],
-  loserEdits: FieldEdit[],
-): { winningEdit: FieldEdit; losingEdit: FieldEdit } | null {
-  for (const parentEdit of winnerEdits) {
-    const fieldName = findDependentFieldName(winner.type, parentEdit.fieldName);
-    const losingEdit = loserEdits.find((edit) => edit.fieldName === fieldName);
-    const losingParentEdit = loserEdits.find((edit) => edit.fieldName === parentEdit.fieldName);
-    if (!losingEdit || !losingParentEdit) continue;
-    const value = getFieldValue(winner, losingEdit.fieldName);
-    const isConflict =
-      !compareStructural(parentEdit.value, losingParentEdit.value) &&
-      !compareStructural(value, losingEdit.value);
-    if (isConflict && isWinningEdit(winner, loser, parentEdit.fieldName)) {
-      const timestamp = advanceTimestamp(parentEdit.timestamp, losingEdit.timestamp);
-      return { winningEdit: { ...losingEdit, value, timestamp }, losingEdit };
-    }
-  }
-  return null;
-}
-
 /**
  * Merges a pending `local` record into the `server` copy, field by field. `base` is the server
  * copy that `local` was edited from, or null for a record that was created on this device.
@@ -105,16 +84,17 @@ export function mergeRecord(
     record = applyEdit(record, { ...serverDeletion.edit, fieldName: 'deletedAt', value: null });
   }
 
-  const dependentConflict =
-    findDependentConflict(local, server, localEdits, serverEdits) ??
-    findDependentConflict(server, local, serverEdits, localEdits);
-  if (dependentConflict) {
-    record = applyEdit(record, dependentConflict.winningEdit);
-    losingEdits.push(dependentConflict.losingEdit);
+  const dosingConflict = findDosingConflict(
+    { record: local, edits: localEdits },
+    { record: server, edits: serverEdits },
+  );
+  if (dosingConflict) {
+    record = dosingConflict.localEdits.reduce(applyEdit, record);
+    losingEdits.push(dosingConflict.losingEdit);
   }
 
   for (const [fieldName, timestamp] of Object.entries(local.fieldTimestamps)) {
-    if (fieldName === dependentConflict?.losingEdit.fieldName) continue;
+    if (dosingConflict && DOSING_FIELD_NAMES.includes(fieldName)) continue;
     if (fieldName === 'deletedAt' && contested) continue;
     const localEdit = { fieldName, timestamp, value: getFieldValue(local, fieldName) };
     const serverEdit = serverEdits.find((edit) => edit.fieldName === fieldName);

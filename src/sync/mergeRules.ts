@@ -45,8 +45,3 @@ export function isWinningEdit(
   }
   return isLaterTimestamp(record.fieldTimestamps[fieldName], other.fieldTimestamps[fieldName]);
 }
-
-/** Returns the field that describes `fieldName`, and therefore loses a conflict together with it. */
-export function findDependentFieldName(type: string, fieldName: string): string | null {
-  return type === 'medication' && fieldName === 'schedule' ? 'instructions' : null;
-}

@@ -4,10 +4,18 @@ import { isDeepStrictEqual as isEqual } from 'node:util';
 import { DAY_MS } from '../../src/domain/time';
 import { listRejectedChanges } from '../../src/store/rejectedChanges';
 import { listRemovalNotices } from '../../src/store/removalNotices';
-import { isStopped } from './operations';
+import { isStopped, omitInstructions } from './operations';
 
 function parsePayload(record) {
   return record && JSON.parse(record.payload);
+}
+
+/** True when `container` equals `value`, or is a schedule that holds `value` as instructions. */
+function containsValue(container, value) {
+  return (
+    isEqual(omitInstructions(container), value) ||
+    (Array.isArray(container) && container.some(({ instructions }) => instructions === value))
+  );
 }
 
 /** True when the device that made `operation` told its user that it was not kept. */
@@ -15,7 +23,9 @@ function isReported({ device, recordId, fieldName, value }) {
   const { binderStore, session } = device;
   if (!binderStore) return listRemovalNotices(session.store)[0]?.unsentChangeCount > 0;
   return listRejectedChanges(binderStore).some(
-    ({ record }) => record.id === recordId && (!fieldName || isEqual(record[fieldName], value)),
+    ({ record }) =>
+      record.id === recordId &&
+      (!fieldName || isEqual(record[fieldName], value) || containsValue(record.schedule, value)),
   );
 }
 
@@ -43,7 +53,8 @@ function isOperationPreserved(simulation, operation, savedRecords) {
       return (
         isEqual(record[fieldName], value) ||
         laterOperations.some(({ seenValue }) => isEqual(seenValue, value)) ||
-        conflicts.some(({ losingValue }) => isEqual(losingValue, value)) ||
+        laterOperations.some(({ seenInstructions }) => seenInstructions === value) ||
+        conflicts.some(({ losingValue }) => containsValue(losingValue, value)) ||
         (wasDeletedLater && isReported({ device, recordId })) ||
         (wasPurged && wasDeletedLater) ||
         (record.isPurged && savedRecords.some((saved) => isEqual(saved[fieldName], value)))
@@ -88,7 +99,7 @@ function listAncestors(simulation, value) {
 function wasStopSeen(simulation, stoppedSchedule, runningSchedule) {
   const seenStops = listAncestors(simulation, runningSchedule).filter(isStopped);
   const isShownAsConflict = simulation.saves.some(({ saved }) =>
-    isEqual(parsePayload(saved).losingValue, stoppedSchedule),
+    isEqual(omitInstructions(parsePayload(saved).losingValue), stoppedSchedule),
   );
   return seenStops.some((stop) => isShownAsConflict || isEqual(stop, stoppedSchedule));
 }

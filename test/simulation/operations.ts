@@ -19,6 +19,13 @@ export function isStopped(schedule) {
   return schedule.at(-1).kind === 'stopped';
 }
 
+/** A conflict's schedule holds its instructions, which the invariants trace separately. */
+export function omitInstructions(value) {
+  return Array.isArray(value)
+    ? value.map(({ instructions: _instructions, ...step }) => step)
+    : value;
+}
+
 export function getPageBytes(pageId) {
   return new TextEncoder().encode(pageId);
 }
@@ -151,13 +158,20 @@ const OPERATIONS = {
   resolveFieldConflict({ random, binderStore }) {
     const conflict = random.pickItem(listOpenConflicts(binderStore));
     if (!conflict) return;
-    const { id, target, fieldName, current, losing } = conflict;
+    const { id, target, fieldName, losing } = conflict;
     const choice = random.pickItem(['current', 'losing']);
     const result = resolveFieldConflict(binderStore, id, choice);
     if (choice === 'current') return { result, kind: 'delete', recordId: id };
     if (fieldName === 'deletedAt') return { result, kind: 'delete', recordId: target.id };
-    const edit = { recordId: target.id, fieldName, value: losing.value, seenValue: current.value };
-    return { result, kind: 'edit', ...edit };
+    return {
+      result,
+      kind: 'edit',
+      recordId: target.id,
+      fieldName,
+      value: omitInstructions(losing.value),
+      seenValue: target[fieldName],
+      seenInstructions: fieldName === 'schedule' ? target.instructions : undefined,
+    };
   },
 };
 
