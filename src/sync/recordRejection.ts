@@ -10,7 +10,13 @@ import { classifyJson } from '../domain/records/classifyRecord';
 import type { BinderStore } from '../store/BinderStore';
 import { listDocumentPages } from '../store/documents';
 import type { StoredRow } from '../store/RecordTable';
-import { addRejectedChange, isAssetRetained, type RejectedChange } from '../store/rejectedChanges';
+import {
+  addRejectedChange,
+  isAssetRetained,
+  listRejectedChanges,
+  removeRejectedChanges,
+  type RejectedChange,
+} from '../store/rejectedChanges';
 import { getFieldValue, listLaterFieldNames } from './fieldTimestamps';
 
 type ChangeDescription = Pick<RejectedChange, 'action' | 'record' | 'fieldNames' | 'assetIds'>;
@@ -105,5 +111,14 @@ export function recordRejection(
   reason: RejectedChange['reason'],
 ): void {
   const description = describeChange(binderStore, row, server);
-  if (description) addRejectedChange(binderStore, { ...description, reason });
+  if (!description) return;
+  // The pages of a new document can be rejected before it. One change then lists both.
+  const pageChange = listRejectedChanges(binderStore).find(
+    ({ record, assetIds }) => description.action === 'create' && record.id === row.id && assetIds,
+  );
+  if (pageChange?.assetIds) {
+    description.assetIds = pageChange.assetIds;
+    removeRejectedChanges(binderStore, [pageChange.id]);
+  }
+  addRejectedChange(binderStore, { ...description, reason });
 }

@@ -3,9 +3,11 @@ import { createSharedBinderFixture } from '../../test/support/sharedBinderFixtur
 import { HOUR_MS } from '../domain/time';
 import { setBinderPhoto } from '../services/binderPhoto';
 import { deleteUncommittedAssets } from '../store/assetWrite';
+import { listDocumentPages } from '../store/documents';
 import { createDocument } from '../store/documentWrites';
 import { listRejectedChanges } from '../store/rejectedChanges';
 import { dismissRejectedChanges } from './dismissRejectedChanges';
+import { recordRejection } from './recordRejection';
 
 /** Each image is one byte, which identifies it. */
 function createImageFile({ platform }, byte) {
@@ -129,4 +131,21 @@ test('deletes the images of a rejected document that its author had deleted', as
   });
 
   expect(platform.files.contents.size).toBe(0);
+});
+
+test('a document whose pages are rejected first is listed once, with its pages', async () => {
+  const { ownerDevice, memberDevice } = await createSharedBinderFixture();
+  const { binderStore, memberId, sync } = memberDevice;
+  await scanDocument(memberDevice);
+  const [{ id }] = binderStore.listRecords('document');
+  await ownerDevice.sync.members.changeRole(ownerDevice.binderStore, memberId, 'viewer');
+  for (const page of listDocumentPages(binderStore, id)) {
+    const row = binderStore.table.findRow(page.id);
+    recordRejection(binderStore, row, null, 'forbidden');
+    binderStore.table.deleteRow(row);
+  }
+
+  await sync.syncNow();
+
+  expect(listRetainedBytes(memberDevice)).toEqual([[1, 2]]);
 });
