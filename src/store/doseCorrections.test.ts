@@ -6,7 +6,7 @@ import {
 } from '../../test/support/sharedBinderFixtures';
 import { DAY_MS } from '../domain/time';
 import { listMedicationHistory } from './doseHistory';
-import { listAsNeededDoses } from './doses';
+import { findLastGivenDose, listAsNeededDoses, listRecentGivenDoses } from './doses';
 import { correctDose } from './doseWrites';
 import { getQuantityOnHand } from './inventory';
 
@@ -49,6 +49,20 @@ describe.each([
     const dates = [...new Set(corrections.map(({ doseDate }) => doseDate))];
 
     expect(dates.flatMap((date) => listAsNeededDoses(binderStore, date))).toHaveLength(1);
+  });
+
+  test('has the correction that synced first as its last given dose', async () => {
+    const { binderStore, medication, corrections } = await correctDoseConcurrently(offsetMs);
+
+    expect(findLastGivenDose(binderStore, medication.id).id).toBe(corrections[0].id);
+  });
+
+  test('is listed once among the recent doses', async () => {
+    const { binderStore, medication, corrections } = await correctDoseConcurrently(offsetMs);
+
+    const events = listRecentGivenDoses(binderStore, medication.id, corrections[0].givenAt);
+
+    expect(events).toHaveLength(1);
   });
 
   test('has one duplicate in the history', async () => {

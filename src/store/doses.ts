@@ -81,7 +81,14 @@ export function findDayDose(binderStore: BinderStore, key: DoseKey, nowMs: numbe
   return dose ? applyCurrentTime(dose, nowMs) : null;
 }
 
-/** Considers duplicate check-offs too, because both members may have given the dose. */
+/**
+ * True for a duplicate check-off too, because both members may have given the dose. Concurrent
+ * corrections describe one dose, so only their outcome counts.
+ */
+function isGivenDose(binderStore: BinderStore, event: DoseEvent): boolean {
+  return event.status === 'given' && (!event.originalEventId || isOutcome(binderStore, event));
+}
+
 export function findLastGivenDose(
   binderStore: BinderStore,
   medicationId: string,
@@ -93,7 +100,7 @@ export function findLastGivenDose(
   };
   for (;;) {
     const events = binderStore.queryRecords('doseEvent', query);
-    const givenEvent = events.find(({ status }) => status === 'given');
+    const givenEvent = events.find((event) => isGivenDose(binderStore, event));
     const lastEvent = events.at(-1);
     if (givenEvent || !lastEvent) return givenEvent ?? null;
     query.cursor = getRecordCursor(lastEvent);
@@ -112,7 +119,7 @@ export function listRecentGivenDoses(
       fromTime: nowMs - DAY_MS,
       order: 'descending',
     })
-    .filter(({ status }) => status === 'given');
+    .filter((event) => isGivenDose(binderStore, event));
 }
 
 /** Lists the as-needed doses given on `date`, oldest first. */
