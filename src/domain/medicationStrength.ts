@@ -3,7 +3,7 @@ import { compareStepStart, getDisplayedStep, isDosingStep, listStepsAfter } from
 import type { DosingValues } from './scheduleDosingValues';
 import type { LocalDateTime } from './time';
 
-function normalizeStrength(strength: string): string {
+export function normalizeStrength(strength: string): string {
   return strength.replace(/\s/g, '').toLowerCase();
 }
 

@@ -125,3 +125,10 @@ test('leaves a medication that is listed twice out of a group check-off', () => 
 
   expect(canRecordInGroup(fixture.binderStore, getDose(fixture))).toBe(false);
 });
+
+test('does not take 0.05 mg and 0.5 mg for a medication that is listed twice', () => {
+  const fixture = createMedicationFixture({ schedule: [createStep({ strength: '0.5 mg' })] });
+  addMedication(fixture.binderStore, { schedule: [createStep({ strength: '0.05 mg' })] });
+
+  expect(canRecordInGroup(fixture.binderStore, getDose(fixture))).toBe(true);
+});

@@ -1,5 +1,6 @@
 import { findPreviousDoseDate } from '../domain/doseCarryOver';
 import { isDoseExpected, type DayDose } from '../domain/doseStatus';
+import { normalizeStrength } from '../domain/medicationStrength';
 import type { DoseEvent } from '../domain/records';
 import { findStepAt } from '../domain/schedule';
 import { compareNames } from '../domain/text';
@@ -22,7 +23,7 @@ export function hasDuplicateMedication(binderStore: BinderStore, dose: DayDose):
     (other) =>
       other.medicationId !== dose.medicationId &&
       compareNames(other.medication.name, dose.medication.name) === 0 &&
-      compareNames(other.strength.replace(/\s/g, ''), dose.strength.replace(/\s/g, '')) === 0,
+      normalizeStrength(other.strength) === normalizeStrength(dose.strength),
   );
 }
 
