@@ -15,9 +15,9 @@ export async function waitForTabTransition() {
   await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
 }
 
-/** Lets every promise that does not wait on the fake clock settle. */
+/** Settles every promise that does not wait on the fake clock, and runs a list's first frame. */
 export async function flushPromises() {
-  await act(() => new Promise((resolve) => setImmediate(resolve)));
+  await act(() => new Promise((resolve) => setTimeout(() => setImmediate(resolve), 0)));
 }
 
 export async function renderApp({ platform, services }) {
