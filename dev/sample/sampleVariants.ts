@@ -2,7 +2,7 @@ import type { RecordFields, RecordType } from '../../src/domain/records';
 import { PROFILE_RECORD_ID } from '../../src/domain/records/binder';
 import { MINUTE_MS } from '../../src/domain/time';
 import type { BinderStore } from '../../src/store/BinderStore';
-import { listDocumentPages } from '../../src/store/documents';
+import { listDocumentPages, listPacketDocuments } from '../../src/store/documents';
 import { addRejectedChange } from '../../src/store/rejectedChanges';
 import { requireSaved } from '../../src/store/writeResult';
 
@@ -98,9 +98,9 @@ function addSyncProblems(binderStore: BinderStore): void {
   addRejectedDocument(binderStore);
 }
 
-/** Lists the first document as refused, with its pages, and keeps it in the binder too. */
+/** Lists the packet's first document as rejected, with its pages, and keeps it in the binder too. */
 function addRejectedDocument(binderStore: BinderStore): void {
-  const [record] = binderStore.listRecords('document');
+  const [record] = listPacketDocuments(binderStore);
   if (!record) throw new Error('The sample must hold a document');
   addRejectedChange(binderStore, {
     reason: 'forbidden',
